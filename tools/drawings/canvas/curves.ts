@@ -103,3 +103,12 @@ export function along(path: Path): (share: number) => Station {
     return { at: between(from, to, (reach - start) / (end - start)), heading };
   };
 }
+
+/** A cubic Bézier curve, for outlines whose direction at each end matters. */
+export const bezier = (start: Point, first: Point, second: Point, end: Point, samples = 16): Path =>
+  series(samples + 1, (share) =>
+    point(
+      cubic(start.x, first.x, second.x, end.x, share),
+      cubic(start.y, first.y, second.y, end.y, share),
+    ),
+  );

@@ -1,0 +1,27 @@
+import type { LeafType } from '../../../catalogue/traits';
+import { point, warp, type Part } from '../../canvas';
+import type { Sitter } from '../specimen';
+import type { Cut, HalfBlade } from './half-blade';
+import { paintBlade } from './paint-blade';
+import { unlobed } from './unlobed';
+
+export type Cutter = (cut: Cut) => HalfBlade;
+
+const CUTTERS: Partial<Record<LeafType, Cutter>> = {};
+
+/** How far the tip may swing to one side, as a share of the blade's length. */
+const SWAY = 0.06;
+
+/** One blade or leaflet, a unit long, rising from the origin. */
+export function blade(
+  sitter: Sitter,
+  prominence: number,
+  cutter = CUTTERS[sitter.leaf.type[0]] ?? unlobed,
+): Part {
+  const { leaf, random } = sitter;
+  const half = (side: number) => cutter({ leaf, random, side, prominence });
+  const sway = random.jitter(SWAY);
+  return warp(paintBlade(half(-1), half(1), sitter, prominence), ({ x, y }) =>
+    point(x + sway * y * y, y),
+  );
+}

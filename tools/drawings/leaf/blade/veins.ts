@@ -1,0 +1,121 @@
+import {
+  along,
+  between,
+  bowKnots,
+  clamp,
+  distance,
+  headingOf,
+  lerp,
+  ORIGIN,
+  point,
+  series,
+  SIDES,
+  step,
+  type Path,
+  type Point,
+} from '../../canvas';
+import { has } from '../specimen';
+import { SHOWS, type Cut, type HalfBlade } from './half-blade';
+import { ratioOf } from './outline';
+
+/** A point on the edge, by its share of the edge's length, drawn in toward the midrib. */
+type EdgeAt = (share: number, outward?: number) => Point;
+
+/** Where a vein leaves the midrib to rise at a slope to its end. Low ones crowd near the base. */
+const rootOf = (end: Point, slope: number, share: number) =>
+  point(0, Math.max(end.y - end.x * slope, share * share * 0.55));
+
+function straight(edgeAt: EdgeAt, shares: number[]): Path[] {
+  return shares.map((share) => {
+    const end = edgeAt(share, 0.94);
+    return bowKnots(rootOf(end, 0.85, share), end, 0.05);
+  });
+}
+
+function looping(edgeAt: EdgeAt, shares: number[]): Path[] {
+  const sweep = Math.min(0.09, 0.6 / shares.length);
+  return shares.map((share) => {
+    const elbow = edgeAt(share, 0.72);
+    return [rootOf(elbow, 0.62, share), elbow, edgeAt(share + sweep, 0.84)];
+  });
+}
+
+/** A vein that leaves the midrib and then follows the edge toward the tip. */
+function arching(edgeAt: EdgeAt, root: Point, from: number, to: number, outward: number): Path {
+  return [
+    root,
+    ...series(4, (share) => edgeAt(lerp(from, to, share), lerp(outward, 0.8, share * share))),
+  ];
+}
+
+/** Pairs of small veins off the outer part of a rib. `spread` is how far to the side they may go. */
+export function branchesOf(root: Point, tip: Point, spread: number, pairs: number): Path[] {
+  const heading = headingOf(root, tip);
+  const length = Math.min(spread * 1.5, distance(root, tip) * 0.3);
+  return SIDES.flatMap((side) =>
+    series(pairs, (share) => {
+      const from = between(root, tip, lerp(0.36, 0.76, share) + side * 0.015);
+      return bowKnots(
+        from,
+        step(from, heading + side * 38, length * lerp(1, 0.4, share)),
+        side * 0.08,
+      );
+    }),
+  );
+}
+
+/** The veins of an unlobed half blade with the given smooth edge. */
+export function veinsWithin(
+  edge: Path,
+  { leaf, side, prominence }: Cut,
+): Pick<HalfBlade, 'ribs' | 'veins'> {
+  const stationAt = along(edge);
+  const edgeAt: EdgeAt = (share, outward = 1) => {
+    const { x, y } = stationAt(share).at;
+    return point(x * outward, y);
+  };
+  const spaced = (count: number, from: number, to: number) =>
+    series(
+      Math.round(prominence < SHOWS.veinlets ? count * 0.72 : count),
+      (share) => lerp(from, to, share) + (side * 0.12) / count,
+    );
+
+  switch (leaf.veins ?? (has(leaf, 'fleshy') ? 'faint' : 'looping')) {
+    case 'faint':
+      return { ribs: [], veins: [] };
+    case 'straight':
+      return { ribs: [], veins: straight(edgeAt, spaced(11, 0.22, 0.9)) };
+    case 'looping':
+      return {
+        ribs: [],
+        veins: looping(edgeAt, spaced(clamp(4 + ratioOf(leaf) * 1.5, 6, 11), 0.2, 0.82)),
+      };
+    case 'arcuate':
+      return {
+        ribs: [],
+        veins: series(4, (share) =>
+          arching(
+            edgeAt,
+            point(0, lerp(0.04, 0.5, share ** 1.2)),
+            lerp(0.27, 0.7, share),
+            lerp(0.58, 0.93, share),
+            lerp(0.7, 0.36, share),
+          ),
+        ),
+      };
+    case 'three':
+      return {
+        ribs: [arching(edgeAt, ORIGIN, 0.32, 0.74, 0.45)],
+        veins: looping(edgeAt, spaced(3, 0.72, 0.86)),
+      };
+    case 'palmate': {
+      const ends = [0.26, 0.45, 0.66].map((share) => between(ORIGIN, edgeAt(share), 0.9));
+      const branches =
+        prominence < SHOWS.relief ? [] : ends.flatMap((end) => branchesOf(ORIGIN, end, 0.075, 2));
+      return {
+        ribs: ends.map((end) => bowKnots(ORIGIN, end, 0.03)),
+        veins: [...looping(edgeAt, spaced(3, 0.68, 0.85)), ...branches],
+      };
+    }
+  }
+}

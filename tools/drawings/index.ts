@@ -1,4 +1,7 @@
 import type { Drawer } from './canvas';
+import { drawLeaf } from './leaf';
 
 /** Every kind of drawing, by the name of its file. */
-export const DRAWERS = {} satisfies Record<string, Drawer>;
+export const DRAWERS = {
+  leaf: drawLeaf,
+} satisfies Record<string, Drawer>;

@@ -2,12 +2,23 @@ import type { LeafType } from '../../../catalogue/traits';
 import { point, warp, type Part } from '../../canvas';
 import type { Sitter } from '../specimen';
 import type { Cut, HalfBlade } from './half-blade';
+import { thumbed } from './mitten';
 import { paintBlade } from './paint-blade';
+import { palmateLobed } from './palmate-lobed';
+import { pinnateLobed } from './pinnate-lobed';
+import { tipLobed } from './tip-lobed';
+import { tulip } from './tulip';
 import { unlobed } from './unlobed';
 
 export type Cutter = (cut: Cut) => HalfBlade;
 
-const CUTTERS: Partial<Record<LeafType, Cutter>> = {};
+const CUTTERS: Partial<Record<LeafType, Cutter>> = {
+  'pinnate-lobed': pinnateLobed,
+  'palmate-lobed': palmateLobed,
+  'tip-lobed': tipLobed,
+  tulip,
+  mitten: thumbed,
+};
 
 /** How far the tip may swing to one side, as a share of the blade's length. */
 const SWAY = 0.06;

@@ -1,0 +1,42 @@
+import { bow, clamp, lerp, ORIGIN, place, point, series, step, type Part } from '../../canvas';
+import { blade } from '../blade';
+import { ratioOf } from '../blade/outline';
+import { usualCount, usualLength, type Sitter } from '../specimen';
+import { stalks } from './stalk';
+
+const WIDEST_FAN = 128;
+const LEAFLET_STALK = 0.06;
+
+/** Three or more leaflets from the end of one stalk, in inches. */
+export function palmateLeaf(sitter: Sitter, prominence: number): Part {
+  const { leaf, random } = sitter;
+  const count = leaf.type[0] === 'trifoliate' ? 3 : usualCount(leaf.leaflets ?? [5, 5]);
+  const length = leaf.leaflet_in ?? usualLength(leaf) * 0.6;
+  const hub = point(0, clamp(leaf.stalk ?? usualLength(leaf) / length - 1, 0.12, 0.95));
+  const parting = clamp(135 / ratioOf(leaf), 42, 82);
+  const fan = Math.min(WIDEST_FAN, (parting * (count - 1)) / 2);
+
+  const leaflets = series(count, (share) => lerp(-1, 1, share))
+    .sort((one, other) => Math.abs(other) - Math.abs(one))
+    .map((out) => {
+      const heading = out * fan + random.jitter(3);
+      return {
+        at: step(hub, heading, LEAFLET_STALK),
+        heading,
+        scale: 1 - 0.42 * (heading / WIDEST_FAN) ** 2,
+      };
+    });
+  const part = [
+    stalks(
+      sitter,
+      leaflets.map(({ at, heading }) => [hub, step(at, heading, 0.03)]),
+      0.015,
+      0.018,
+    ),
+    stalks(sitter, [bow(ORIGIN, hub, random.jitter(0.05))], 0.032, 0.024),
+    ...leaflets.flatMap((placement) =>
+      place(blade(sitter, prominence * (count > 5 ? 0.4 : 0.55)), placement),
+    ),
+  ];
+  return place(part, { scale: length });
+}

@@ -19,7 +19,7 @@ species:
       flowers: Tiny and cream-colored, on slender branched stalks that reach beyond the leaves in late spring.
       fruit: Round, about ⅓ in wide, passing from green through orange to black by fall.
       bark: Hidden under red-brown matting and old leaf bases.
-      twigs: None. The yard-long leafstalks carry stout, curved teeth.
+      twigs: The stems do not branch. The yard-long leafstalks carry stout, curved teeth.
       habitat: Fresh and slightly brackish marshes, tree islands and the inland edge of the mangroves.
     similar:
       Serenoa repens: Stems usually creep along the ground, and the leafstalk teeth are much finer.

@@ -19,7 +19,7 @@ species:
       flowers: Small, ivory and fragrant, in short branched clusters tucked among the leaves, mainly in spring and summer.
       fruit: Purple ripening to black, round and a little under ½ in wide, with one deeply furrowed seed.
       bark: Smooth and gray below, wrapped near the crown in fibers woven like burlap.
-      twigs: Unbranched. The thin, unarmed leafstalks are not split where they join the trunk.
+      twigs: The thin, unarmed leafstalks are not split where they join the branchless trunk.
       habitat: Pine rocklands, coastal dunes and open hammock edges on limestone in southeastern Florida and the Keys.
     similar:
       Leucothrinax morrisii: Leafstalks split at the base, and white fruit hangs on long stalks.

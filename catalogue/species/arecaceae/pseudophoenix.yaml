@@ -19,7 +19,7 @@ species:
       flowers: Small and greenish yellow, in a wide, openly branched cluster that springs from among the fronds.
       fruit: Bright red and a little over ½ in wide, either round or two- to three-lobed.
       bark: Gray-green with brown leaf scars when young, later plain light gray.
-      twigs: None. The leaf bases wrap into a short, smooth, bluish column.
+      twigs: Atop the unbranched trunk, the leaf bases wrap into a short, smooth, bluish column.
       habitat: Dry coastal hammocks on limestone or sand in the upper Keys, just above the tides.
     similar:
       Roystonea regia: Far taller, with bright green plumelike fronds and flower clusters well below the leaves.

@@ -20,7 +20,7 @@ species:
       flowers: Creamy white and about ¼ in wide, in broomlike clusters that burst from a club-shaped sheath below the green shaft.
       fruit: Oval and about ½ in long, turning red and then purplish black. Birds and bats carry the seeds.
       bark: Smooth, whitish gray and faintly ringed, swollen at the base and often again higher up.
-      twigs: None. The green shaft, about 6 ft long, is made of tightly rolled leaf bases.
+      twigs: The trunk never forks. The green shaft, about 6 ft long, is made of tightly rolled leaf bases.
       habitat: Wet hammocks and swamp forests of the Everglades and Big Cypress region.
     similar:
       Pseudophoenix sargentii: Stays under 25 ft, with stiff blue-green fronds and bright red fruit.

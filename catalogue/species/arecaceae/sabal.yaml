@@ -21,7 +21,7 @@ species:
       flowers: Creamy white and fragrant, in a bushy cluster no longer than the leaves, in late spring and early summer.
       fruit: Shiny brownish black and about ½ in wide, often weighing the cluster down to the sand.
       bark: Rarely visible, since the curved stem usually stays underground.
-      twigs: Absent. Leafstalks are smooth along both edges.
+      twigs: Only leafstalks rise from the sand, smooth along both edges.
       habitat: Sand pine and oak scrub on ancient dunes, notably the Lake Wales Ridge and Ocala National Forest.
     similar:
       Serenoa repens: Leafstalks are saw-toothed and stop at the base of a flat fan.
@@ -69,7 +69,7 @@ species:
       flowers: White and tiny, on a slender upright stalk that overtops the foliage from May to July.
       fruit: Glossy black, thin-fleshed and about ⅓ in wide, lasting into winter.
       bark: The stem is normally buried. Where it emerges, it is rough with old leaf bases.
-      twigs: None. Each unarmed leafstalk ends in a short point beneath the blade.
+      twigs: It has no twigs, and each unarmed leafstalk ends in a short point beneath the blade.
       habitat: Floodplain forests, swamp margins, stream banks and low maritime woods.
     similar:
       Serenoa repens: Has saw-toothed leafstalks and creeping stems that lie on the surface.

@@ -19,7 +19,7 @@ species:
       flowers: Minute and white, on ivory-branched stalks 3 ft or more long, at any season but most freely in spring.
       fruit: Pea-sized, round and white, each on a distinct little stalk.
       bark: Gray with close, shallow rings, shaggy with fibers just under the crown.
-      twigs: None. Leafstalks are spineless and forked where they clasp the trunk.
+      twigs: In place of twigs it has spineless leafstalks, forked where they clasp the trunk.
       habitat: Coastal hammocks, beach ridges and thickets behind the mangroves, on limestone or shell sand.
     similar:
       Leucothrinax morrisii: Fans are bluish above and whitish beneath.

@@ -251,7 +251,7 @@ species:
     bark: {type: shaggy, color: gray}
     account:
       look_for: A short, twisted, yellow-green juniper with shredding gray bark and hard, frosted, marble-like cones.
-      description: The most abundant tree of the Great Basin and the canyon country, where it shares vast woodlands with pinyon pines. In drought it lets whole limbs die, so old trees become sculptures of bare, spiraled wood. Dense yellowish clumps in the crown are juniper mistletoe. Settlers called it cedar and named many places for it.
+      description: The most abundant tree of the Great Basin and the canyon country, where it shares vast woodlands with pinyon pines. In drought it lets whole limbs die, so old trees become sculptures of bare, spiraled wood. Dense yellowish clumps in the crown are juniper mistletoe. Settlers called it cedar and named many places for it. Jackrabbits and coyotes spread its seeds.
       size: Usually 10 to 20 ft tall, seldom 30 ft, most often with one trunk 1 to 2 ft thick that forks low.
       leaves: Tight scales about 1/16 in long, mostly in pairs, without visible glands or resin dots. Seedlings have sharp bluish needles.
       flowers: Tan pollen cones open in March and April, normally on the same tree as the seed cones.
@@ -300,7 +300,7 @@ species:
     bark: {color: red-brown, inner: cinnamon, relief: fine}
     account:
       look_for: An upright juniper with fine, lacy, often silvery blue foliage and small bright blue cones.
-      description: The western counterpart of eastern redcedar prefers cooler, moister ground than the desert junipers do. It is neatly cone-shaped in youth and grows ragged and round-topped with age, and some trees on New Mexico lava flows have lived more than 1,500 years. The two species interbreed where they meet on the Great Plains.
+      description: The western counterpart of eastern redcedar prefers cooler, moister ground than the desert junipers do. It is neatly cone-shaped in youth and grows ragged and round-topped with age, and some trees on New Mexico lava flows have lived more than 1,500 years. The two species interbreed where they meet on the Great Plains. Townsend's solitaires defend its cone crop all winter.
       size: Usually 15 to 35 ft tall, sometimes 50 ft, typically with one trunk up to 2 ft thick.
       leaves: Smooth, paired scales up to ⅛ in long that barely overlap, and keep their color through winter. Saplings have needles nearly ½ in long.
       flowers: Male trees bear yellow-brown pollen cones about ⅛ in long in April and May.

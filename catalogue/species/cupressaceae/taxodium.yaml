@@ -17,7 +17,7 @@ species:
     bark: {color: gray, relief: coarse, details: fluted}
     account:
       look_for: A swollen-based wetland tree whose short needles are pressed against stringlike shoots that point upward.
-      description: This smaller relative of baldcypress lives in still, acid, infertile water. It fills much of the Okefenokee Swamp and forms the cypress domes of Florida, tallest in the middle. On the thin marl of the Everglades, century-old dwarfs stand hardly higher than a person can reach.
+      description: This smaller relative of baldcypress lives in still, acid, infertile water. It fills much of the Okefenokee Swamp and forms the cypress domes of Florida, tallest in the middle. On the thin marl of the Everglades, century-old dwarfs stand hardly higher than a person can reach. In South Florida its limbs often bristle with air plants and orchids.
       size: Usually 40 to 70 ft tall, sometimes 90 ft, and 15 ft or less where stunted.
       leaves: Soft, awl-like and ⅛ to ⅜ in long, spiraling around the shoot. They turn rusty and drop in late fall. Sprouts may have feathery foliage.
       flowers: Purplish pollen cones hang in tassels from the bare crown in winter and early spring.

@@ -174,7 +174,7 @@ species:
       fruit: A rose-pink cone 2½ to 4 in long, conspicuous at the center of the leaf cluster in late summer.
       bark: Ash gray and smooth, with scattered blisterlike pores.
       twigs: Thick, swollen at each year's growth, with a hairless, waxy purple end bud up to 2 in long.
-      habitat: Moist ravines and streamsides in the lower Appalachians, the Piedmont and the Ouachita Mountains.
+      habitat: Moist ravines and streamsides in the lower Appalachians, the Piedmont and the Ouachita Mountains, in deep, rich soil.
     similar:
       Magnolia fraseri: Each leaf has two earlobes at its base.
       Magnolia macrophylla: Leaves are eared and white beneath, and the buds are woolly.

@@ -50,10 +50,10 @@ species:
       flowers: Pale yellow, tubular and about 1 in long, with the stamens hidden inside, in upright clusters 4 to 7 in tall from April to June.
       fruit: A rounded tan husk 2 to 3 in long, without spines, usually holding two shiny brown seeds with a pale eye.
       bark: Gray-brown, breaking into large, flat, smooth plates that sometimes show a bull's-eye pattern.
-      twigs: Thick, with a dry, orange-tan end bud over ½ in long and little odor when scraped.
+      twigs: Thick, with a dry, orange-tan end bud over ½ in long whose scales are not ridged.
       habitat: Deep, moist soil in mountain coves and river bottoms, up to about 6,000 ft.
     similar:
-      Aesculus glabra: The husks are prickly, the stamens stick out, and bruised twigs smell foul.
+      Aesculus glabra: The husks are prickly, and the stamens stick out well past the petals.
       Aesculus sylvatica: A Piedmont shrub or small tree with husks under 2 in wide.
       Carya ovata: Leaves are alternate, with the five leaflets set along a central stalk.
   - id: 935
@@ -71,14 +71,14 @@ species:
     caution:
       poison: The seeds, bark and leaves are poisonous to people and livestock.
     account:
-      look_for: Paired five-fingered leaves, prickly husks, and twigs that smell skunky when scraped.
+      look_for: Paired five-fingered leaves, greenish yellow flowers with long stamens, and prickly husks.
       description: The state tree of Ohio, named for a glossy seed whose pale scar suggests the eye of a deer. It greens up weeks ahead of the trees above it, and its foliage is often scorched and falling by late summer. From Kansas to Texas it is commonly a shrub with up to 11 narrow leaflets, known as Texas buckeye.
       size: Usually 15 to 45 ft tall, occasionally 70 ft, with a trunk up to 2 ft thick.
       leaves: Opposite, usually with 5 or 7 finely toothed leaflets 3 to 6 in long radiating from the end of a long stalk. Those that last until fall turn yellow or orange.
       flowers: Greenish yellow and about ¾ in long, with stamens curving well past the petals, in erect clusters 4 to 6 in tall in April and May.
       fruit: A tan husk 1 to 2 in wide, set with short, weak spines and holding 1 to 3 mahogany seeds.
       bark: Ashy gray and corky, becoming furrowed and scaly.
-      twigs: Stout and red-brown, with a large, dry end bud whose scales are ridged.
+      twigs: Stout and red-brown, skunky-smelling where broken, with a large, dry end bud whose scales are ridged.
       habitat: Stream banks, bottomland and moist wooded slopes, especially over limestone.
     similar:
       Aesculus flava: A taller tree with smooth husks, and stamens that stay inside the flower.

@@ -361,7 +361,7 @@ species:
     name: Missouri gooseberry
     other_names: [Wild gooseberry]
     synonyms: [Grossularia missouriensis]
-    states: AR CT IA IL IN KS KY MD MN MO ND NE NJ NY OH OK PA SD TN VA WI WV
+    states: AR CT IA IL IN KS KY MD MN MO MT ND NE NJ NY OH OK PA SD TN VA WI WV
     frequency: common
     plant: {form: arching, height_ft: [2, 6], spread: 1.2, density: dense, thorns: always}
     leaf: {length_in: [0.75, 2.25], margin: [scalloped, coarse, toothed], base: flat, lobe_tip: round, sinus: 0.48, underside: [hairy, green], autumn: wine, details: clustered}
@@ -435,7 +435,7 @@ species:
     name: Canadian gooseberry
     other_names: [Northern gooseberry, Bristly gooseberry, Inland gooseberry]
     synonyms: [Ribes setosum, Ribes irriguum, Ribes cognatum, Ribes hendersonii, Grossularia oxyacanthoides]
-    states: CO ID MI MN MT ND NE NV OR SD UT WA WI WY
+    states: CO ID MI MN MT ND NE NV OH OR SD UT WA WI WY
     frequency: occasional
     plant: {form: bushy, height_ft: [1.5, 6], spread: 1.3, thorns: always}
     leaf: {length_in: [0.6, 1.75], margin: [scalloped, coarse, toothed], base: flat, lobe_tip: round, sinus: 0.45, underside: hairy, autumn: red, details: clustered}
@@ -569,7 +569,7 @@ species:
     bark: {type: peeling, color: red-brown, twig: gray-brown}
     account:
       look_for: Drooping strings of smooth, translucent red berries on a low shrub with no prickles or odor.
-      description: A straggler of cold, wet northern forest whose stems lie in the moss and take root, sending up only a few leafy shoots. The garden red currant, which escapes near towns, stands more erect and has yellow-green flowers.
+      description: A straggler of cold, wet northern forest whose stems lie in the moss and take root, sending up only a few leafy shoots. The fruit hides beneath the foliage. The garden red currant, which escapes near towns, stands more erect and has yellow-green flowers.
       size: Knee-high as a rule, from 1 to 3 ft.
       leaves: Alternate and 2 to 4 in long, with 3 or 5 broad, forward-pointing lobes and coarse teeth. The underside is often downy but has no resin dots.
       flowers: Flat, dull pink to greenish purple and under ¼ in wide, hanging from the previous year's wood in May and June.

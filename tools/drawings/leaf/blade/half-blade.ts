@@ -9,6 +9,7 @@ export interface HalfBlade {
   ribs: Path[];
   veins: Path[];
   bristles?: Path[];
+  lobed?: boolean;
 }
 
 export interface Cut {

@@ -1,6 +1,5 @@
 import {
   between,
-  bowKnots,
   corner,
   curve,
   distance,
@@ -16,7 +15,7 @@ import {
 import { SHOWS, type Cut, type HalfBlade } from './half-blade';
 import type { LobeShape } from './lobe-shapes';
 import { toothed } from './margin';
-import { branchesOf } from './veins';
+import { branchesOf, rib } from './veins';
 
 /** A lobe is built around its vein. */
 export interface Lobe {
@@ -28,15 +27,16 @@ export interface Lobe {
 }
 
 export interface Lobing {
-  /** The edge from the stalk to the foot of the lowest lobe. */
+  /** The edge from the stalk to the lowest lobe: to its foot, or all the way to its tip. */
   base: Path;
   /** From the lowest to the one that ends the midrib. */
   lobes: Lobe[];
-  /** Whether the recorded margin is cut into the lobes, on top of their own shape. */
-  serrated: boolean;
+  /** The margin to cut into the lobes, on top of their own shape. */
+  margin: Cut['leaf']['margin'];
 }
 
 const SAMPLES = 6;
+const SAME_PLACE = 1e-6;
 const BRISTLE = 0.022;
 const WIDEST_PARTING = 35;
 
@@ -52,63 +52,69 @@ function sinusBetween(lower: Lobe, upper: Lobe): Sinus {
 }
 
 /** One side of a lobe, from a sinus to the tip. `side` is 1 below the vein and -1 above it. */
-function flankOf({ root, tip, shape }: Lobe, sinus: Sinus, side: number, teeth?: Cut): Path {
+function flankOf({ root, tip, shape }: Lobe, sinus: Sinus, side: number, teeth: Cut): Path {
   const heading = headingOf(root, tip);
   const { x, y } = placing({ heading: -heading })(point(sinus.at.x - tip.x, sinus.at.y - tip.y));
   const [width, length] = [x * side, -y];
   const parting = (sinus.opening - heading) * side;
   const flare = length * Math.tan(radians(Math.min(parting, WIDEST_PARTING)));
-  const start = point(width, 0, !shape.roundSinus);
-  const end = point(0, length, !shape.roundTip);
+  const start = point(width, 0);
+  const end = point(0, length);
   const knots = shape.flank({ width, length, flare });
 
   // A reflected knot beyond each end makes neighboring flanks meet without a kink.
   const [first = end, last = start] = [knots[0], knots.at(-1)];
   const before = step(start, 2 * parting - headingOf(start, first), distance(start, first));
-  const flank = curve([before, start, ...knots, end, point(-last.x, last.y)], SAMPLES).slice(
+  const lead = shape.roundSinus ? [before] : [];
+  const trail = shape.roundTip ? [point(-last.x, last.y)] : [];
+  const traced = curve(
+    [...lead, start, ...knots, shape.roundTip ? end : corner(end), ...trail],
     SAMPLES,
-    -SAMPLES,
   );
+  const flank = traced.slice(lead.length * SAMPLES, traced.length - trail.length * SAMPLES);
   const toBlade = placing({ at: step(tip, heading, -length), heading, squeeze: side });
-  return (teeth ? toothed(flank, teeth, 0.08, 0.88) : flank).map(toBlade);
+  return toothed(flank, teeth, 0.08, 0.86).map(toBlade);
 }
 
-/** Wraps an edge around the veins of a lobed half blade. */
-export function lobed({ base, lobes, serrated }: Lobing, cut: Cut): HalfBlade {
-  const teeth = serrated ? cut : undefined;
-  const [approach, foot] = base.slice(-2) as [Point, Point];
-  const half: Required<HalfBlade> = {
-    edge: teeth ? toothed(base, teeth, 0.5, 1) : base,
-    ribs: [],
-    veins: [],
-    bristles: [],
-  };
-  let below: Sinus = { at: foot, opening: headingOf(approach, foot) + 90 };
+/** How far a sinus lies to the side of a lobe's vein. */
+const clearance = ({ root, tip }: Lobe, { at }: Sinus) =>
+  distance(root, at) * Math.abs(Math.sin(radians(headingOf(root, at) - headingOf(root, tip))));
 
-  lobes.forEach((lobe, index) => {
-    const { root, tip } = lobe;
-    const next = lobes[index + 1];
+/** Wraps an edge around the veins of a lobed half blade. */
+export function lobed({ base, lobes, margin }: Lobing, cut: Cut): HalfBlade {
+  const teeth = { ...cut, leaf: { ...cut.leaf, margin } };
+  const [approach, foot] = base.slice(-2) as [Point, Point];
+  const parts = lobes.map((lobe, index) => {
+    const [previous, next] = [lobes[index - 1], lobes[index + 1]];
+    const below = previous
+      ? sinusBetween(previous, lobe)
+      : { at: foot, opening: headingOf(approach, foot) + 90 };
     const above = next && sinusBetween(lobe, next);
-    const edge = [
-      ...flankOf(lobe, below, 1, teeth),
-      ...(above ? reversed(flankOf(lobe, above, -1, teeth)) : [corner(tip)]),
+    const outline = [
+      ...(distance(below.at, lobe.tip) > SAME_PLACE ? flankOf(lobe, below, 1, teeth) : []),
+      ...(above ? reversed(flankOf(lobe, above, -1, teeth)) : []),
     ];
-    half.edge = [...half.edge, ...edge];
-    if (above) half.ribs.push(bowKnots(root, between(root, tip, 0.95), root.y > 0 ? -0.04 : 0.015));
-    if (cut.prominence >= SHOWS.veinlets) {
-      const { at } = above ?? below;
-      const spread =
-        distance(root, at) *
-        Math.abs(Math.sin(radians(headingOf(root, at) - headingOf(root, tip))));
-      half.veins.push(...branchesOf(root, tip, spread * 0.6, distance(root, tip) > 0.45 ? 3 : 2));
-    }
-    if (cut.leaf.lobe_tip[0] === 'bristle') {
-      const points = edge.filter(({ sharp }) => sharp);
-      half.bristles.push(
-        ...points.map((at) => [at, step(at, headingOf(between(root, tip), at), BRISTLE)]),
-      );
-    }
-    below = above ?? below;
+    return {
+      ...lobe,
+      outline,
+      vein: rib(lobe.root, lobe.tip),
+      spread: clearance(lobe, above ?? below) * 0.8,
+    };
   });
-  return half;
+
+  const edge = [...toothed(base, teeth, 0.35, 0.94), ...parts.flatMap(({ outline }) => outline)];
+  const bristly = cut.leaf.lobe_tip[0] === 'bristle' ? parts : [];
+  const veined = cut.prominence >= SHOWS.veinlets ? parts : [];
+  return {
+    lobed: true,
+    edge,
+    ribs: parts.slice(0, -1).map(({ vein }) => vein),
+    veins: veined.flatMap(({ vein, spread }) => branchesOf(vein, spread, edge)),
+    bristles: bristly.flatMap(({ root, tip, shape, outline }) =>
+      (shape.roundTip ? [tip] : outline.filter(({ sharp }) => sharp)).map((at) => [
+        at,
+        step(at, headingOf(between(root, tip), at), BRISTLE),
+      ]),
+    ),
+  };
 }

@@ -61,9 +61,9 @@ const TOOTHINGS: Record<Exclude<LeafTraits['margin'][number], 'entire'>, Toothin
     frequency: 5.5,
     height: 0.065,
     tooth: [
-      [0.05, -0.25],
-      [0.4, -0.22],
-      [0.82, 0.75, true],
+      [0, -0.25],
+      [0.38, -0.28],
+      [0.86, 0.85, true],
     ],
   },
 };

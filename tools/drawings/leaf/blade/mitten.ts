@@ -8,6 +8,7 @@ const END_LOBE = [point(0.16, 0.78), point(0.09, 0.94), point(0.03, 0.993), poin
 export function thumbed({ random }: Cut): HalfBlade {
   const thumb = 0.74 + random.jitter(0.03);
   return {
+    lobed: true,
     edge: curve([
       ORIGIN,
       point(0.1, 0.13),

@@ -33,16 +33,11 @@ const MIDRIB = [ORIGIN, point(0, 0.33), point(0, 0.66), point(0, 0.97)];
 export const MIDRIB_WIDTH = 0.017;
 
 /** A soft streak of reflected light down the sunny half. */
-function gloss({ veins, ribs, edge }: HalfBlade): Path {
+function gloss({ edge }: HalfBlade): Path {
   const stationAt = along(edge);
   const edgePoints = series(5, (share) => stationAt(lerp(0.3, 0.84, share)).at);
-  // Between lobes the blade is narrow, so there the streak keeps within the narrowest point.
-  const limit =
-    ribs.length > 1 && veins.length > 0
-      ? Math.min(...edge.filter(({ y }) => y > 0.3 && y < 0.75).map(({ x }) => x))
-      : 1;
-  const flank = (outward: number) =>
-    edgePoints.map(({ x, y }) => point(-Math.min(x, limit) * outward, y));
+
+  const flank = (outward: number) => edgePoints.map(({ x, y }) => point(-x * outward, y));
   return [...flank(0.74), ...reversed(flank(0.34).slice(1, -1))];
 }
 
@@ -71,6 +66,8 @@ export function paintBlade(
   const veins = both((half) => half.veins);
   const ribs = both((half) => half.ribs);
   const veinColor = mix(color, VEIN, 0.58);
+  const glossy = has(leaf, 'glossy');
+  const isLobed = left.lobed || right.lobed;
   const large = prominence >= SHOWS.veinlets;
   const ribWidth = MIDRIB_WIDTH * Math.min(large ? 1 : 1.4, 8 / ratioOf(leaf));
   const outline = [...right.edge, ...reversed(mirror(left.edge))];
@@ -96,16 +93,16 @@ export function paintBlade(
     ...shown(
       SHOWS.relief,
       wash(
-        (ribs.length > 2 ? ribs : veins).map((vein) =>
+        (isLobed || ribs.length > 2 ? ribs : veins).map((vein) =>
           swelling(vein, Math.min(0.08, 1 / (ribs.length || veins.length))),
         ),
         sunlit(lighter(color, 0.3), 0.5),
-        { opacity: 0.17, rounded: true },
+        { opacity: glossy && isLobed ? 0.27 : 0.17, rounded: true },
       ),
     ),
     ...shown(
       SHOWS.teeth,
-      wash(has(leaf, 'glossy') ? [gloss(left)] : [], GLOSS, { opacity: 0.2, rounded: true }),
+      wash(glossy && !isLobed ? [gloss(left)] : [], GLOSS, { opacity: 0.16, rounded: true }),
     ),
     ...shown(
       SHOWS.veins,

@@ -1,5 +1,5 @@
 import type { LeafTraits } from '../../../catalogue/traits';
-import { bezier, clamp, lerp, ORIGIN, point, series, step } from '../../canvas';
+import { bezier, clamp, distance, lerp, ORIGIN, point, series, step } from '../../canvas';
 import { usualCount } from '../specimen';
 import type { Cut, HalfBlade } from './half-blade';
 import { DOME, POINT, SHOULDERED, SLASHED, type LobeShape } from './lobe-shapes';
@@ -9,7 +9,7 @@ import { baseOf, ratioOf } from './outline';
 /** The heading of the lowest vein, by the number of lobes on a side. */
 const FAN = [0, 40, 98, 122, 136];
 /** The heading on which the edge leaves the stalk. */
-const LEAVING = { wedge: 55, round: 92, oblique: 92, flat: 98, heart: 150, eared: 150 };
+const LEAVING = { wedge: 62, round: 104, oblique: 104, flat: 112, heart: 156, eared: 156 };
 const DEEP = 0.6;
 
 function shapeOf({ margin, lobe_tip, sinus = 0 }: LeafTraits): LobeShape {
@@ -19,15 +19,21 @@ function shapeOf({ margin, lobe_tip, sinus = 0 }: LeafTraits): LobeShape {
   return margin[0] === 'coarse' && sinus > DEEP ? SLASHED : POINT;
 }
 
+/** Coarse teeth are part of some shapes, and on the others are scooped like a holly's. */
+function marginOf({ margin }: LeafTraits, shape: LobeShape): LeafTraits['margin'] {
+  if (shape === SHOULDERED || shape === SLASHED) return [];
+  return shape === POINT && margin[0] === 'coarse' ? ['spiny'] : margin;
+}
+
 /** Lobes whose veins all spread from the stalk, as on a maple. */
 export function palmateLobed(cut: Cut): HalfBlade {
   const { leaf, random } = cut;
   const { lobes: range = [5, 5], sinus = 0.4 } = leaf;
   // A leaf of three to five lobes has three large ones and a slight pair at the base.
-  const slightPair = range[0] <= 3 && range[1] >= 5;
+  const slightPair = range[0] <= 3 && range[1] >= 5 && baseOf(leaf) !== 'wedge';
   const pairs = slightPair ? 2 : clamp(Math.floor(usualCount(range) / 2), 1, FAN.length - 1);
   const leaving = LEAVING[baseOf(leaf)];
-  const fan = Math.min(slightPair ? 86 : (FAN[pairs] ?? 0), leaving - 8);
+  const fan = Math.min(slightPair ? 86 : (FAN[pairs] ?? 0), leaving - (slightPair ? 27 : 18));
   const narrowing = clamp(0.97 / ratioOf(leaf), 0.6, 1.1);
   const toward = (heading: number, reach: number) => {
     const { x, y } = step(ORIGIN, heading, reach);
@@ -35,31 +41,31 @@ export function palmateLobed(cut: Cut): HalfBlade {
   };
 
   const shape = shapeOf(leaf);
+  // Pointed lobes need more of a sinus than round ones to read as lobes at all.
+  const depth = shape === DOME ? sinus * 0.94 : lerp(0.16, 0.8, sinus);
   const lowestReach = pairs === 1 ? 0.86 : slightPair ? 0.52 : 0.6;
   const lobes = series<Lobe>(pairs + 1, (share, index) => {
     const out = 1 - share;
     return {
       root: ORIGIN,
       tip: toward(
-        out * (fan + random.jitter(3)),
+        out ** (slightPair ? 0.88 : 1) * (fan + random.jitter(3)),
         lerp(1, lowestReach + random.jitter(0.02), out * out),
       ),
       shape,
-      sinus: sinus * (slightPair && index === 1 ? 0.62 : 0.94),
+      sinus: depth * (slightPair && index === 1 ? 0.55 : 1),
     };
   });
 
-  const foot =
-    pairs === 1
-      ? toward(Math.min(68, leaving - 3), 0.53 * (1 - sinus * 0.4))
-      : toward(Math.min(fan + 30, leaving + 4), lowestReach * lerp(0.7, 0.3, sinus));
-  const reach = Math.hypot(foot.x, foot.y);
-  const arriving = pairs === 1 ? 22 : fan - 22;
+  const end = lobes[0]?.tip ?? ORIGIN;
+  const reach = distance(ORIGIN, end);
+  const belly = pairs === 1 ? 0.5 : 0.38;
+  const arriving = fan - (shape === DOME ? 80 : pairs === 1 ? 42 : 30);
   const base = bezier(
     ORIGIN,
-    step(ORIGIN, leaving, reach * 0.42),
-    step(foot, arriving, -reach * 0.45),
-    foot,
+    step(ORIGIN, leaving, reach * belly),
+    step(end, arriving, -reach * belly),
+    end,
   );
-  return lobed({ base, lobes, serrated: shape !== SHOULDERED }, cut);
+  return lobed({ base, lobes, margin: marginOf(leaf, shape) }, cut);
 }

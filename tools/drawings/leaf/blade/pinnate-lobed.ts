@@ -1,57 +1,126 @@
 import type { LeafTraits } from '../../../catalogue/traits';
-import { clamp, lerp, ORIGIN, point, series } from '../../canvas';
+import {
+  bezier,
+  clamp,
+  distance,
+  headingOf,
+  lerp,
+  ORIGIN,
+  point,
+  series,
+  step,
+  type Path,
+} from '../../canvas';
 import { usual } from '../specimen';
 import type { Cut, HalfBlade } from './half-blade';
 import { ANTLERED, BRISTLED, FINGER, PADDLE, POINT, type LobeShape } from './lobe-shapes';
 import { lobed, type Lobe } from './lobes';
-import { outlineOf, smoothEdge } from './outline';
+import { baseOf, outlineOf, ratioOf, smoothEdge } from './outline';
 
 const DEEP = 0.62;
+const DEEPEST = 0.8;
+/** The heading on which the edge leaves the stalk. */
+const LEAVING = { wedge: 36, round: 76, oblique: 76, flat: 84, heart: 125, eared: 110 };
 
-function shapeOf({ lobe_tip, sinus = 0 }: LeafTraits, pairs: number): LobeShape {
-  if (lobe_tip[0] === 'bristle') return sinus > DEEP ? ANTLERED : BRISTLED;
-  if (lobe_tip[0] === 'pointed') return POINT;
-  return pairs <= 2 && sinus >= 0.5 ? PADDLE : FINGER;
+/** Where a side lobe's vein starts and ends, as heights, and its share of the outline's width. */
+interface Rung {
+  from: number;
+  to: number;
+  reach: number;
+  /** The depth of the sinus above it, as a share of the recorded depth. */
+  cut: number;
+}
+
+/** A small pair of lobes under a large square pair, as on a post oak. */
+const CROSS: Rung[] = [
+  { from: 0.14, to: 0.31, reach: 0.9, cut: 1.1 },
+  { from: 0.52, to: 0.7, reach: 1.08, cut: 0.85 },
+];
+
+/** A deep waist under a broad end whose lobes are mere scallops, as on a bur oak. */
+const FIDDLE: Rung[] = [
+  { from: 0.08, to: 0.2, reach: 1.1, cut: 0.7 },
+  { from: 0.22, to: 0.37, reach: 1.05, cut: 1.1 },
+  { from: 0.48, to: 0.66, reach: 1.1, cut: 0.24 },
+  { from: 0.59, to: 0.81, reach: 1.05, cut: 0.24 },
+  { from: 0.71, to: 0.93, reach: 0.95, cut: 0.24 },
+];
+
+function evenRungs(pairs: number, lowWaisted: boolean): Rung[] {
+  const lowest = (lowWaisted ? 0.2 : 0.17) + 0.4 / pairs;
+  const highest = 0.98 - 0.46 / pairs;
+  return series(pairs, (share) => ({
+    from: lerp(lowest * 0.45, highest * 0.74, share),
+    to: lerp(lowest, highest, share),
+    reach: 1,
+    cut: share === 1 ? 0.85 : 1,
+  }));
+}
+
+function planOf(leaf: LeafTraits): { rungs: Rung[]; shape: LobeShape } {
+  const { lobes = [7, 7], sinus = 0.4, lobe_tip, margin } = leaf;
+  // The deepest sinuses need room, so between two counts they take the smaller.
+  const settle = sinus > DEEPEST ? Math.floor : Math.round;
+  const pairs = clamp(settle((usual(lobes) - 1) / 2), 1, 9);
+  const rungs = evenRungs(pairs, outlineOf(leaf).widest[0] < 0.4);
+  if (lobe_tip[0] === 'bristle')
+    return { rungs, shape: sinus > DEEP && margin[0] === 'coarse' ? ANTLERED : BRISTLED };
+  if (lobe_tip[0] === 'pointed') return { rungs, shape: POINT };
+  if (sinus > DEEP && margin.includes('scalloped')) return { rungs: FIDDLE, shape: FINGER };
+  if (pairs === 2 && sinus >= 0.5 && sinus < 0.7 && ratioOf(leaf) < 1.7)
+    return { rungs: CROSS, shape: PADDLE };
+  return { rungs, shape: FINGER };
+}
+
+/** From the stalk to the lowest lobe: to its tip, or to its foot if it has teeth of its own. */
+function baseEdge(leaf: LeafTraits, { root, tip, shape }: Lobe): Path {
+  const vein = headingOf(root, tip);
+  const bristled = leaf.lobe_tip[0] === 'bristle';
+  const end = bristled
+    ? step(step(root, vein, distance(root, tip) * 0.5), vein + 90, root.y * 0.42)
+    : tip;
+  const reach = distance(ORIGIN, end);
+  const arriving = vein - (bristled ? 24 : shape.roundTip ? 85 : 50);
+  const belly = shape.roundTip ? lerp(0.36, 0.2, leaf.sinus ?? 0) : 0.35;
+  return bezier(
+    ORIGIN,
+    step(ORIGIN, LEAVING[baseOf(leaf)], reach * 0.42),
+    step(end, arriving, -reach * belly),
+    end,
+  );
 }
 
 /** Lobes along a midrib, as on an oak or a hawthorn. Their tips touch the recorded outline. */
 export function pinnateLobed(cut: Cut): HalfBlade {
   const { leaf, random, side } = cut;
-  const { lobes: range = [7, 7], sinus = 0.4 } = leaf;
-  const pairs = clamp(Math.round((usual(range) - 1) / 2), 1, 9);
-  const envelope = smoothEdge(leaf, side, leaf.lobe_tip[0] === 'pointed' ? 'acute' : 'round');
+  const { rungs, shape } = planOf(leaf);
+  const envelope = smoothEdge(leaf, side, shape === POINT ? 'acute' : 'round');
   const widthAt = (height: number) => (envelope.find(({ y }) => y >= height) ?? ORIGIN).x;
-  const shape = shapeOf(leaf, pairs);
-  const topHeavy = outlineOf(leaf).widest[0] > 0.55;
+  const sinusAbove = (rung?: Rung) => (leaf.sinus ?? 0.4) * (rung?.cut ?? 0);
+  const stagger = side * 0.012;
 
-  const lowest = 0.14 + 0.42 / pairs + (topHeavy ? 0.02 : 0);
-  const highest = 0.97 - 0.48 / pairs;
-  const sideLobes = series<Lobe>(pairs, (share) => {
-    const height = lerp(lowest, highest, share) + side * 0.014 + random.jitter(0.03 / pairs);
-    const tip = point(widthAt(height) * random.between(0.95, 1.04), height);
-    return {
-      root: point(0, lerp(lowest * 0.5, highest * 0.76, share) + side * 0.014),
-      tip,
-      shape,
-      sinus,
-    };
-  });
+  const sideLobes = rungs.map(({ from, to, reach }, index): Lobe => ({
+    root: point(0, from + stagger),
+    tip: point(
+      widthAt(to) * reach * random.between(0.96, 1.04),
+      to + stagger + random.jitter(0.008),
+    ),
+    shape,
+    sinus: sinusAbove(rungs[index - 1]),
+  }));
+  const top = rungs.at(-1);
   const endLobe: Lobe = {
-    root: point(0, highest * 0.76 + 0.2 / pairs),
+    root: point(0, lerp(top?.from ?? 0, 1, 0.15)),
     tip: point(0, 1),
     shape,
-    sinus: sinus * 0.92,
+    sinus: sinusAbove(top),
   };
-
-  // Below the lowest lobe the blade narrows with the depth of its sinuses.
-  const base = envelope
-    .filter(({ y }) => y < lowest * 0.42)
-    .map(({ x, y }) => point(x * (1 - sinus * 0.62), y));
+  const shapeHasMargin = leaf.lobe_tip[0] === 'bristle' || leaf.margin[0] === 'wavy';
   return lobed(
     {
-      base,
+      base: baseEdge(leaf, sideLobes[0] ?? endLobe),
       lobes: [...sideLobes, endLobe],
-      serrated: leaf.lobe_tip[0] !== 'bristle' && leaf.margin[0] !== 'wavy',
+      margin: shapeHasMargin ? [] : leaf.margin,
     },
     cut,
   );

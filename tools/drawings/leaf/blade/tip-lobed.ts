@@ -1,9 +1,12 @@
-import { bow, clamp, lerp, ORIGIN, point, series } from '../../canvas';
+import { bezier, clamp, lerp, ORIGIN, point, series } from '../../canvas';
 import { usualCount } from '../specimen';
 import type { Cut, HalfBlade } from './half-blade';
 import { DOME, FINGER, POINT } from './lobe-shapes';
 import { lobed, type Lobe } from './lobes';
-import { ratioOf } from './outline';
+import { baseOf, ratioOf } from './outline';
+
+/** The half width above which a blade is a paddle and not a narrow wedge. */
+const BROAD = 0.2;
 
 /** A wedge with its lobes across the end, as on sagebrush or a water oak. */
 export function tipLobed(cut: Cut): HalfBlade {
@@ -12,18 +15,21 @@ export function tipLobed(cut: Cut): HalfBlade {
   const pairs = clamp(Math.floor(usualCount(range) / 2), 1, 3);
   const halfWidth = 0.5 / ratioOf(leaf);
   const shape =
-    leaf.lobe_tip[0] === 'pointed' ? POINT : halfWidth > 0.2 || sinus > 0.4 ? FINGER : DOME;
-  const shoulder = 1 - halfWidth * 0.62;
+    leaf.lobe_tip[0] === 'pointed' ? POINT : halfWidth > BROAD || sinus > 0.4 ? FINGER : DOME;
+  const shoulder = 1 - halfWidth * (halfWidth > BROAD ? 0.72 : 0.5);
   const lobes = series<Lobe>(pairs + 1, (share) => ({
     root: point(0, shoulder - lerp(0.44, 0.3, share)),
     tip: point(halfWidth * (1 - share), lerp(1, shoulder, (1 - share) ** 2)),
     shape,
-    sinus,
+    sinus: sinus * 0.75,
   }));
-  const base = bow(
+  const end = lobes[0]?.tip ?? ORIGIN;
+  const bulge = shape === POINT ? -0.02 : (halfWidth * 0.42) / pairs;
+  const base = bezier(
     ORIGIN,
-    point(halfWidth * lerp(0.78, 0.3, sinus), shoulder - lerp(0.22, 0.48, sinus)),
-    -0.02,
+    point(halfWidth * lerp(0.42, 0, sinus), shoulder * (baseOf(leaf) === 'wedge' ? 0.5 : 0.04)),
+    point(end.x + bulge, end.y - Math.abs(bulge) * 1.5),
+    end,
   );
-  return lobed({ base, lobes, serrated: false }, cut);
+  return lobed({ base, lobes, margin: [] }, cut);
 }

@@ -1,3 +1,4 @@
+import { polygonContains } from 'd3-polygon';
 import {
   along,
   between,
@@ -48,19 +49,29 @@ function arching(edgeAt: EdgeAt, root: Point, from: number, to: number, outward:
   ];
 }
 
-/** Pairs of small veins off the outer part of a rib. `spread` is how far to the side they may go. */
-export function branchesOf(root: Point, tip: Point, spread: number, pairs: number): Path[] {
-  const heading = headingOf(root, tip);
-  const length = Math.min(spread * 1.5, distance(root, tip) * 0.3);
+const RIB_BOW = 0.03;
+const BRANCH_ANGLE = 40;
+
+/** A main vein. Those from the stalk run straight, and those from the midrib arch outward. */
+export const rib = (root: Point, tip: Point): Path =>
+  bowKnots(root, between(root, tip, 0.95), root.y > 0 && tip.x > 0 ? -RIB_BOW : 0);
+
+/** Pairs of small veins off a rib, which go no further aside than `spread` and stop short of the edge. */
+export function branchesOf(knots: Path, spread: number, edge: Path): Path[] {
+  const [root, bend, tip] = knots as [Point, Point, Point];
+  const outline = edge.map(({ x, y }): [number, number] => [x, y]);
+  const isInside = ({ x, y }: Point) => polygonContains(outline, [Math.abs(x), y]);
+  const longest = Math.min(spread * 1.5, distance(root, tip) * 0.3);
   return SIDES.flatMap((side) =>
-    series(pairs, (share) => {
-      const from = between(root, tip, lerp(0.36, 0.76, share) + side * 0.015);
-      return bowKnots(
-        from,
-        step(from, heading + side * 38, length * lerp(1, 0.4, share)),
-        side * 0.08,
-      );
-    }),
+    series(Math.round(1.2 + distance(root, tip) * 3), (share) => {
+      const out = lerp(0.34, 0.8, share) + side * 0.015;
+      const from = between(between(root, bend, out), between(bend, tip, out), out);
+      const heading = headingOf(root, tip) + side * BRANCH_ANGLE;
+      const length = [1, 0.7, 0.45]
+        .map((part) => part * longest * Math.min(1, 0.7 + share))
+        .find((reach) => isInside(step(from, heading, reach + 0.02)));
+      return length ? [bowKnots(from, step(from, heading, length), side * 0.07)] : [];
+    }).flat(),
   );
 }
 
@@ -109,13 +120,10 @@ export function veinsWithin(
         veins: looping(edgeAt, spaced(3, 0.72, 0.86)),
       };
     case 'palmate': {
-      const ends = [0.26, 0.45, 0.66].map((share) => between(ORIGIN, edgeAt(share), 0.9));
+      const ribs = [0.26, 0.45, 0.66].map((share) => rib(ORIGIN, edgeAt(share, 0.96)));
       const branches =
-        prominence < SHOWS.relief ? [] : ends.flatMap((end) => branchesOf(ORIGIN, end, 0.075, 2));
-      return {
-        ribs: ends.map((end) => bowKnots(ORIGIN, end, 0.03)),
-        veins: [...looping(edgeAt, spaced(3, 0.68, 0.85)), ...branches],
-      };
+        prominence < SHOWS.veinlets ? [] : ribs.flatMap((knots) => branchesOf(knots, 0.085, edge));
+      return { ribs, veins: [...looping(edgeAt, spaced(3, 0.68, 0.85)), ...branches] };
     }
   }
 }

@@ -29,7 +29,7 @@ import { usualCount, usualLength, type Sitter } from '../specimen';
 import { stalks } from './stalk';
 
 /** More leaflets than this could not be told apart, even on a leaf that fills the picture. */
-const MOST_LEAFLETS = 560;
+const MOST_LEAFLETS = 500;
 const MOST_FULL_LEAFLETS = 130;
 
 function leafletStations(branch: Path, count: number): Station[] {
@@ -58,7 +58,7 @@ export function bipinnateLeaf(sitter: Sitter, prominence: number): Part {
   const breadth = size / ratioOf(leaf);
 
   const branchLength = Math.max(
-    (count / 2) * breadth * 1.2,
+    (count / 2) * breadth * 1.35,
     length * (pairs === 1 ? 0.68 : pairs < 4 ? 0.42 : 0.3),
   );
   const bare = pairs === 1 ? 1 : clamp(0.9 / pairs, 0.18, 0.45);

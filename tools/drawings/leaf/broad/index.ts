@@ -1,4 +1,4 @@
-import { boundsOf, place, point } from '../../canvas';
+import { boundsOf, place, point, type Part } from '../../canvas';
 import { beside, withCloseUp } from '../beside';
 import { blade } from '../blade';
 import { mitten } from '../blade/mitten';
@@ -10,36 +10,49 @@ import { bipinnateLeaf } from './bipinnate';
 import { palmateLeaf } from './palmate';
 import { pinnateLeaf } from './pinnate';
 import { singleLeaf } from './single';
-import { sprig, type LeafMaker } from './sprig';
+import { sprig, TINY, type LeafMaker } from './sprig';
 
-/** Lengths in inches, below which a leaf is shown in each way. */
-const BELOW = { closeUp: 0.7, anySprig: 1.4, plainSprig: 2.3, shrubSprig: 3.6 };
+/** Lengths in inches below which leaves are shown on a twig. */
+const SPRIG_BELOW = { any: 1.2, unlobed: 2.3, plain: 3.6 };
 const WILLOWY_RATIO = 5;
 const SAMPLE_PROMINENCE = 0.45;
 
-function suitsSprig({ leaf, plant }: Sitter): boolean {
+function suitsSprig(sitter: Sitter): boolean {
+  const { leaf, plant } = sitter;
   const length = usualLength(leaf);
-  if (leaf.type[0] !== 'simple') return length < BELOW.anySprig;
-  if ((leaf.stalk ?? 0) > 0.5) return length < BELOW.anySprig;
+  if (leaf.type[0] !== 'simple' || (leaf.stalk ?? 0) > 0.5) return length < SPRIG_BELOW.any;
+  const isPlain =
+    !secondColor(sitter) || (plant.habit[0] === 'shrub' && leaf.margin[0] === 'entire');
   return (
-    ratioOf(leaf) >= WILLOWY_RATIO ||
-    length < (plant.habit[0] === 'shrub' ? BELOW.shrubSprig : BELOW.plainSprig)
+    ratioOf(leaf) >= WILLOWY_RATIO || length < (isPlain ? SPRIG_BELOW.plain : SPRIG_BELOW.unlobed)
   );
+}
+
+/** Two sprigs of tiny leaves from one fork. */
+function forkedSprig(sitter: Sitter): Part {
+  const branch = (leaves: number, heading: number) =>
+    place(sprig(sitter, singleLeaf, { leaves, prominence: leaves / 14 }), { heading });
+  return [...branch(7, -38), ...branch(12, 14)];
 }
 
 function onTwig(sitter: Sitter, makeLeaf: LeafMaker): Specimen {
   const second = secondColor(sitter);
   const compound = makeLeaf !== singleLeaf;
-  if (compound || usualLength(sitter.leaf) < BELOW.closeUp) {
-    const twig = place(sprig(sitter, makeLeaf, { leaves: compound ? 6 : 13, prominence: 0.9 }), {
-      heading: 8,
-    });
+  if (compound || usualLength(sitter.leaf) < TINY) {
+    const twig = compound
+      ? sprig(sitter, makeLeaf, { leaves: 5, prominence: 0.9 })
+      : forkedSprig(sitter);
     return {
-      part: withCloseUp(twig, makeLeaf(sitter, 0.55), 0.5),
+      part: withCloseUp(twig, makeLeaf(sitter, 0.55), 0.45),
       notes: ['One leaf is enlarged beside the twig.'],
     };
   }
-  const leaves = ratioOf(sitter.leaf) >= WILLOWY_RATIO ? 8 : 5.4;
+  const leaves =
+    ratioOf(sitter.leaf) >= WILLOWY_RATIO
+      ? 8
+      : usualLength(sitter.leaf) < SPRIG_BELOW.unlobed
+        ? 5
+        : 4.5;
   return {
     part: place(sprig(sitter, makeLeaf, { leaves, prominence: 1, turned: second?.color }), {
       heading: 20,
@@ -67,7 +80,7 @@ function withLeaflet(sitter: Sitter, makeLeaf: LeafMaker): Specimen {
   if (!second) return { part: place(whole, { heading: 24 }), notes: ['One whole leaf.'] };
   return {
     part: withCloseUp(
-      place(whole, { heading: 6 }),
+      place(whole, { heading: 12 }),
       blade({ ...sitter, color: second.color }, 0.45),
       0.33,
       38,
@@ -105,7 +118,7 @@ function threeShapes(sitter: Sitter): Specimen {
 const broadleaf = (makeLeaf: LeafMaker, alone: typeof withSmallLeaf): FoliageType => ({
   specimen: (sitter) => (suitsSprig(sitter) ? onTwig : alone)(sitter, makeLeaf),
   sample: (sitter) =>
-    makeLeaf === singleLeaf && usualLength(sitter.leaf) < BELOW.closeUp
+    makeLeaf === singleLeaf && usualLength(sitter.leaf) < TINY
       ? sprig(sitter, makeLeaf, { leaves: 7, prominence: 0.3 })
       : makeLeaf(sitter, SAMPLE_PROMINENCE),
 });

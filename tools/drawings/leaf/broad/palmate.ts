@@ -5,7 +5,8 @@ import { usualCount, usualLength, type Sitter } from '../specimen';
 import { stalks } from './stalk';
 
 const WIDEST_FAN = 128;
-const LEAFLET_STALK = 0.06;
+const LEAFLET_STALK = 0.03;
+const END_LEAFLET_STALK = 0.3;
 
 /** Three or more leaflets from the end of one stalk, in inches. */
 export function palmateLeaf(sitter: Sitter, prominence: number): Part {
@@ -13,15 +14,17 @@ export function palmateLeaf(sitter: Sitter, prominence: number): Part {
   const count = leaf.type[0] === 'trifoliate' ? 3 : usualCount(leaf.leaflets ?? [5, 5]);
   const length = leaf.leaflet_in ?? usualLength(leaf) * 0.6;
   const hub = point(0, clamp(leaf.stalk ?? usualLength(leaf) / length - 1, 0.12, 0.95));
-  const parting = clamp(135 / ratioOf(leaf), 42, 82);
+  const parting = clamp(135 / ratioOf(leaf), count === 3 ? 62 : 42, 78);
   const fan = Math.min(WIDEST_FAN, (parting * (count - 1)) / 2);
 
+  // Three leaflets can be taken for pinnate when the middle one has a stalk of its own.
+  const endStalked = count === 3 && leaf.type.includes('pinnate');
   const leaflets = series(count, (share) => lerp(-1, 1, share))
     .sort((one, other) => Math.abs(other) - Math.abs(one))
     .map((out) => {
       const heading = out * fan + random.jitter(3);
       return {
-        at: step(hub, heading, LEAFLET_STALK),
+        at: step(hub, heading, out === 0 && endStalked ? END_LEAFLET_STALK : LEAFLET_STALK),
         heading,
         scale: 1 - 0.42 * (heading / WIDEST_FAN) ** 2,
       };

@@ -32,11 +32,18 @@ export function pinnateLeaf(sitter: Sitter, prominence: number): Part {
   const size = leaf.leaflet_in ?? usualLength(leaf) / 3;
   const breadth = size / ratioOf(leaf);
 
-  // Where the usual length would pile the leaflets on each other, the leaf is drawn a longer one.
+  // Where the usual length would pile up the leaflets or strand them, the leaf is drawn to suit.
   const bare = pairs === 1 ? 0.7 : clamp(0.85 / pairs, 0.15, 0.4);
-  const lastPair = hasEndLeaflet ? 1 - 0.3 / pairs : 1;
+  const endStalk = Math.min(
+    0.3,
+    Math.max(0.3 / pairs, (breadth * breadth * 2.4) / size / usualLength(leaf)),
+  );
+  const lastPair = hasEndLeaflet ? 1 - endStalk : 1;
   const uncrowded = pairs === 1 ? size * 0.15 : ((pairs - 1) * breadth * 0.98) / (lastPair - bare);
-  const reach = Math.max(usualLength(leaf) - size * (hasEndLeaflet ? 1 : 0.7), uncrowded);
+  const reach = Math.max(
+    Math.min(usualLength(leaf) - size * 0.85, uncrowded * 1.5 + size * 0.5),
+    uncrowded,
+  );
   const rachis = bow(ORIGIN, point(0, reach), -0.035);
   const stationAt = along(rachis);
   const nodes = series(pairs, (share) =>
@@ -49,7 +56,7 @@ export function pinnateLeaf(sitter: Sitter, prominence: number): Part {
       : lerp(0.78, 1.02, Math.sin(Math.PI * lerp(0.05, 0.85, share)));
   const placements: Placement[] = nodes.flatMap(({ at, heading }, index) => {
     const share = pairs === 1 ? 1 : index / (pairs - 1);
-    const spread = lerp(74, hasEndLeaflet ? 58 : 36, share ** 3);
+    const spread = lerp(74, hasEndLeaflet ? 60 : 36, share ** 3);
     return SIDES.map((side) => ({
       at,
       heading: heading + side * spread + random.jitter(3),

@@ -21,7 +21,7 @@ import {
   type Part,
 } from '../../canvas';
 import { SHOWS } from '../blade/half-blade';
-import { has, type Sitter } from '../specimen';
+import { has, usualLength, type Sitter } from '../specimen';
 import { buds, twigs } from '../twig';
 
 export type LeafMaker = (sitter: Sitter, prominence: number) => Part;
@@ -33,6 +33,9 @@ interface SprigPlan {
   /** The color of the lowest leaf, where it differs. */
   turned?: string;
 }
+
+/** In inches. Clustered leaves below this size tuft each node; larger ones crowd the twig's end. */
+export const TINY = 0.7;
 
 /** A leaf's turn from the twig, and its size. */
 type Seat = [turn: number, scale: number];
@@ -50,7 +53,7 @@ function seatsAt(leaf: LeafTraits, node: number, spread: number): Seat[] {
       [spread, 1],
       [-spread, 1],
     ];
-  if (has(leaf, 'clustered'))
+  if (has(leaf, 'clustered') && usualLength(leaf) < TINY)
     return [
       [side * (spread + 32), 0.82],
       [side * (spread - 6), 1],
@@ -72,7 +75,9 @@ export function sprig(
   const gap =
     clamp((right - left) * 1.3, leafLength * 0.42, leafLength * 1.1) *
     (alternate ? 0.3 + perNode * 0.26 : perNode * 0.2 + 0.7);
-  const length = gap * (nodeCount - 1) + leafLength * 0.55;
+  const crowded = has(leaf, 'clustered') && perNode === 1;
+  const bare = leafLength * (crowded ? 0.8 : 0.5);
+  const length = bare + gap * (nodeCount - 1) * (crowded ? 0.42 : 1);
   const spine = bow(ORIGIN, point(0, length), -0.05);
   const stationAt = along(spine);
   const height = length + leafLength * 0.8;
@@ -80,8 +85,12 @@ export function sprig(
   const leafProminence = (prominence * leafLength) / height;
 
   const nodes = series(nodeCount, (share, index) => ({
-    ...stationAt(lerp((leafLength * 0.5) / length, 0.99, share)),
-    seats: seatsAt(leaf, index, lerp(62, alternate ? 24 : 34, share ** 2.5)),
+    ...stationAt(lerp(bare / length, 0.99, share)),
+    seats: seatsAt(
+      leaf,
+      index,
+      crowded ? lerp(104, 6, share) : lerp(62, alternate ? 24 : 34, share ** 2.5),
+    ),
     vigor: lerp(1.03, 0.86, share ** 2),
   }));
   const tones = [shaded(color, 0.1), sunlit(color, 0.06)].map((tone) =>
@@ -102,20 +111,18 @@ export function sprig(
   );
 
   const axils = (turn: number) =>
-    nodes
-      .slice(0, -1)
-      .flatMap(({ at, heading }, index) =>
-        (alternate ? [sideOf(index)] : SIDES).map((side) => ({
-          at,
-          heading: heading + side * turn,
-        })),
-      );
+    nodes.slice(0, -1).flatMap(({ at, heading }, index) =>
+      (alternate ? [sideOf(index)] : SIDES).map((side) => ({
+        at,
+        heading: heading + side * turn,
+      })),
+    );
   const thorns =
     plant.thorns === 'always'
       ? axils(108).map(({ at, heading }) => spike(at, heading, height * 0.1, width * 0.7))
       : [];
   return [
-    ...(leafProminence < SHOWS.teeth ? merge(foliage) : foliage.flat()),
+    ...(leafProminence < SHOWS.teeth ? merge(foliage) : foliage.reverse().flat()),
     solid(thorns, twigColor(sitter), { weight: WEIGHT.fine }),
     buds(sitter, axils(27), width * 1.9),
     ...twigs(sitter, [spine], width),

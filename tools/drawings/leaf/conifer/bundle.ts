@@ -35,11 +35,11 @@ function shoot(sitter: Sitter, needleCount: number): Part {
   const length = usualLength(leaf);
   const count = countOf(sitter);
   // Short needles clothe a length of twig like a bottlebrush; long ones burst from its end.
-  const twigLength = length * clamp(3.6 / length, 0.55, 2.6);
+  const twigLength = length * clamp(3.6 / length, 0.7, 2.6);
   const height = twigLength + length;
   const spine = bow(ORIGIN, point(0, twigLength), -0.04);
   const stationAt = along(spine);
-  const widest = has(leaf, 'drooping') ? 84 : 62;
+  const widest = has(leaf, 'drooping') ? 78 : 56;
   const needles = series(Math.round(needleCount / Math.max(count, 1.6)), (share, index) => {
     const { at, heading } = stationAt(lerp(0.34, 1, share));
     const side = sideOf(index);
@@ -53,7 +53,7 @@ function shoot(sitter: Sitter, needleCount: number): Part {
       longNeedle(
         { at, heading: heading + turn + (splay - 0.5) * (4 + count * 2) },
         own,
-        (height * (count > 3 ? 0.075 : 0.1)) / Math.sqrt(needleCount),
+        (height * (count > 3 ? 0.068 : 0.085)) / Math.sqrt(needleCount),
         bulge,
       ),
     );
@@ -82,7 +82,12 @@ export const bundle: FoliageType = {
   specimen(sitter) {
     const word = COUNT_WORDS[countOf(sitter) - 2];
     return {
-      part: withCloseUp(place(shoot(sitter, 130), { heading: -6 }), oneBundle(sitter), 0.66, 10),
+      part: withCloseUp(
+        place(shoot(sitter, 70 + countOf(sitter) * 10), { heading: -6 }),
+        oneBundle(sitter),
+        0.66,
+        10,
+      ),
       notes: [
         `${word ? `A bundle of ${word} needles` : 'A single needle'} is enlarged beside the twig.`,
       ],

@@ -47,30 +47,30 @@ interface Build {
 }
 
 const CORD: Build = {
-  length: 36,
-  width: 0.82,
-  waist: 0.68,
-  branchGap: 2.5,
-  branchAngle: 37,
-  disorder: 0.3,
+  length: 40,
+  width: 0.86,
+  waist: 0.76,
+  branchGap: 2.25,
+  branchAngle: 31,
+  disorder: 0.22,
   flare: 13,
 };
 const SPRAY: Build = {
-  length: 26,
-  width: 1.05,
-  waist: 0.62,
-  branchGap: 1.75,
-  branchAngle: 44,
+  length: 30,
+  width: 1.08,
+  waist: 0.76,
+  branchGap: 1.8,
+  branchAngle: 38,
   disorder: 0.08,
   flare: 21,
 };
 const AWL: Build = {
-  length: 25,
-  width: 1.15,
-  waist: 0.36,
-  branchGap: 2.7,
-  branchAngle: 36,
-  disorder: 0.25,
+  length: 32,
+  width: 1.25,
+  waist: 0.42,
+  branchGap: 2.9,
+  branchAngle: 32,
+  disorder: 0.2,
   flare: 30,
 };
 
@@ -86,15 +86,15 @@ function branching(
   const spine = bow(at, step(at, heading, length), random.jitter(build.disorder * 0.25), 3);
   if (depth === 0) return [spine];
   const stationAt = along(spine);
-  const count = Math.floor((length * 0.72) / (build.branchGap * (depth > 1 ? 1.25 : 0.85)));
+  const count = Math.floor((length - 3) / (build.branchGap * (depth > 1 ? 1.7 : 1.05)));
   const branches = series(count, (share, index) => {
-    const node = stationAt(lerp(depth > 1 ? 0.16 : 0.28, 0.86, share));
+    const node = stationAt(lerp(depth > 1 ? 0.12 : 0.3, 0.8, share));
     const turn = sideOf(index) * build.branchAngle * (1 + random.jitter(build.disorder * 0.6));
     const own =
-      length * lerp(depth > 1 ? 0.56 : 0.3, 0.15, share) * (1 + random.jitter(build.disorder));
+      length * lerp(depth > 1 ? 0.64 : 0.32, 0.17, share) * (1 + random.jitter(build.disorder));
     return branching(
       { at: node.at, heading: node.heading + turn },
-      Math.max(own, 2),
+      Math.max(own, 2.6),
       depth - 1,
       build,
       sitter,
@@ -108,13 +108,16 @@ function sheath(spine: Path, { width, waist }: Build): { outline: Path; seams: P
   const stationAt = along(spine);
   const count = Math.max(2, Math.round(lengthOf(spine)));
   const joints = series(count, (_, index) => stationAt(index / count));
-  const edge = (turn: number) =>
-    joints.flatMap(({ at, heading }, index) => [
-      ...(index ? [step(step(at, heading, 0.22), heading + turn, width / 2)] : []),
+  const end = stationAt(1);
+  const edge = (turn: number) => [
+    ...joints.flatMap(({ at, heading }, index) => [
+      ...(index ? [step(step(at, heading, 0.55 - waist), heading + turn, width / 2)] : []),
       step(at, heading + turn, (width * waist) / 2),
-    ]);
+    ]),
+    step(step(end.at, end.heading, -0.35), end.heading + turn, (width * waist) / 2),
+  ];
   return {
-    outline: [...edge(-90), stationAt(1).at, ...reversed(edge(90))],
+    outline: [...edge(-90), end.at, ...reversed(edge(90))],
     seams: joints
       .slice(1)
       .map(({ at, heading }) => [
@@ -146,7 +149,7 @@ function frond(sitter: Sitter, build: Build, length: number, seamed: boolean): P
     ];
   };
   const isTwiglet = (spine: Path) => lengthOf(spine) < length * 0.2;
-  const wood = series(5, (share) => along(spines.at(-1) ?? [])(share * 0.5).at);
+  const wood = series(5, (share) => along(spines.at(-1) ?? [])(share * 0.36).at);
   return [
     ...layer(spines.filter(isTwiglet), sunlit(color, 0.12)),
     ...layer(
@@ -195,7 +198,7 @@ const scaly = (build: Build): FoliageType => ({
       notes: ['The tip of a twig is enlarged to show its tiny leaves.'],
     };
   },
-  sample: (sitter) => frond(sitter, build, build.length * 0.6, false),
+  sample: (sitter) => frond(sitter, build, build.length * 0.55, false),
 });
 
 export const scale = scaly(CORD);

@@ -44,9 +44,9 @@ function needlesAlong(
 ): Path[] {
   const stationAt = along(spine);
   const shape = isBlunt(leaf) ? bluntNeedle : sharpNeedle;
-  const width = isSquare(leaf) ? 0.085 : clamp(0.1 / usualLength(leaf), 0.075, 0.19);
+  const width = isSquare(leaf) ? 0.07 : clamp(0.1 / usualLength(leaf), 0.075, 0.19);
   const count = Math.round(
-    lengthOf(spine) * (1 - from) * density * (isRanked(leaf) ? 1.55 / width : 23),
+    lengthOf(spine) * (1 - from) * density * (isRanked(leaf) ? 1.45 / width : 18),
   );
   if (leaf.arrangement[0] === 'whorled') {
     return series(Math.round(count / 8), (share, whorl) => {
@@ -60,8 +60,10 @@ function needlesAlong(
     const { at, heading } = stationAt(lerp(from, 1, share));
     // Needles that stand all round the twig are seen at every angle; ranked ones lie flat.
     const facing =
-      isRanked(leaf) || index % 5 < 3 ? random.between(0.93, 1.05) : random.between(0.2, 0.8);
-    const spread = isRanked(leaf) ? 72 : has(leaf, 'combed') ? 44 : 60;
+      isRanked(leaf) || index % 5 < 3
+        ? random.between(isRanked(leaf) ? 0.95 : 0.82, 1.05)
+        : random.between(0.2, 0.8);
+    const spread = isRanked(leaf) ? 72 : has(leaf, 'combed') ? 48 : 66;
     const turn = sideOf(index) * spread * facing * lerp(1, 0.35, share ** 12);
     return shape(
       { at, heading: heading + turn },
@@ -72,11 +74,11 @@ function needlesAlong(
 }
 
 function branchlet(sitter: Sitter): Part {
-  const length = clamp(5.6 / Math.sqrt(usualLength(sitter.leaf)), 4.4, 7.4);
+  const length = clamp(6 / Math.sqrt(usualLength(sitter.leaf)), 5.2, 7.4);
   const leader = bow(ORIGIN, point(0, length), -0.03);
   const sideTwigs = SIDES.map((side) => {
-    const { at, heading } = along(leader)(0.3 - side * 0.03);
-    return bow(at, step(at, heading + side * 52, length * 0.52), side * 0.05);
+    const { at, heading } = along(leader)(0.34 - side * 0.04);
+    return bow(at, step(at, heading + side * 52, length * (0.53 - side * 0.04)), side * 0.05);
   });
   const needles = [
     ...sideTwigs.flatMap((twig) => needlesAlong(twig, sitter, 0.27, 1)),

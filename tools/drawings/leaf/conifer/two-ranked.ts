@@ -66,7 +66,7 @@ function featheryTwig(sitter: Sitter): Specimen {
   };
 }
 
-const sheds = ({ leaf }: Sitter) => leaf.persistence[0] === 'deciduous';
+const sheds = ({ leaf }: Sitter) => leaf.persistence.includes('deciduous');
 
 export const twoRanked: FoliageType = {
   specimen: (sitter) => (sheds(sitter) ? featheryTwig(sitter) : singleNeedles.specimen(sitter)),

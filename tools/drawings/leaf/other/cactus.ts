@@ -58,8 +58,8 @@ function spineClusters(centers: Point[], length: number, { random }: Sitter): Pa
     return [0, 120, 240].map((heading) => [end(heading), center, end(heading + 60)]);
   });
   return [
-    lines(spines, WOOD.brown, { weight: WEIGHT.outline, opacity: 0.7 }),
-    lines(spines, ACCENT.cream, { weight: WEIGHT.hair }),
+    lines(spines, WOOD.brown, { weight: WEIGHT.bold, opacity: 0.55 }),
+    lines(spines, ACCENT.cream),
     wash(
       centers.map((center) => ellipse(center, length * 0.16, length * 0.16, 4)),
       WOOD['gray-brown'],
@@ -106,7 +106,7 @@ function joint(sitter: Sitter): Part {
       weight: WEIGHT.outline,
       opacity: 0.6,
     }),
-    ...spineClusters(areoles, 0.12, sitter),
+    ...spineClusters(areoles, 0.15, sitter),
   ];
 }
 

@@ -28,7 +28,7 @@ import { withCloseUp } from '../beside';
 import { has, type FoliageType, type Sitter } from '../specimen';
 
 /** In joint lengths. */
-const WIDTH = 0.085;
+const WIDTH = 0.1;
 
 interface Shoot {
   spine: Path;
@@ -37,24 +37,23 @@ interface Shoot {
 
 function shoots({ at, heading }: Station, joints: number, forks: number, sitter: Sitter): Shoot[] {
   const { leaf, random } = sitter;
-  const spine = bow(at, step(at, heading, joints * random.between(0.92, 1.04)), heading / 500, 3);
+  const spine = bow(at, step(at, heading, joints * random.between(0.86, 1.02)), heading / 330, 3);
   const stationAt = along(spine);
   const nodes = series(joints, (_, index) => stationAt(index / joints));
-  const branches = nodes
-    .slice(1, 1 + forks)
-    .flatMap((node, index) =>
-      (leaf.arrangement[0] === 'alternate' ? [sideOf(index)] : SIDES).flatMap((side) =>
-        shoots(
-          {
-            at: node.at,
-            heading: node.heading + side * lerp(33, 17, index / forks) + random.jitter(4),
-          },
-          joints - index - 2,
-          index === 0 && forks > 2 ? 1 : 0,
-          sitter,
-        ),
+  const branches = nodes.slice(1, 1 + forks).flatMap((node, index) =>
+    (leaf.arrangement[0] === 'alternate' ? [sideOf(index)] : SIDES).flatMap((side) =>
+      shoots(
+        {
+          at: node.at,
+          heading:
+            node.heading + side * lerp(forks > 2 ? 22 : 9, 9, index / forks) + random.jitter(3),
+        },
+        joints - index - (forks > 2 ? 1 : 2),
+        index === 0 && forks > 2 ? 1 : 0,
+        sitter,
       ),
-    );
+    ),
+  );
   return [...branches, { spine, nodes }];
 }
 

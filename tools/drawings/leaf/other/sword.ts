@@ -68,20 +68,22 @@ function rosette(sitter: Sitter): Part {
   const { color, random, bark, leaf } = sitter;
   const edge = edgeOf(sitter);
   const count = Math.round(clamp((leaf.ratio ?? 16) * 0.7, 8, 20));
-  const rank = (tone: string, leaves: number, spread: number, scale: number) =>
+  const rank = (tone: string, leaves: number, spread: number, scale: number, height: number) =>
     merge(
       series(leaves, (share) =>
         place(paintSword(edge, tone), {
-          heading: lerp(-spread, spread, share) + random.jitter(3),
-          scale: scale * random.between(0.92, 1.04),
+          at: point(0, height),
+          heading: lerp(-spread, spread, share) + random.jitter(4),
+          scale: scale * random.between(0.9, 1.04),
         }),
       ),
     );
   return [
-    ...stem([point(0, -0.3), ORIGIN], 0.17, 0.16, WOOD[bark.color]),
-    ...rank(shaded(color, 0.25), count + 1, 62, 1),
-    ...rank(color, count, 78, 0.86),
-    ...rank(sunlit(color, 0.22), count - 1, 104, 0.58),
+    ...stem([point(0, -0.5), ORIGIN], 0.17, 0.16, WOOD[bark.color]),
+    ...rank(shaded(color, 0.3), count, 125, 0.6, -0.06),
+    ...rank(shaded(color, 0.15), count, 40, 1, 0.1),
+    ...rank(sunlit(color, 0.05), count - 1, 58, 0.82, 0.02),
+    ...rank(sunlit(color, 0.24), count - 2, 84, 0.6, -0.06),
   ];
 }
 
@@ -91,7 +93,7 @@ export const sword: FoliageType = {
     part: withCloseUp(
       place(rosette(sitter), { scale: usualLength(sitter.leaf) }),
       oneSword(sitter),
-      1.2,
+      1,
       3,
     ),
     notes: ['One leaf is enlarged beside the rosette.'],

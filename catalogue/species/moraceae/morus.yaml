@@ -1,0 +1,54 @@
+shared:
+  leaf: {type: [simple, mitten, palmate-lobed], arrangement: alternate, persistence: deciduous, margin: [toothed, coarse], tip: [taper, acute], veins: three, lobes: [2, 5], lobe_tip: pointed, sinus: 0.5, autumn: yellow}
+  flower: {color: [green, yellow-green], type: catkin, posture: hanging}
+species:
+  - id: 600
+    latin: Morus microphylla
+    name: Texas mulberry
+    other_names: [Littleleaf mulberry, Mountain mulberry, Mexican mulberry]
+    states: AZ NM OK TX
+    frequency: occasional
+    plant: {habit: [shrub, tree], form: open, height_ft: [6, 25], spread: 1, stems: 3}
+    leaf: {length_in: [1, 2.75], outline: [ovate, heart], ratio: 1.45, base: round, stalk: 0.25, color: dark, underside: [hairy, green]}
+    flower: {size_in: 0.6}
+    fruit: {type: aggregate, color: [black, red, purple], size_in: 0.5, ratio: 1.3, cluster: axil}
+    bark: {type: smooth, color: light-gray, twig: tan}
+    account:
+      look_for: Small, toothed, often lobed leaves that are sandpapery on both sides, on a scraggly canyon shrub.
+      description: A mulberry scaled down for dry country, more often a leaning bush than a tree. Lobed and unlobed leaves grow together, with the most deeply cut on young shoots. Birds clear the small crop almost as soon as it colors.
+      size: Usually 6 to 15 ft tall, rarely 25 ft.
+      leaves: Alternate, egg-shaped and 1 to 2¾ in long, dull green, with three veins from the base and a short tail at the tip.
+      flowers: Green to reddish, in catkins about ½ in long in March and April, male and female on separate plants.
+      fruit: A short, beady cluster ½ in long, going from red to black in late spring.
+      bark: Light gray and smooth, shallowly furrowed at the base of old trunks.
+      twigs: Thin and tan, with milky sap.
+      habitat: Limestone hills, canyon bottoms and rocky stream sides, to about 6,500 ft.
+    similar:
+      Morus rubra: A larger tree with hand-sized leaves that are softly hairy beneath.
+      Celtis reticulata: Its rough leaves are never lobed and have few teeth, and its bark is warty.
+  - id: 601
+    latin: Morus rubra
+    name: Red mulberry
+    states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD MI MN MO MS NC NE NJ NY OH OK PA RI SC SD TN TX VA VT WI WV
+    frequency: occasional
+    caution:
+      poison: The unripe fruit and milky sap are mildly poisonous.
+    plant: {habit: tree, form: spreading, height_ft: [20, 65], spread: 0.95, bare_trunk: 0.25}
+    leaf: {length_in: [3, 9], outline: [ovate, heart, round], ratio: 1.3, base: heart, stalk: 0.25, color: dark, underside: hairy}
+    flower: {size_in: 1.5}
+    fruit: {type: aggregate, color: [purple, red, black], size_in: 1.1, ratio: 2.2, cluster: axil, posture: hanging}
+    bark: {type: scaly, color: gray-brown, inner: red-brown, twig: tan}
+    account:
+      look_for: Large, dull, long-tipped leaves, rough above and soft below, some of them lobed like mittens.
+      description: A broad, short-trunked tree scattered through the shade of rich woods. The weedy mulberry of towns and fencerows is usually the Asian white mulberry, which has smaller, glossy, nearly hairless leaves whatever the color of its fruit. The two cross freely, and pure natives are growing scarce in the North.
+      size: Generally 20 to 45 ft tall, reaching 65 ft in southern bottoms.
+      leaves: Alternate, saw-toothed and 3 to 9 in long, with sunken veins. Saplings often have 2 to 5 lobes, and old trees few or none. They turn pale yellow in fall.
+      flowers: Greenish, in drooping catkins 1 to 2 in long that come with the leaves in April and May.
+      fruit: Like a slender blackberry, about 1 in long, darkening from red to purple-black in early summer and drawing crowds of birds.
+      bark: Grayish brown, in long scaly strips that lift at the ends.
+      twigs: Slightly zigzag, with milky sap and shiny, dark-edged bud scales.
+      habitat: Floodplains, coves and moist wooded slopes.
+    similar:
+      Tilia americana: Leaves are smooth on top, lopsided and never lobed, and the sap is clear.
+      Sassafras albidum: Its mitten-shaped leaves are untoothed and aromatic.
+      Ulmus rubra: Its rough leaves are doubly toothed, with straight parallel veins.

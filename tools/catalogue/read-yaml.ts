@@ -4,7 +4,11 @@ import type { z } from 'zod';
 import { ContentError, refuseIfAny } from './content-error';
 
 /** Checks a value against its schema; `where` opens each message. */
-export function conform<T extends z.ZodType>(schema: T, value: unknown, where: string): z.output<T> {
+export function conform<T extends z.ZodType>(
+  schema: T,
+  value: unknown,
+  where: string,
+): z.output<T> {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   throw new ContentError(

@@ -17,7 +17,10 @@ const count = z.int().positive();
 const fraction = z.number().min(0).max(1);
 const range = (item: z.ZodNumber) =>
   z
-    .preprocess((value) => (typeof value === 'number' ? [value, value] : value), z.tuple([item, item]))
+    .preprocess(
+      (value) => (typeof value === 'number' ? [value, value] : value),
+      z.tuple([item, item]),
+    )
     .refine(([least, most]) => least <= most, 'give the smaller number first');
 
 const foliageColor = oneOf('green dark light yellow-green blue-green gray-green blue silver');
@@ -59,7 +62,9 @@ const leaf = z.strictObject({
   persistence: anyOf(oneOf('evergreen deciduous')),
   length_in: range(size).optional(),
   outline: anyOf(
-    oneOf('linear lance oblanceolate oblong elliptic ovate obovate wedge diamond round heart triangle'),
+    oneOf(
+      'linear lance oblanceolate oblong elliptic ovate obovate wedge diamond round heart triangle',
+    ),
   ),
   ratio: size.optional(),
   margin: anyOf(oneOf('entire wavy fine toothed coarse double scalloped spiny')),

@@ -50,7 +50,8 @@ export function traitFaults(record: SpeciesRecord): string[] {
     [fruit.type === 'acorn' && fruit.cup === undefined, 'an acorn needs fruit.cup'],
     [genus === 'Acer' && fruit.type !== 'paired-samara', 'a maple has paired samaras'],
     [
-      ['Acer', 'Fraxinus', 'Aesculus', 'Viburnum'].includes(genus) && leaf.arrangement[0] !== 'opposite',
+      ['Acer', 'Fraxinus', 'Aesculus', 'Viburnum'].includes(genus) &&
+        leaf.arrangement[0] !== 'opposite',
       `${genus} has opposite leaves`,
     ],
     [record.family === 'Pinaceae' && fruit.type !== 'cone', 'the pine family has cones'],

@@ -1,0 +1,79 @@
+import { Mutex } from 'es-toolkit';
+import type { Database } from '../database';
+import { LogError } from './log-error';
+import { MIGRATIONS } from './migrations';
+
+export type LogTask<T> = (db: Database) => Promise<T>;
+
+/** The user's database. Tasks run one at a time, in order; a write happens whole or not at all. */
+export interface Log {
+  read<T>(task: LogTask<T>): Promise<T>;
+  write<T>(task: LogTask<T>): Promise<T>;
+}
+
+// Not withTransactionAsync: on a full disk SQLite rolls back by itself, and that method's own
+// ROLLBACK then fails and hides the cause.
+async function transact<T>(db: Database, task: LogTask<T>): Promise<T> {
+  try {
+    await db.execAsync('BEGIN IMMEDIATE');
+    const result = await task(db);
+    await db.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    if (await db.isInTransactionAsync()) await db.execAsync('ROLLBACK');
+    throw error;
+  }
+}
+
+async function isSound(db: Database): Promise<boolean> {
+  try {
+    const [row] = await db.getAllAsync<{ quick_check: string }>('PRAGMA quick_check(1)', []);
+    return row?.quick_check === 'ok';
+  } catch (error) {
+    if (/not a database|malformed/.test(String(error))) return false;
+    throw error;
+  }
+}
+
+/** Writes nothing until the file is known to be sound and of a version that this app can read. */
+async function prepare(db: Database): Promise<void> {
+  if (!(await isSound(db))) throw new LogError('damaged');
+  const [row] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new LogError('newer');
+
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index < version) continue;
+    await transact(db, () => db.execAsync(`${migration} PRAGMA user_version = ${index + 1};`));
+  }
+  await db.execAsync('PRAGMA foreign_keys = ON');
+}
+
+/** Connects on first use, and tries afresh on each use until it succeeds. */
+export function createLog(open: () => Promise<Database>): Log {
+  const turn = new Mutex();
+  let connection: Database | undefined;
+
+  async function connect(): Promise<Database> {
+    const db = await open();
+    try {
+      await prepare(db);
+      return db;
+    } catch (error) {
+      await db.closeAsync();
+      throw error;
+    }
+  }
+
+  async function inTurn<T>(task: LogTask<T>): Promise<T> {
+    await turn.acquire();
+    try {
+      connection ??= await connect();
+      return await task(connection);
+    } finally {
+      turn.release();
+    }
+  }
+
+  return { read: inTurn, write: (task) => inTurn((db) => transact(db, task)) };
+}

@@ -1,0 +1,28 @@
+import { Image, type ImageStyle } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import { useServices } from '~/stores/app';
+
+interface Props {
+  /** A path under assets/. */
+  file: string;
+  fit?: 'contain' | 'cover';
+  style?: ImageStyle;
+}
+
+/** Every photo, drawing and key icon. It fills its parent, whose text names it. */
+export function Picture({ file, fit = 'contain', style }: Props) {
+  const { pictureSource } = useServices();
+  return (
+    <Image
+      accessibilityLabel=""
+      source={pictureSource(file)}
+      // Blanks a recycled cell, which would otherwise show the last species until this one loads.
+      recyclingKey={file}
+      contentFit={fit}
+      // Bundled files are on the disk already.
+      cachePolicy="memory"
+      draggable={false}
+      style={style ?? StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { View } from 'react-native';
+import { t } from '~/i18n';
+import type { Species } from '~/lib/species';
+import type { SpeciesRow } from '~/lib/species-rows';
+import { useChosenState } from '~/stores/settings';
+import { LongList, type LongListProps } from '../layout/LongList';
+import { GRID_GAP } from '../layout/measures';
+import { Chip } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { CardSlice } from '../ui/Card';
+import { EmptyMessage } from '../ui/EmptyState';
+import { Tappable } from '../ui/Tappable';
+import { GroupLabel, Text } from '../ui/Text';
+import { FamilyHeader } from './FamilyHeader';
+import { SpeciesSummary, TouchWarning } from './SpeciesSummary';
+import { SpeciesTile, useGalleryGrid } from './SpeciesTile';
+import { useStateName } from './StateChip';
+
+interface Actions {
+  onChoose: (species: Species) => void;
+  onShowAllStates?: () => void;
+}
+
+function TileRow({ species, onChoose }: Actions & { species: Species[] }) {
+  const { cellWidth } = useGalleryGrid();
+  return (
+    <View className="flex-row" style={{ gap: GRID_GAP, paddingBottom: GRID_GAP }}>
+      {species.map((one, column) => (
+        // Keyed by column, so that a recycled row keeps its views.
+        <SpeciesTile key={column} species={one} width={cellWidth} onPress={onChoose} />
+      ))}
+    </View>
+  );
+}
+
+function HiddenByState({ count, onShow }: { count: number; onShow?: () => void }) {
+  const state = useStateName(useChosenState());
+  return (
+    <Callout tone="accent" icon="location-outline" message={t('search.hidden', { count, state })}>
+      <Chip label={t('search.showAllStates')} onPress={onShow} />
+    </Callout>
+  );
+}
+
+function Row({ row, onChoose, onShowAllStates }: Actions & { row: SpeciesRow }) {
+  switch (row.kind) {
+    case 'tiles':
+      return <TileRow species={row.species} onChoose={onChoose} />;
+    case 'species':
+      return (
+        <CardSlice first={row.first} last={row.last}>
+          <Tappable testID="species" onPress={() => onChoose(row.species)}>
+            <SpeciesSummary speciesId={row.species.id}>
+              {row.via && <Text tone="accent">{t('search.alsoCalled', { name: row.via })}</Text>}
+              {row.species.harmsOnTouch && <TouchWarning />}
+            </SpeciesSummary>
+          </Tappable>
+        </CardSlice>
+      );
+    case 'family':
+      return <FamilyHeader {...row} />;
+    case 'letter':
+      return <GroupLabel className="py-2">{row.letter}</GroupLabel>;
+    case 'frequency':
+      return <GroupLabel className="py-2">{t(`species.frequency.${row.frequency}`)}</GroupLabel>;
+    case 'byOtherName':
+    case 'nearMisses':
+      return <GroupLabel className="py-2">{t(`search.${row.kind}`)}</GroupLabel>;
+    case 'hidden':
+      return <HiddenByState count={row.count} onShow={onShowAllStates} />;
+    case 'nothing':
+      return (
+        <EmptyMessage icon="search" title={t('search.nothing')} hint={t('search.nothingHint')} />
+      );
+  }
+}
+
+const kindOf = (row: SpeciesRow) => row.kind;
+
+export function SpeciesList({
+  onChoose,
+  onShowAllStates,
+  ...list
+}: Actions & Omit<LongListProps<SpeciesRow>, 'renderItem'>) {
+  return (
+    <LongList
+      testID="species-list"
+      getItemType={kindOf}
+      renderItem={({ item }) => (
+        <Row row={item} onChoose={onChoose} onShowAllStates={onShowAllStates} />
+      )}
+      {...list}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { t } from '~/i18n';
+import { drawingFile } from '~/lib/pictures';
+import type { Species } from '~/lib/species';
+import { WIDEST_NAME } from '~/lib/word-width';
+import { useTheme } from '~/theme/ThemeProvider';
+import { gridOf, GUTTER } from '../layout/measures';
+import { Badge } from '../ui/Badge';
+import { CARD } from '../ui/Card';
+import { Tappable } from '../ui/Tappable';
+import { Names } from './Names';
+import { Picture } from './Picture';
+import { TouchWarning } from './SpeciesSummary';
+
+/** A tile's border, and the padding before its names. */
+const TRIM = 12;
+const TALLEST_PICTURE = 220;
+const INSET_SHARE = 0.38;
+const MOST_COLUMNS = 6;
+
+export function useGalleryGrid() {
+  const { width, em } = useTheme();
+  return gridOf(width - 2 * GUTTER, WIDEST_NAME * em + TRIM, 1, MOST_COLUMNS);
+}
+
+interface Props {
+  species: Species;
+  width: number;
+  onPress: (species: Species) => void;
+}
+
+export function SpeciesTile({ species, width, onPress }: Props) {
+  const height = Math.min(width, TALLEST_PICTURE);
+  const inset = Math.round(Math.min(width * INSET_SHARE, height / 2));
+  return (
+    <Tappable testID="species" className={CARD} style={{ width }} onPress={() => onPress(species)}>
+      <View className="bg-paper" style={{ height }}>
+        <Picture
+          file={species.habitPhoto ?? drawingFile(species.id, 'habit')}
+          fit={species.habitPhoto ? 'cover' : 'contain'}
+        />
+        <View
+          className="absolute bottom-1.5 right-1.5 overflow-hidden rounded-full border-2 border-card bg-paper p-1"
+          style={{ width: inset, height: inset }}
+        >
+          <Picture file={drawingFile(species.id, 'leaf')} style={{ flex: 1 }} />
+        </View>
+        {species.rare && (
+          <Badge tone="warning" label={t('species.rare')} className="absolute left-1.5 top-1.5" />
+        )}
+      </View>
+      <View className="py-2 pl-2.5">
+        <Names of={species} />
+        {species.harmsOnTouch && <TouchWarning />}
+      </View>
+    </Tappable>
+  );
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { Header } from '~/components/layout/Header';
+import { useColumn } from '~/components/layout/measures';
+import { Screen } from '~/components/layout/Screen';
+import { SearchField } from '~/components/species/SearchField';
+import { StateChip } from '~/components/species/StateChip';
+import { Segmented } from '~/components/ui/Segmented';
+import { t } from '~/i18n';
+import { GUIDE_VIEWS, setGuideQuery, setGuideView, useGuide } from '~/stores/guide';
+import { useChosenState } from '~/stores/settings';
+import { GuideList } from './GuideList';
+import { useGuideRows } from './use-guide-rows';
+
+export function GuideScreen() {
+  const { view, query } = useGuide();
+  const { rows, count } = useGuideRows();
+  const state = useChosenState();
+  const { margin } = useColumn();
+
+  return (
+    <Screen
+      header={
+        <Header title={t('tabs.Guide')}>
+          <StateChip state={state} />
+        </Header>
+      }
+      dock={<SearchField query={query} onChange={setGuideQuery} count={count} />}
+    >
+      <View className="pb-2.5" style={{ paddingHorizontal: margin }}>
+        <Segmented
+          label={t('guide.view')}
+          values={GUIDE_VIEWS}
+          labelOf={(value) => t(`guide.views.${value}`)}
+          chosen={view}
+          onChoose={setGuideView}
+        />
+      </View>
+      <GuideList rows={rows} />
+    </Screen>
+  );
+}

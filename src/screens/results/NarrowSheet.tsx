@@ -1,0 +1,26 @@
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { FurtherQuestions } from '~/components/key/FurtherQuestions';
+import { MatchCounter } from '~/components/key/MatchCounter';
+import { GUTTER, useColumn } from '~/components/layout/measures';
+import { useKeyMatches } from '~/stores/key';
+import { closeSheet } from '~/stores/sheet';
+
+export function NarrowSheet() {
+  const { matches } = useKeyMatches();
+  const { margin } = useColumn();
+  const page = useRef<ScrollView>(null);
+  return (
+    <>
+      <ScrollView
+        ref={page}
+        contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: GUTTER }}
+      >
+        <FurtherQuestions onPickQuestion={() => page.current?.scrollTo({ y: 0 })} />
+      </ScrollView>
+      <View className="border-t border-line bg-card py-2.5" style={{ paddingHorizontal: margin }}>
+        <MatchCounter count={matches.length} onShow={closeSheet} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { LongList } from '~/components/layout/LongList';
+import { useOpenEditor } from '~/components/sightings/use-open-editor';
+import { Button } from '~/components/ui/Button';
+import { CardSlice } from '~/components/ui/Card';
+import { EmptyState, ErrorState } from '~/components/ui/EmptyState';
+import { GroupLabel } from '~/components/ui/Text';
+import { t } from '~/i18n';
+import { useSettings } from '~/stores/settings';
+import { filterSightings, NO_FILTER, useSightings, useSightingView } from '~/stores/sightings';
+import { SightingRow } from './SightingRow';
+
+/** Rows read at first. The number doubles each time the end comes near. */
+const FIRST_ROWS = 60;
+
+function NoSightings({ filtered }: { filtered: boolean }) {
+  const navigation = useNavigation();
+  return filtered ? (
+    <EmptyState icon="funnel-outline" title={t('sightings.noneMatch')}>
+      <Button label={t('sightings.showAll')} onPress={() => filterSightings(NO_FILTER)} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="journal-outline" title={t('sightings.empty')} hint={t('sightings.emptyHint')}>
+      <Button
+        label={t('common.openGuide')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Guide' })}
+      />
+    </EmptyState>
+  );
+}
+
+export function SightingList() {
+  const { filter, sort } = useSightingView();
+  const subject = `${sort} ${filter.listId} ${filter.speciesId}`;
+  const [reach, setReach] = useState({ subject, rows: FIRST_ROWS });
+  const focused = useIsFocused();
+  const { data, error, refetch } = useSightings(
+    reach.subject === subject ? reach.rows : FIRST_ROWS,
+    focused,
+  );
+  const nudge = useSettings((settings) => settings.swipe_hint === 'due') && focused;
+  const { editSighting } = useOpenEditor();
+
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!data) return null;
+  const { sightings, total } = data;
+  if (total === 0)
+    return <NoSightings filtered={filter.listId !== null || filter.speciesId !== null} />;
+
+  return (
+    <LongList
+      testID="sighting-list"
+      data={sightings}
+      subject={subject}
+      onEndReachedThreshold={2}
+      onEndReached={() =>
+        sightings.length < total && setReach({ subject, rows: sightings.length * 2 })
+      }
+      ListHeaderComponent={
+        <GroupLabel aria-live="polite" className="pb-2">
+          {t('sightings.count', { count: total })}
+        </GroupLabel>
+      }
+      renderItem={({ item, index }) => (
+        <CardSlice first={index === 0} last={index === total - 1}>
+          <SightingRow sighting={item} nudge={nudge && index === 0} onOpen={editSighting} />
+        </CardSlice>
+      )}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useColumn } from '~/components/layout/measures';
+import { inOrder, useTitleFace } from '~/components/species/Names';
+import { Badge } from '~/components/ui/Badge';
+import { Callout } from '~/components/ui/Callout';
+import { FittedHeading } from '~/components/ui/FittedHeading';
+import { Tappable } from '~/components/ui/Tappable';
+import { Text } from '~/components/ui/Text';
+import { t } from '~/i18n';
+import type { Species, SpeciesDetail } from '~/lib/species';
+import { useCatalogue } from '~/stores/app';
+import { revealFamily } from '~/stores/guide';
+import { useNameOrder } from '~/stores/settings';
+
+export function SpeciesTitle({ species }: { species: Species }) {
+  const navigation = useNavigation();
+  const order = useNameOrder();
+  const face = useTitleFace();
+  const { columnWidth } = useColumn();
+  const family = useCatalogue().families.get(species.family);
+  const [first, second] = inOrder(species, order);
+
+  const openFamily = () => {
+    revealFamily(species.family);
+    navigation.navigate('Tabs', { screen: 'Guide' }, { pop: true });
+  };
+
+  return (
+    <View className="-mb-1.5">
+      <FittedHeading testID="species-title" size="title" face={face} room={columnWidth}>
+        {first}
+      </FittedHeading>
+      <Text face={order === 'latin' ? 'regular' : 'latin'} size="heading" tone="muted">
+        {second}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        {family && (
+          <Tappable role="link" className="max-w-full justify-center py-1.5" onPress={openFamily}>
+            <Badge label={inOrder(family, order).join(' · ')} />
+          </Tappable>
+        )}
+        <Badge
+          tone={species.rare ? 'warning' : 'muted'}
+          label={species.rare ? t('species.rare') : t(`species.frequency.${species.frequency}`)}
+          className="my-1.5"
+        />
+      </View>
+    </View>
+  );
+}
+
+export function Cautions({ caution: { touch, poison } }: Pick<SpeciesDetail, 'caution'>) {
+  return (
+    <>
+      {touch && (
+        <Callout tone="danger" icon="warning" title={t('species.caution.touch')} message={touch} />
+      )}
+      {poison && (
+        <Callout
+          tone="warning"
+          icon="alert-circle"
+          title={t('species.caution.poison')}
+          message={poison}
+        />
+      )}
+    </>
+  );
+}

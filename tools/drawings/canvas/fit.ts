@@ -43,7 +43,11 @@ export function fit(part: Part, framing: Framing = {}): Fitted {
     withinCircle ? CIRCLE_RADIUS / reachFrom(center, part) : Infinity,
   );
   const middle = FRAME * (1 - foot) - (grounded ? (top - bottom) * scale : room.height) / 2;
-  const toFrame = ({ x, y, sharp }: Point) =>
-    point(FRAME / 2 + (x - center.x) * scale, middle - (y - center.y) * scale, sharp);
+  const half = FRAME / 2;
+  const toFrame = ({ x, y, sharp }: Point) => ({
+    x: half + (x - center.x) * scale,
+    y: middle - (y - center.y) * scale,
+    sharp,
+  });
   return { part: warp(part, toFrame), scale };
 }

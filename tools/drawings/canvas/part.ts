@@ -1,4 +1,4 @@
-import { boxOf, ORIGIN, point, radians, type Box, type Path, type Point } from './geometry';
+import { boxOf, ORIGIN, radians, type Box, type Path, type Point } from './geometry';
 
 /** Evenly spaced colors along an axis, or else across each mark from upper left to lower right. */
 export interface Gradient {
@@ -37,7 +37,7 @@ export interface Placement {
 export function warp(part: Part, move: (at: Point) => Point): Part {
   const moveKeepingCorner = (at: Point) => {
     const moved = move(at);
-    return at.sharp && !moved.sharp ? point(moved.x, moved.y, true) : moved;
+    return at.sharp && !moved.sharp ? { x: moved.x, y: moved.y, sharp: true } : moved;
   };
   return part.map((mark) => {
     const paths = mark.paths.map((path) => path.map(moveKeepingCorner));
@@ -51,8 +51,11 @@ export function warp(part: Part, move: (at: Point) => Point): Part {
 export function placing({ at = ORIGIN, heading = 0, scale = 1, squeeze = 1 }: Placement) {
   const sin = Math.sin(radians(heading)) * scale;
   const cos = Math.cos(radians(heading)) * scale;
-  return ({ x, y, sharp }: Point): Point =>
-    point(at.x + x * squeeze * cos + y * sin, at.y - x * squeeze * sin + y * cos, sharp);
+  return ({ x, y, sharp }: Point): Point => ({
+    x: at.x + x * squeeze * cos + y * sin,
+    y: at.y - x * squeeze * sin + y * cos,
+    sharp,
+  });
 }
 
 /** Sets down a part that was built with its base at the origin, pointing up. */

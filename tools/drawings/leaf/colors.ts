@@ -3,6 +3,8 @@ import { ACCENT, mix, WOOD } from '../canvas';
 import { has, type Sitter } from './specimen';
 
 export const WAX = '#dfe8dc';
+/** The pink of petals is too pale for a leaf. */
+const FALL_PINK = '#d9766c';
 const STALK = '#b5ad5e';
 
 const UNDERSIDES: Partial<Record<LeafTraits['underside'][number], [tint: string, share: number]>> =
@@ -23,9 +25,13 @@ export interface SecondColor {
 
 /** The color most worth a second leaf: a striking underside, else the fall, else a pale underside. */
 export function secondColor({ leaf, color }: Sitter): SecondColor | undefined {
-  const [surface = 'green'] = leaf.underside;
+  const [usual = 'green', next] = leaf.underside;
+  const surface = usual === 'pale' && next === 'white-felt' ? next : usual;
   const tint = UNDERSIDES[surface];
   const underside = tint && { color: mix(color, ...tint), shows: 'the underside' };
-  const fall = leaf.autumn && { color: ACCENT[leaf.autumn], shows: 'fall color' };
+  const fall = leaf.autumn && {
+    color: leaf.autumn === 'pink' ? FALL_PINK : ACCENT[leaf.autumn],
+    shows: 'fall color',
+  };
   return surface === 'pale' ? (fall ?? underside) : (underside ?? fall);
 }

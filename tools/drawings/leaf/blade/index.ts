@@ -1,5 +1,5 @@
 import type { LeafType } from '../../../catalogue/traits';
-import { point, warp, type Part } from '../../canvas';
+import { warp, type Part } from '../../canvas';
 import type { Sitter } from '../specimen';
 import type { Cut, HalfBlade } from './half-blade';
 import { thumbed } from './mitten';
@@ -32,7 +32,8 @@ export function blade(
   const { leaf, random } = sitter;
   const half = (side: number) => cutter({ leaf, random, side, prominence });
   const sway = random.jitter(SWAY);
-  return warp(paintBlade(half(-1), half(1), sitter, prominence), ({ x, y }) =>
-    point(x + sway * y * y, y),
-  );
+  return warp(paintBlade(half(-1), half(1), sitter, prominence), ({ x, y }) => ({
+    x: x + sway * y * y,
+    y,
+  }));
 }

@@ -68,6 +68,13 @@ const TOOTHINGS: Record<Exclude<LeafTraits['margin'][number], 'entire'>, Toothin
   },
 };
 
+/** The other margins that an observer might name tell how large and few the teeth are. */
+function boldnessOf([margin, ...others]: LeafTraits['margin']): number {
+  if (margin === 'scalloped' && others.includes('coarse'))
+    return others.includes('wavy') ? 2 : 1.35;
+  return margin === 'coarse' && others[0] === 'entire' ? 1.5 : 1;
+}
+
 /** Cuts the recorded margin into the stretch of an edge between two shares of its length. */
 export function toothed(
   edge: Path,
@@ -77,11 +84,13 @@ export function toothed(
 ): Path {
   const [margin = 'entire'] = leaf.margin;
   if (margin === 'entire' || prominence < SHOWS.teeth) return edge;
-  const { frequency, height, tooth } = TOOTHINGS[margin];
+  const { tooth, ...usual } = TOOTHINGS[margin];
+  const boldness = boldnessOf(leaf.margin);
+  const [frequency, height] = [usual.frequency / boldness, usual.height * boldness];
   // On a small blade the finest teeth would blur into the outline, so there are fewer, larger ones.
-  const visibleFrequency = Math.min(frequency, prominence * 60);
+  const visibleFrequency = Math.min(frequency, prominence * 55);
   const narrowing = clamp(2.6 / ratioOf(leaf), 0.35, 1);
-  const size = height * narrowing * Math.sqrt(frequency / visibleFrequency);
+  const size = height * narrowing * (frequency / visibleFrequency) ** 0.6;
   const count = Math.max(1, Math.round(lengthOf(edge) * (to - from) * visibleFrequency));
   const stationAt = along(edge);
 

@@ -17,7 +17,7 @@ const OUTLINES: Record<LeafTraits['outline'][number], Outline> = {
   linear: { ratio: 9, widest: [0.28, 0.68], base: 'wedge' },
   lance: { ratio: 4, widest: [0.33, 0.33], base: 'wedge' },
   oblanceolate: { ratio: 3.6, widest: [0.69, 0.69], base: 'wedge' },
-  oblong: { ratio: 2.6, widest: [0.34, 0.62], base: 'round' },
+  oblong: { ratio: 2.6, widest: [0.4, 0.52], base: 'round', fullness: 1.25 },
   elliptic: { ratio: 2, widest: [0.49, 0.49], base: 'wedge' },
   ovate: { ratio: 1.65, widest: [0.36, 0.36], base: 'round' },
   obovate: { ratio: 1.8, widest: [0.64, 0.64], base: 'wedge' },

@@ -26,6 +26,7 @@ import {
 import { has, type Sitter } from '../specimen';
 import { SHOWS, type HalfBlade } from './half-blade';
 import { ratioOf } from './outline';
+import { hasFaintVeins } from './veins';
 
 const VEIN = '#f0eeb8';
 const GLOSS = '#f4fbf0';
@@ -108,7 +109,7 @@ export function paintBlade(
       SHOWS.veins,
       lines(veins, veinColor, {
         rounded: true,
-        opacity: 0.7,
+        opacity: hasFaintVeins(leaf) ? 0.18 : 0.7,
         weight: large ? WEIGHT.outline : WEIGHT.fine,
       }),
       wash(

@@ -16,9 +16,11 @@ import type { Cut, HalfBlade } from './half-blade';
 import { ANTLERED, BRISTLED, FINGER, PADDLE, POINT, type LobeShape } from './lobe-shapes';
 import { lobed, type Lobe } from './lobes';
 import { baseOf, outlineOf, ratioOf, smoothEdge } from './outline';
+import { threadlike } from './threadlike';
 
 const DEEP = 0.62;
-const DEEPEST = 0.8;
+const VERY_DEEP = 0.8;
+const TO_THE_MIDRIB = 0.9;
 /** The heading on which the edge leaves the stalk. */
 const LEAVING = { wedge: 36, round: 76, oblique: 76, flat: 84, heart: 125, eared: 110 };
 
@@ -60,7 +62,7 @@ function evenRungs(pairs: number, lowWaisted: boolean): Rung[] {
 function planOf(leaf: LeafTraits): { rungs: Rung[]; shape: LobeShape } {
   const { lobes = [7, 7], sinus = 0.4, lobe_tip, margin } = leaf;
   // The deepest sinuses need room, so between two counts they take the smaller.
-  const settle = sinus > DEEPEST ? Math.floor : Math.round;
+  const settle = sinus > VERY_DEEP ? Math.floor : Math.round;
   const pairs = clamp(settle((usual(lobes) - 1) / 2), 1, 9);
   const rungs = evenRungs(pairs, outlineOf(leaf).widest[0] < 0.4);
   if (lobe_tip[0] === 'bristle')
@@ -93,6 +95,7 @@ function baseEdge(leaf: LeafTraits, { root, tip, shape }: Lobe): Path {
 /** Lobes along a midrib, as on an oak or a hawthorn. Their tips touch the recorded outline. */
 export function pinnateLobed(cut: Cut): HalfBlade {
   const { leaf, random, side } = cut;
+  if ((leaf.sinus ?? 0) > TO_THE_MIDRIB) return threadlike(cut);
   const { rungs, shape } = planOf(leaf);
   const envelope = smoothEdge(leaf, side, shape === POINT ? 'acute' : 'round');
   const widthAt = (height: number) => (envelope.find(({ y }) => y >= height) ?? ORIGIN).x;

@@ -27,7 +27,7 @@ export function tipLobed(cut: Cut): HalfBlade {
   const bulge = shape === POINT ? -0.02 : (halfWidth * 0.42) / pairs;
   const base = bezier(
     ORIGIN,
-    point(halfWidth * lerp(0.42, 0, sinus), shoulder * (baseOf(leaf) === 'wedge' ? 0.5 : 0.04)),
+    point(halfWidth * lerp(0.42, 0, sinus), shoulder * (baseOf(leaf) === 'wedge' ? 0.5 : 0.3)),
     point(end.x + bulge, end.y - Math.abs(bulge) * 1.5),
     end,
   );

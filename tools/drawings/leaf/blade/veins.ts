@@ -49,6 +49,9 @@ function arching(edgeAt: EdgeAt, root: Point, from: number, to: number, outward:
   ];
 }
 
+export const hasFaintVeins = (leaf: Cut['leaf']): boolean =>
+  leaf.veins ? leaf.veins === 'faint' : has(leaf, 'fleshy');
+
 const RIB_BOW = 0.03;
 const BRANCH_ANGLE = 40;
 
@@ -91,11 +94,11 @@ export function veinsWithin(
       (share) => lerp(from, to, share) + (side * 0.12) / count,
     );
 
-  switch (leaf.veins ?? (has(leaf, 'fleshy') ? 'faint' : 'looping')) {
-    case 'faint':
-      return { ribs: [], veins: [] };
+  if (hasFaintVeins(leaf) && prominence < SHOWS.veinlets) return { ribs: [], veins: [] };
+  switch (leaf.veins ?? 'looping') {
     case 'straight':
       return { ribs: [], veins: straight(edgeAt, spaced(11, 0.22, 0.9)) };
+    case 'faint':
     case 'looping':
       return {
         ribs: [],

@@ -31,14 +31,18 @@ import { stalks } from './stalk';
 /** More leaflets than this could not be told apart, even on a leaf that fills the picture. */
 const MOST_LEAFLETS = 500;
 const MOST_FULL_LEAFLETS = 130;
+const BARE_BRANCH = 0.14;
 
 function leafletStations(branch: Path, count: number): Station[] {
   const stationAt = along(branch);
   const pairs = Math.max(1, Math.floor(count / 2));
   const paired = series(pairs, (_, index) => {
     const share = (index + 1) / pairs;
-    const { at, heading } = stationAt(lerp(0.1, count % 2 ? 0.94 : 1, share));
-    return SIDES.map((side) => ({ at, heading: heading + side * lerp(68, 46, share ** 6) }));
+    const { at, heading } = stationAt(lerp(BARE_BRANCH, count % 2 ? 1 - 0.5 / pairs : 1, share));
+    return SIDES.map((side) => ({
+      at,
+      heading: heading + side * lerp(68, count % 2 ? 62 : 42, share ** 6),
+    }));
   });
   return [...paired.flat(), ...(count % 2 ? [stationAt(1)] : [])];
 }
@@ -47,7 +51,7 @@ function leafletStations(branch: Path, count: number): Station[] {
 export function bipinnateLeaf(sitter: Sitter, prominence: number): Part {
   const { leaf, color } = sitter;
   const branchCount = usualCount(leaf.pinnae ?? [6, 6]);
-  const pairs = clamp(Math.floor(branchCount / 2), 1, Math.ceil(12 * prominence));
+  const pairs = clamp(Math.floor(branchCount / 2), 1, Math.max(2, Math.ceil(12 * prominence)));
   const recorded = usualCount(leaf.leaflets ?? [12, 12]);
   const count = Math.min(
     recorded,
@@ -58,17 +62,20 @@ export function bipinnateLeaf(sitter: Sitter, prominence: number): Part {
   const breadth = size / ratioOf(leaf);
 
   const branchLength = Math.max(
-    (count / 2) * breadth * 1.35,
-    length * (pairs === 1 ? 0.68 : pairs < 4 ? 0.42 : 0.3),
+    (count / 2) * breadth * (count > 2 ? 1.5 : 0.6),
+    length * (count === 2 ? 0.2 : pairs === 1 ? 0.68 : pairs < 4 ? 0.42 : 0.3),
   );
   const bare = pairs === 1 ? 1 : clamp(0.9 / pairs, 0.18, 0.45);
-  const uncrowded = pairs === 1 ? length * 0.25 : ((pairs - 1) * size * 1.9) / (1 - bare);
+  const uncrowded = pairs === 1 ? length * 0.25 : ((pairs - 1) * size * 2.1) / (1 - bare);
   const reach = Math.max(length - branchLength * 0.9, uncrowded);
   const rachis = bow(ORIGIN, point(0, reach), -0.03);
   const stationAt = along(rachis);
   const branches = series(pairs, (share) => {
     const { at, heading } = stationAt(lerp(bare, 1, share));
-    const spread = pairs === 1 ? 27 : lerp(70, branchCount % 2 ? 52 : 28, share ** 3);
+    const spread =
+      pairs === 1
+        ? lerp(26, 56, Math.min(1, size / branchLength))
+        : lerp(76, branchCount % 2 ? 56 : 32, share ** 3);
     const own = branchLength * lerp(0.82, 1, Math.sin(Math.PI * share * 0.8));
     return SIDES.map((side) => bow(at, step(at, heading + side * spread, own), -side * 0.04, 3));
   }).flat();

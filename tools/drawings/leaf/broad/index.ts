@@ -5,15 +5,17 @@ import { mitten } from '../blade/mitten';
 import { ratioOf } from '../blade/outline';
 import { unlobed } from '../blade/unlobed';
 import { secondColor } from '../colors';
-import { usualLength, type FoliageType, type Sitter, type Specimen } from '../specimen';
+import { has, usualLength, type FoliageType, type Sitter, type Specimen } from '../specimen';
 import { bipinnateLeaf } from './bipinnate';
 import { palmateLeaf } from './palmate';
 import { pinnateLeaf } from './pinnate';
 import { singleLeaf } from './single';
-import { sprig, TINY, type LeafMaker } from './sprig';
+import { sprig, type LeafMaker } from './sprig';
 
 /** Lengths in inches below which leaves are shown on a twig. */
 const SPRIG_BELOW = { any: 1.2, unlobed: 2.3, plain: 3.6 };
+/** In inches. A smaller leaf needs a close-up. */
+const TINY = 0.7;
 const WILLOWY_RATIO = 5;
 const SAMPLE_PROMINENCE = 0.45;
 
@@ -21,8 +23,10 @@ function suitsSprig(sitter: Sitter): boolean {
   const { leaf, plant } = sitter;
   const length = usualLength(leaf);
   if (leaf.type[0] !== 'simple' || (leaf.stalk ?? 0) > 0.5) return length < SPRIG_BELOW.any;
+  const isShrub = plant.habit[0] === 'shrub';
+  if (isShrub && has(leaf, 'clustered')) return true;
   const isPlain =
-    !secondColor(sitter) || (plant.habit[0] === 'shrub' && leaf.margin[0] === 'entire');
+    !secondColor(sitter) || (isShrub && leaf.margin[0] === 'entire' && leaf.veins !== 'palmate');
   return (
     ratioOf(leaf) >= WILLOWY_RATIO || length < (isPlain ? SPRIG_BELOW.plain : SPRIG_BELOW.unlobed)
   );
@@ -30,9 +34,12 @@ function suitsSprig(sitter: Sitter): boolean {
 
 /** Two sprigs of tiny leaves from one fork. */
 function forkedSprig(sitter: Sitter): Part {
-  const branch = (leaves: number, heading: number) =>
-    place(sprig(sitter, singleLeaf, { leaves, prominence: leaves / 14 }), { heading });
-  return [...branch(7, -38), ...branch(12, 14)];
+  const branch = (leaves: number) => sprig(sitter, singleLeaf, { leaves, prominence: leaves / 13 });
+  const main = branch(11);
+  const fork = point(0, boundsOf(main).top * 0.035);
+  return place([...place(branch(6), { at: fork, heading: -62, scale: 0.9 }), ...main], {
+    heading: 16,
+  });
 }
 
 function onTwig(sitter: Sitter, makeLeaf: LeafMaker): Specimen {
@@ -119,7 +126,7 @@ const broadleaf = (makeLeaf: LeafMaker, alone: typeof withSmallLeaf): FoliageTyp
   specimen: (sitter) => (suitsSprig(sitter) ? onTwig : alone)(sitter, makeLeaf),
   sample: (sitter) =>
     makeLeaf === singleLeaf && usualLength(sitter.leaf) < TINY
-      ? sprig(sitter, makeLeaf, { leaves: 7, prominence: 0.3 })
+      ? sprig(sitter, makeLeaf, { leaves: 7, prominence: 0.26 })
       : makeLeaf(sitter, SAMPLE_PROMINENCE),
 });
 

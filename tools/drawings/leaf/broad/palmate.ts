@@ -6,7 +6,10 @@ import { stalks } from './stalk';
 
 const WIDEST_FAN = 128;
 const LEAFLET_STALK = 0.03;
-const END_LEAFLET_STALK = 0.3;
+/** Leaflets broader than this ratio could not meet at one point. */
+const BROAD = 1.25;
+/** In leaflet widths. */
+const END_LEAFLET_STALK = 0.5;
 
 /** Three or more leaflets from the end of one stalk, in inches. */
 export function palmateLeaf(sitter: Sitter, prominence: number): Part {
@@ -18,13 +21,17 @@ export function palmateLeaf(sitter: Sitter, prominence: number): Part {
   const fan = Math.min(WIDEST_FAN, (parting * (count - 1)) / 2);
 
   // Three leaflets can be taken for pinnate when the middle one has a stalk of its own.
-  const endStalked = count === 3 && leaf.type.includes('pinnate');
+  const endStalked = count === 3 && (leaf.type.includes('pinnate') || ratioOf(leaf) < BROAD);
   const leaflets = series(count, (share) => lerp(-1, 1, share))
     .sort((one, other) => Math.abs(other) - Math.abs(one))
     .map((out) => {
       const heading = out * fan + random.jitter(3);
       return {
-        at: step(hub, heading, out === 0 && endStalked ? END_LEAFLET_STALK : LEAFLET_STALK),
+        at: step(
+          hub,
+          heading,
+          out === 0 && endStalked ? END_LEAFLET_STALK / ratioOf(leaf) : LEAFLET_STALK,
+        ),
         heading,
         scale: 1 - 0.42 * (heading / WIDEST_FAN) ** 2,
       };

@@ -39,7 +39,7 @@ export function pinnateLeaf(sitter: Sitter, prominence: number): Part {
     Math.max(0.3 / pairs, (breadth * breadth * 2.4) / size / usualLength(leaf)),
   );
   const lastPair = hasEndLeaflet ? 1 - endStalk : 1;
-  const uncrowded = pairs === 1 ? size * 0.15 : ((pairs - 1) * breadth * 0.98) / (lastPair - bare);
+  const uncrowded = pairs === 1 ? size * 0.15 : ((pairs - 1) * breadth * 1.12) / (lastPair - bare);
   const reach = Math.max(
     Math.min(usualLength(leaf) - size * 0.85, uncrowded * 1.5 + size * 0.5),
     uncrowded,
@@ -66,7 +66,10 @@ export function pinnateLeaf(sitter: Sitter, prominence: number): Part {
   });
   if (hasEndLeaflet) placements.push({ ...stationAt(1), scale: size * scaleAt(1) * 1.06 });
 
-  const leafletProminence = Math.min(2.2 / pairs, (1.3 * prominence * size) / (reach + size));
+  const leafletProminence = Math.min(
+    (2.2 * prominence) / pairs,
+    (1.3 * prominence * size) / (reach + size),
+  );
   const leaflet = blade(sitter, leafletProminence);
   const leaflets = placements.map((placement) => place(leaflet, placement));
   const wings = has(leaf, 'winged-stalk')

@@ -6,6 +6,7 @@ import {
   clamp,
   lerp,
   merge,
+  mix,
   ORIGIN,
   place,
   point,
@@ -15,14 +16,19 @@ import {
   SIDES,
   solid,
   spike,
+  stems,
+  step,
   sunlit,
   twigColor,
+  warp,
   WEIGHT,
+  WOOD,
   type Part,
+  type Station,
 } from '../../canvas';
 import { SHOWS } from '../blade/half-blade';
 import { has, usualLength, type Sitter } from '../specimen';
-import { buds, twigs } from '../twig';
+import { buds } from '../twig';
 
 export type LeafMaker = (sitter: Sitter, prominence: number) => Part;
 
@@ -34,97 +40,148 @@ interface SprigPlan {
   turned?: string;
 }
 
-/** In inches. Clustered leaves below this size tuft each node; larger ones crowd the twig's end. */
-export const TINY = 0.7;
-
-/** A leaf's turn from the twig, and its size. */
-type Seat = [turn: number, scale: number];
-
-function seatsAt(leaf: LeafTraits, node: number, spread: number): Seat[] {
-  const side = sideOf(node);
-  if (leaf.arrangement[0] === 'whorled')
-    return [
-      [spread + 14, 1],
-      [-spread - 14, 1],
-      [side * spread * 0.36, 0.8],
-    ];
-  if (leaf.arrangement[0] === 'opposite')
-    return [
-      [spread, 1],
-      [-spread, 1],
-    ];
-  if (has(leaf, 'clustered') && usualLength(leaf) < TINY)
-    return [
-      [side * (spread + 32), 0.82],
-      [side * (spread - 6), 1],
-    ];
-  return [[side * spread, 1]];
+interface Seating {
+  /** Each leaf at a node: its share of the turn from the twig, and its size. */
+  seats: [turn: number, scale: number][];
+  /** Between nodes, in leaf widths. */
+  gap: number;
+  /** The turn from the twig at the lowest node and at the highest, in degrees. */
+  turns: [number, number];
+  /** Whether the nodes take the two sides by turns. */
+  zigzag?: boolean;
 }
 
-/** Leaves on a woody twig, with the buds that tell it from a compound leaf. In inches. */
+const SEATINGS = {
+  alternate: { seats: [[1, 1]], gap: 0.74, turns: [64, 27], zigzag: true },
+  opposite: {
+    seats: [
+      [1, 1],
+      [-1, 0.96],
+    ],
+    gap: 1.55,
+    turns: [64, 36],
+  },
+  whorled: {
+    seats: [
+      [1, 1],
+      [-1, 1],
+      [0.28, 0.78],
+    ],
+    gap: 1.9,
+    turns: [78, 54],
+  },
+  tufted: {
+    seats: [
+      [1.5, 0.72],
+      [0.45, 0.66],
+      [1, 1],
+    ],
+    gap: 1.35,
+    turns: [66, 30],
+    zigzag: true,
+  },
+  crowded: { seats: [[1, 1]], gap: 0.42, turns: [94, 14], zigzag: true },
+} satisfies Record<string, Seating>;
+
+/** In inches. Clustered leaves below this size tuft each node; larger ones crowd the twig's end. */
+const TUFTED_BELOW = 1.2;
+
+function seatingOf(leaf: LeafTraits): Seating {
+  const [arrangement = 'alternate'] = leaf.arrangement;
+  if (arrangement !== 'alternate' || !has(leaf, 'clustered') || leaf.leaflets)
+    return SEATINGS[arrangement];
+  return usualLength(leaf) < TUFTED_BELOW ? SEATINGS.tufted : SEATINGS.crowded;
+}
+
+/** The twig through the nodes. Its buds and older foot tell it from a compound leaf's stalk. */
+function wood(sitter: Sitter, nodes: Station[], width: number): Part {
+  const { zigzag } = seatingOf(sitter.leaf);
+  const axils = (turn: number) =>
+    nodes
+      .slice(0, -1)
+      .flatMap(({ at, heading }, index) =>
+        (zigzag ? [sideOf(index)] : SIDES).map((side) => ({ at, heading: heading + side * turn })),
+      );
+  const last = nodes.at(-1) ?? { at: ORIGIN, heading: 0 };
+  const end = { ...last, at: step(last.at, last.heading, width) };
+  const young = twigColor(sitter);
+  const old = mix(young, WOOD[sitter.bark.color], 0.8);
+  const thorns = sitter.plant.thorns === 'always' ? axils(108) : [];
+  return [
+    solid(
+      thorns.map(({ at, heading }) => spike(at, heading, width * 4.5, width * 0.7)),
+      young,
+      { weight: WEIGHT.fine },
+    ),
+    buds(sitter, axils(29), width * 2),
+    ...stems(
+      [
+        {
+          spine: [ORIGIN, ...nodes.map(({ at }) => at), end.at],
+          baseWidth: width * 1.15,
+          tipWidth: width * 0.6,
+        },
+      ],
+      old,
+      {
+        fill: { colors: [old, young, young], axis: [ORIGIN, end.at] },
+      },
+    ),
+    buds(sitter, [end], width * 1.9),
+  ];
+}
+
+/** Leaves on a woody twig, in inches. */
 export function sprig(
   sitter: Sitter,
   makeLeaf: LeafMaker,
   { leaves, prominence, turned }: SprigPlan,
 ): Part {
-  const { leaf, plant, color, random } = sitter;
-  const { left, right, top: leafLength } = boundsOf(makeLeaf(sitter, 0));
-  const perNode = seatsAt(leaf, 0, 0).length;
-  const nodeCount = Math.max(2, Math.round(leaves / perNode));
-  const alternate = (leaf.arrangement[0] ?? 'alternate') === 'alternate';
-  const gap =
-    clamp((right - left) * 1.3, leafLength * 0.42, leafLength * 1.1) *
-    (alternate ? 0.3 + perNode * 0.26 : perNode * 0.2 + 0.7);
-  const crowded = has(leaf, 'clustered') && perNode === 1;
-  const bare = leafLength * (crowded ? 0.8 : 0.5);
-  const length = bare + gap * (nodeCount - 1) * (crowded ? 0.42 : 1);
-  const spine = bow(ORIGIN, point(0, length), -0.05);
-  const stationAt = along(spine);
+  const { leaf, color, random } = sitter;
+  const { seats, gap, turns, zigzag } = seatingOf(leaf);
+  const { left, right, top: leafLength } = boundsOf(makeLeaf(sitter, SHOWS.midrib));
+  const breadth = clamp((right - left) / leafLength, 0.24, 0.85);
+  const nodeCount = Math.max(zigzag ? 4 : 2, Math.round(leaves / seats.length));
+  const bare = leafLength * (turns[0] / 120);
+  const length = bare + gap * breadth * leafLength * (nodeCount - 1);
   const height = length + leafLength * 0.8;
-  const width = Math.min(height * 0.024, leafLength * 0.13);
-  const leafProminence = (prominence * leafLength) / height;
+  const width = Math.min(height * lerp(0.016, 0.026, breadth), leafLength * 0.12);
 
-  const nodes = series(nodeCount, (share, index) => ({
-    ...stationAt(lerp(bare / length, 0.99, share)),
-    seats: seatsAt(
-      leaf,
-      index,
-      crowded ? lerp(104, 6, share) : lerp(62, alternate ? 24 : 34, share ** 2.5),
-    ),
-    vigor: lerp(1.03, 0.86, share ** 2),
-  }));
-  const tones = [shaded(color, 0.1), sunlit(color, 0.06)].map((tone) =>
-    makeLeaf({ ...sitter, color: tone }, leafProminence),
-  );
-  const foliage = nodes.flatMap(({ at, heading, seats, vigor }, node) =>
-    seats.map(([turn, scale], seat) => {
-      const own =
-        turned && node + seat === 0
-          ? makeLeaf({ ...sitter, color: turned }, leafProminence)
-          : tones[(node + seat) % 2];
-      return place(own ?? [], {
-        at,
-        heading: heading + turn + random.jitter(6),
-        scale: scale * vigor * random.between(0.94, 1.04),
-      });
+  const stationAt = along(bow(ORIGIN, point(0, length), random.between(-0.07, 0.02)));
+  const nodes = series(nodeCount, (share, index) => {
+    const { at, heading } = stationAt(lerp(bare / length, 1, share));
+    return {
+      at: step(at, heading + sideOf(index) * 90, zigzag ? width * 0.28 : 0),
+      heading,
+      share,
+    };
+  });
+
+  // Slender leaves arch away from the twig.
+  const arch = has(leaf, 'drooping') ? 0.26 : breadth < 0.3 ? 0.13 : 0.04;
+  const leafProminence = (prominence * leafLength) / height;
+  const leafIn = (tone: string) =>
+    warp(makeLeaf({ ...sitter, color: tone }, leafProminence), ({ x, y }) => ({
+      x: x + (arch * y * (y - leafLength * 0.6)) / leafLength,
+      y,
+    }));
+  const [dim, bright] = [leafIn(shaded(color, 0.1)), leafIn(sunlit(color, 0.06))];
+  const foliage = nodes.flatMap(({ at, heading, share }, node) =>
+    seats.map(([turnShare, scale], seat) => {
+      const turn = sideOf(node) * turnShare * lerp(...turns, share ** 1.8);
+      return place(
+        turned && node + seat === 0 ? leafIn(turned) : (node + seat) % 2 ? bright : dim,
+        {
+          at,
+          heading: heading + turn + random.jitter(6),
+          scale: scale * lerp(1.03, 0.86, share ** 2) * random.between(0.93, 1.05),
+          squeeze: Math.sign(turn),
+        },
+      );
     }),
   );
-
-  const axils = (turn: number) =>
-    nodes.slice(0, -1).flatMap(({ at, heading }, index) =>
-      (alternate ? [sideOf(index)] : SIDES).map((side) => ({
-        at,
-        heading: heading + side * turn,
-      })),
-    );
-  const thorns =
-    plant.thorns === 'always'
-      ? axils(108).map(({ at, heading }) => spike(at, heading, height * 0.1, width * 0.7))
-      : [];
   return [
     ...(leafProminence < SHOWS.teeth ? merge(foliage) : foliage.reverse().flat()),
-    solid(thorns, twigColor(sitter), { weight: WEIGHT.fine }),
-    buds(sitter, axils(27), width * 1.9),
-    ...twigs(sitter, [spine], width),
+    ...wood(sitter, nodes, width),
   ];
 }

@@ -56,8 +56,8 @@ const CORD: Build = {
   flare: 13,
 };
 const SPRAY: Build = {
-  length: 30,
-  width: 1.08,
+  length: 28,
+  width: 1.25,
   waist: 0.76,
   branchGap: 1.8,
   branchAngle: 38,
@@ -191,6 +191,7 @@ function closeUp({ leaf, color }: Sitter, { flare, waist }: Build): Part {
 const scaly = (build: Build): FoliageType => ({
   specimen(sitter) {
     const whole = place(frond(sitter, build, build.length, true), {
+      heading: -8,
       scale: clamp(usualLength(sitter.leaf), 0.04, 0.5),
     });
     return {

@@ -44,12 +44,17 @@ function needlesAlong(
 ): Path[] {
   const stationAt = along(spine);
   const shape = isBlunt(leaf) ? bluntNeedle : sharpNeedle;
-  const width = isSquare(leaf) ? 0.07 : clamp(0.1 / usualLength(leaf), 0.075, 0.19);
+  const width = isSquare(leaf)
+    ? 0.07
+    : clamp(0.1 / usualLength(leaf), 0.075, isRanked(leaf) ? 0.19 : 0.14);
   const count = Math.round(
-    lengthOf(spine) * (1 - from) * density * (isRanked(leaf) ? 1.45 / width : 18),
+    lengthOf(spine) *
+      (1 - from) *
+      density *
+      (isRanked(leaf) ? 1.45 / width : clamp(usualLength(leaf) * 40, 9, 18)),
   );
   if (leaf.arrangement[0] === 'whorled') {
-    return series(Math.round(count / 8), (share, whorl) => {
+    return series(Math.round(count / 6), (share, whorl) => {
       const { at, heading } = stationAt(lerp(from, 1, share));
       return [sideOf(whorl) * 20, -58, 58].map((turn) =>
         shape({ at, heading: heading + turn + random.jitter(7) }, 1, width * 0.8),
@@ -63,7 +68,11 @@ function needlesAlong(
       isRanked(leaf) || index % 5 < 3
         ? random.between(isRanked(leaf) ? 0.95 : 0.82, 1.05)
         : random.between(0.2, 0.8);
-    const spread = isRanked(leaf) ? 72 : has(leaf, 'combed') ? 48 : 66;
+    const spread = isRanked(leaf)
+      ? 72
+      : has(leaf, 'combed')
+        ? clamp(usualLength(leaf) * 75, 20, 48)
+        : 66;
     const turn = sideOf(index) * spread * facing * lerp(1, 0.35, share ** 12);
     return shape(
       { at, heading: heading + turn },

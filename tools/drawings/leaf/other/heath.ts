@@ -38,12 +38,14 @@ function leavesAlong(spine: Path, sitter: Sitter): Path[] {
   const { leaf, random } = sitter;
   const stationAt = along(spine);
   const shape = leaf.tip[0] === 'round' ? bluntNeedle : sharpNeedle;
+  // Leaves that might be taken for scales lie close against the twig.
+  const openness = leaf.type.includes('scale') ? 0.45 : 1;
   const gap = 0.08 + 0.13 * turnsAt(sitter, 0).length;
   return series(Math.round((lengthOf(spine) * 0.8) / gap), (share, node) => {
     const { at, heading } = stationAt(lerp(0.2, 1, share));
     return turnsAt(sitter, node).map((turn) =>
       shape(
-        { at, heading: heading + turn * lerp(1, 0.5, share ** 6) + random.jitter(8) },
+        { at, heading: heading + (turn * lerp(1, 0.5, share ** 6) + random.jitter(8)) * openness },
         random.between(0.85, 1.08),
         clamp(1 / ratioOf(leaf), 0.07, 0.4),
       ),

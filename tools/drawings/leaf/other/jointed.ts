@@ -37,7 +37,12 @@ interface Shoot {
 
 function shoots({ at, heading }: Station, joints: number, forks: number, sitter: Sitter): Shoot[] {
   const { leaf, random } = sitter;
-  const spine = bow(at, step(at, heading, joints * random.between(0.86, 1.02)), heading / 330, 3);
+  const spine = bow(
+    at,
+    step(at, heading, joints * random.between(0.8, 1.04)),
+    heading / 330 + random.jitter(0.025),
+    3,
+  );
   const stationAt = along(spine);
   const nodes = series(joints, (_, index) => stationAt(index / joints));
   const branches = nodes.slice(1, 1 + forks).flatMap((node, index) =>
@@ -46,7 +51,7 @@ function shoots({ at, heading }: Station, joints: number, forks: number, sitter:
         {
           at: node.at,
           heading:
-            node.heading + side * lerp(forks > 2 ? 22 : 9, 9, index / forks) + random.jitter(3),
+            node.heading + side * lerp(forks > 2 ? 18 : 8, 9, index / forks) + random.jitter(4),
         },
         joints - index - (forks > 2 ? 1 : 2),
         index === 0 && forks > 2 ? 1 : 0,

@@ -89,7 +89,7 @@ Blackwater:
   forms: [blackwater]
   meaning: Clear water stained dark brown by decaying leaves, typical of slow rivers and swamps in the Southeast.
 Blade:
-  forms: [blade, leaf blade, leaf blades]
+  forms: [the blade, leaf blade, leaf blades]
   meaning: The broad, flat part of a leaf, not counting its stalk.
 Blight:
   forms: [blight]

@@ -1,0 +1,100 @@
+import { distance, lines, point, series, step, wash, type Mark, type Part } from '../../canvas';
+import type { Sitter } from '../sitter';
+import { FRONT, raggedOutline, REAR, type Clump } from './clump';
+import type { Texture } from './texture';
+import { crownTone, lit } from './tones';
+
+/** One coat of paint on a clump: its size, its shift toward the sun, and its light. */
+export interface Coat {
+  size: number;
+  shift: number;
+  light: number;
+}
+
+export interface Coats {
+  rear: Coat[];
+  front: Coat[];
+}
+
+export const THREE_TONES: Coats = {
+  rear: [
+    { size: 1, shift: 0, light: -0.44 },
+    { size: 0.6, shift: 0.3, light: -0.27 },
+  ],
+  front: [
+    { size: 1, shift: 0, light: -0.32 },
+    { size: 0.76, shift: 0.24, light: -0.06 },
+    { size: 0.42, shift: 0.5, light: 0.17 },
+  ],
+};
+
+const LIGHT_PER_LAYER = 0.025;
+
+function paintLayer(
+  sitter: Sitter,
+  clumps: Clump[],
+  layer: number,
+  texture: Texture,
+  coats: Coat[],
+): Part {
+  const stretch = Math.sqrt(texture.aspect);
+  const members = clumps
+    .filter((clump) => clump.layer === layer)
+    .map((clump) => ({
+      ...clump,
+      neighbors: clumps.filter(
+        (other) =>
+          other !== clump &&
+          other.layer >= layer &&
+          distance(other.at, clump.at) < 3 * clump.radius,
+      ),
+    }));
+  return coats.map(({ size, shift, light }) => {
+    const outlines = members.map(({ at, radius, neighbors }) =>
+      raggedOutline(
+        {
+          at: point(at.x - 0.5 * shift * radius * stretch, at.y + (shift * radius) / stretch),
+          radius: radius * size,
+          tilt: (2 * texture.tilt * at.x) / sitter.width,
+          covers: size < 1 ? neighbors.filter((other) => other.layer > layer) : neighbors,
+        },
+        texture,
+        sitter.random,
+      ),
+    );
+    return wash(outlines, crownTone(sitter, light + layer * LIGHT_PER_LAYER));
+  });
+}
+
+/** Rear foliage, then the wood, then the layers of foliage that it shows through. */
+export function paintMasses(
+  sitter: Sitter,
+  clumps: Clump[],
+  wood: Part,
+  texture: Texture,
+  coats: Coats,
+): Part {
+  return [
+    ...paintLayer(sitter, clumps, REAR, texture, coats.rear),
+    ...wood,
+    ...series(FRONT, (_, index) =>
+      paintLayer(sitter, clumps, index + 1, texture, coats.front),
+    ).flat(),
+  ];
+}
+
+/** Stray leaves just off each clump, which loosen the edge and sparkle in the shadows. */
+export function strayLeaves(
+  { green, random }: Sitter,
+  clumps: Clump[],
+  { aspect, toothGap }: Texture,
+): Mark {
+  const stretch = Math.sqrt(aspect);
+  const dabs = clumps.map(({ at, radius }) => {
+    const heading = Math.sign(at.x) * random.between(0, 150);
+    const offset = step(point(0, 0), heading, radius * random.between(1.15, 1.35));
+    const start = point(at.x + offset.x * stretch, Math.abs(at.y + offset.y / stretch));
+    return [start, step(start, heading + random.jitter(50), 9)];
+  });
+  return lines(dabs, lit(green, -0.08), { weight: Math.round(0.6 * toothGap) });
+}

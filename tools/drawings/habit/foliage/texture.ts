@@ -1,0 +1,98 @@
+import { clamp } from '../../canvas';
+import { bears, grows, hasSingleNeedles, isShrub, leafLength, type Sitter } from '../sitter';
+
+/** How a clump of foliage looks from too far off to see its leaves. */
+export interface Texture {
+  /** A clump's width over its height. */
+  aspect: number;
+  /** The degrees by which clumps at the side of the crown tip outward. */
+  tilt: number;
+  toothLength: number;
+  toothGap: number;
+  /** Combs the teeth upward, or downward when negative. */
+  lift: number;
+  /** The degrees by which teeth stray. */
+  scatter: number;
+}
+
+const BROAD: Texture = {
+  aspect: 1.55,
+  tilt: 16,
+  toothLength: 24,
+  toothGap: 19,
+  lift: -0.15,
+  scatter: 55,
+};
+const LAYERED: Texture = { ...BROAD, aspect: 2.7, tilt: 4 };
+const DROOPING: Texture = {
+  aspect: 1.15,
+  tilt: 30,
+  toothLength: 42,
+  toothGap: 18,
+  lift: -1.3,
+  scatter: 20,
+};
+const WEEPING: Texture = { ...DROOPING, aspect: 0.6, tilt: -8, toothLength: 60 };
+const BRISTLY: Texture = {
+  aspect: 1.9,
+  tilt: -12,
+  toothLength: 34,
+  toothGap: 13,
+  lift: 0.7,
+  scatter: 14,
+};
+const FEATHERY: Texture = {
+  aspect: 2.3,
+  tilt: 8,
+  toothLength: 28,
+  toothGap: 15,
+  lift: -0.5,
+  scatter: 25,
+};
+const FLAMING: Texture = {
+  aspect: 0.78,
+  tilt: 32,
+  toothLength: 28,
+  toothGap: 18,
+  lift: 1.1,
+  scatter: 20,
+};
+const TWIGGY: Texture = {
+  aspect: 1.2,
+  tilt: 20,
+  toothLength: 62,
+  toothGap: 13,
+  lift: 0.4,
+  scatter: 30,
+};
+const FINE: Texture = {
+  aspect: 1.1,
+  tilt: 30,
+  toothLength: 26,
+  toothGap: 18,
+  lift: 0.5,
+  scatter: 55,
+};
+
+export function textureOf(sitter: Sitter): Texture {
+  const longest = sitter.leaf.length_in?.[1] ?? 0;
+  if (sitter.form === 'weeping') return WEEPING;
+  if (bears(sitter, 'bundle'))
+    return {
+      ...BRISTLY,
+      aspect: sitter.form === 'tiered' ? 2.8 : clamp(2.1 - longest / 16, 1.1, 2),
+      toothLength: 22 + 2.2 * longest,
+    };
+  if (bears(sitter, 'scale', 'spray', 'heath')) return FLAMING;
+  if (bears(sitter, 'leafless', 'jointed', 'spines')) return TWIGGY;
+  if (grows(sitter, 'drooping')) return DROOPING;
+  if (hasSingleNeedles(sitter)) return isShrub(sitter) ? BRISTLY : FEATHERY;
+  if (grows(sitter, 'layered') || sitter.form === 'flat-topped') return LAYERED;
+  if (isShrub(sitter)) return FINE;
+  if (bears(sitter, 'bipinnate')) return FEATHERY;
+  const toothLength = clamp(20 + leafLength(sitter) / 2, 22, 42);
+  const isWillowy = bears(sitter, 'pinnate') || (sitter.leaf.ratio ?? 0) >= 4.5;
+  return isWillowy
+    ? { ...BROAD, toothLength: 1.2 * toothLength, lift: -0.6, scatter: 30 }
+    : { ...BROAD, toothLength, toothGap: 0.75 * toothLength };
+}

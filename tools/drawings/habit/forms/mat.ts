@@ -1,0 +1,69 @@
+import { bowKnots, ellipse, lerp, point, radians, series, wash, type Point } from '../../canvas';
+import { clothe, paintDepths, showsLeaves, type Portrait } from '../foliage';
+import { FRONT, REAR } from '../foliage/clump';
+import { paintLeaves, sprigs } from '../foliage/sprigs';
+import { byDensity, type Sitter } from '../sitter';
+import { paintWood } from '../wood/paint-wood';
+
+const SOIL = '#e2d8b4';
+const GOLDEN_ANGLE = 137.5;
+/** A mat is seen from a standing height, so its round patch looks this much less deep than wide. */
+const FORESHORTENING = 0.36;
+const CUSHIONS = 60;
+const RUNNERS = 11;
+
+/** A low carpet, with runners creeping out from under its edge. */
+export function mat(sitter: Sitter): Portrait {
+  const { width, random } = sitter;
+  const depth = FORESHORTENING * width;
+  const middle = point(0, 0.15 * depth);
+  const onPatch = (heading: number, out: number): Point =>
+    point(
+      (Math.sin(radians(heading)) * out * width) / 2,
+      middle.y + (Math.cos(radians(heading)) * out * depth) / 2,
+    );
+  const spiral = (count: number) =>
+    series(count, (share, index) =>
+      onPatch(index * GOLDEN_ANGLE + random.jitter(14), 0.84 * Math.sqrt(share)),
+    );
+
+  const runners = series(RUNNERS, (share) => {
+    const heading = lerp(70, 260, share) + random.jitter(8);
+    return {
+      spine: bowKnots(
+        onPatch(heading - 12, 0.5),
+        onPatch(heading, random.between(0.98, 1.12)),
+        random.jitter(0.25),
+      ),
+      baseWidth: 14,
+      tipWidth: 8,
+    };
+  });
+  const cushions = spiral(CUSHIONS).map((at) => ({
+    at: point(at.x, at.y + 0.02 * width),
+    radius: width * byDensity(sitter, 0.036, 0.044, 0.05) * random.between(0.8, 1.2),
+    layer: Math.round(lerp(FRONT, REAR, 0.42 + (at.y - middle.y) / depth)),
+  }));
+  const soil = wash([ellipse(point(0, 0.08 * depth), 0.58 * width, 0.6 * depth, 12)], SOIL, {
+    rounded: true,
+    opacity: 0.7,
+  });
+  if (!showsLeaves(sitter)) {
+    const { part, flowerSites } = clothe(sitter, cushions, runners);
+    return { part: [soil, ...part], flowerSites };
+  }
+  let turn = 0;
+  const leaves = sprigs(sitter, byDensity(sitter, 220, 300, 360), (share) => {
+    const { x, y } = onPatch((turn += GOLDEN_ANGLE), 0.92 * Math.sqrt(share));
+    return { at: point(x, y + 0.025 * width), heading: (140 * x) / width + random.jitter(40) };
+  });
+  const depths = paintDepths(
+    sitter,
+    cushions.map((cushion) => ({ ...cushion, layer: FRONT })),
+    paintWood(runners, sitter.wood),
+  );
+  return {
+    part: [soil, ...depths, ...paintLeaves({ ...sitter, height: 0.4 * depth }, leaves)],
+    flowerSites: spiral(20),
+  };
+}

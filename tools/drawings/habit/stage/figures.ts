@@ -1,0 +1,69 @@
+import { ellipse, point, symmetric, type Path } from '../../canvas';
+
+/** Something of known size to stand beside a plant. Its outlines are 100 units tall. */
+export interface Figure {
+  outlines: Path[];
+  feet: number;
+  /** The room that it needs beside the plant, as a share of its height. */
+  clearance: number;
+  note: string;
+}
+
+export const FIGURE_UNITS = 100;
+
+/** Reads "x,y x,y …". Points on the ground stay sharp. */
+const outline = (...rows: string[]): Path =>
+  rows
+    .join(' ')
+    .split(' ')
+    .map((pair) => {
+      const [x = 0, y = 0] = pair.split(',').map(Number);
+      return point(x, y, y === 0);
+    });
+
+const PERSON: Figure = {
+  outlines: [
+    symmetric(
+      outline(
+        '0,50 2,36 2.6,8 2,0 9.5,0 6.4,4 8.6,26 9.8,48 8,62 9.4,74 11.4,60',
+        '11.6,44 15,44 15,62 13.4,81 3,84 2.4,89',
+      ),
+    ),
+    ellipse(point(0, 93.4), 5.4, 7, 8),
+  ],
+  feet: 6,
+  clearance: 0.26,
+  note: 'The figure is 6 ft tall.',
+};
+
+const BOOT: Figure = {
+  outlines: [
+    outline(
+      '30,0 8,0 8,5 0,4 -6,0 -44,0 -46,14 -32,20 -10,28 -5,48 -9,97',
+      '-9,100 12,98 32,100 33,97 32,70 26,36 32,18',
+    ),
+  ],
+  feet: 1,
+  clearance: 0.7,
+  note: 'The boot is 1 ft tall.',
+};
+
+const HAND: Figure = {
+  outlines: [
+    outline(
+      '-14,0 -14,10 -22,28 -24,50 -33,76 -26,80 -16,52 -15,54 -19,94 -10,95 -6,56 -4,56 -3,102',
+      '6,102 5,56 7,55 14,95 23,93 16,52 18,36 31,56 39,51 27,24 14,10 14,0',
+    ),
+  ],
+  feet: 7 / 12,
+  clearance: 0.55,
+  note: 'The hand is 7 in long.',
+};
+
+/** Beside a person, a plant below this height would be too small to see. */
+const WAIST_HIGH_FT = 3.2;
+
+export function figureFor(plantFeet: number): Figure {
+  if (plantFeet >= WAIST_HIGH_FT) return PERSON;
+  return plantFeet >= BOOT.feet ? BOOT : HAND;
+}

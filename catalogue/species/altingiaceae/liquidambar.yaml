@@ -8,7 +8,7 @@ species:
     plant: {habit: tree, form: pyramidal, height_ft: [60, 120], spread: 0.55}
     leaf: {type: palmate-lobed, arrangement: alternate, persistence: deciduous, length_in: [3, 7], outline: round, ratio: 0.95, margin: fine, base: heart, veins: palmate, stalk: 0.8, lobes: [5, 7], lobe_tip: pointed, sinus: 0.55, color: green, underside: green, autumn: wine, scent: strong, details: glossy}
     flower: {color: [yellow-green]}
-    fruit: {type: ball, color: [brown, green], size_in: 1.25, posture: hanging, details: [spiny, stalked]}
+    fruit: {type: ball, also: nut, color: [brown, green], size_in: 1.25, posture: hanging, details: [spiny, stalked]}
     bark: {type: furrowed, color: gray-brown, twig: red-brown}
     account:
       look_for: Glossy star-shaped leaves set singly along the twig, and prickly seed balls underfoot.

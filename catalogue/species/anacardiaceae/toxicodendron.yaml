@@ -14,7 +14,7 @@ species:
       touch: Oil in every part, bare winter stems included, causes a blistering rash. Wash skin, clothes and pets promptly after contact, and never burn it.
       poison: The berries and leaves are poisonous, and the smoke injures the lungs.
     plant: {habit: shrub, form: thicket, height_ft: [2, 13], spread: 1.3}
-    leaf: {type: [trifoliate, pinnate], length_in: [2, 7], leaflets: [3, 5], leaflet_in: 2.2, outline: [ovate, obovate, round], ratio: 1.35, margin: [scalloped, wavy, entire, coarse], tip: [round, acute], base: round, color: green, underside: [green, hairy], autumn: red, details: glossy}
+    leaf: {type: [trifoliate, pinnate, pinnate-lobed], length_in: [2, 7], leaflets: [3, 5], leaflet_in: 2.2, outline: [ovate, obovate, round], ratio: 1.35, margin: [scalloped, wavy, entire, coarse], tip: [round, acute], base: round, lobes: [3, 7], lobe_tip: round, sinus: 0.25, color: green, underside: [green, hairy], autumn: red, details: glossy}
     fruit: {size_in: 0.22, posture: hanging, details: ribbed}
     bark: {color: gray-brown, twig: red-brown}
     account:
@@ -42,7 +42,7 @@ species:
       touch: Brushing any part in any season can raise an itching, blistering rash. Wash with soap and water as soon as possible.
       poison: All parts are poisonous to people, as is the smoke from burning plants.
     plant: {habit: shrub, form: upright, height_ft: [1, 4], spread: 0.9, stems: 4, density: sparse}
-    leaf: {type: [trifoliate, pinnate], length_in: [4, 9], leaflets: [3, 3], leaflet_in: 2.8, outline: [ovate, diamond, elliptic], ratio: 1.4, margin: [scalloped, coarse, wavy], tip: [round, acute], base: wedge, color: green, underside: hairy, autumn: orange}
+    leaf: {type: [trifoliate, pinnate, pinnate-lobed], length_in: [4, 9], leaflets: [3, 3], leaflet_in: 2.8, outline: [ovate, diamond, elliptic], ratio: 1.4, margin: [scalloped, coarse, wavy], tip: [round, acute], base: wedge, lobes: [3, 7], lobe_tip: round, sinus: 0.25, color: green, underside: hairy, autumn: orange}
     fruit: {color: [cream, tan, white, green], size_in: 0.22, details: hairy}
     bark: {color: gray-brown, twig: tan}
     account:

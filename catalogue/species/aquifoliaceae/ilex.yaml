@@ -14,7 +14,7 @@ species:
     caution:
       poison: As in other hollies, the red fruit can cause vomiting if swallowed.
     plant: {habit: [shrub, tree], form: upright, height_ft: [6, 20], spread: 0.8, stems: 3, density: sparse}
-    leaf: {persistence: deciduous, length_in: [1, 3.5], outline: [elliptic, ovate, obovate], ratio: 1.9, margin: [fine, scalloped], tip: [acute, taper], stalk: 0.12, color: green, underside: [green, hairy], autumn: yellow, details: clustered}
+    leaf: {persistence: deciduous, length_in: [1, 3.5], outline: [elliptic, ovate, obovate], ratio: 1.9, margin: [fine, scalloped, entire], tip: [acute, taper], stalk: 0.12, color: green, underside: [green, hairy], autumn: yellow, details: clustered}
     fruit: {color: red, size_in: 0.3, count: 2}
     bark: {color: dark-brown, twig: purple}
     account:
@@ -142,7 +142,7 @@ species:
     frequency: common
     caution:
       poison: The berries cause vomiting and diarrhea if swallowed.
-    plant: {habit: [tree, shrub], form: vase, height_ft: [7, 30], spread: 0.85, stems: 4}
+    plant: {habit: [tree, shrub], form: vase, height_ft: [7, 30], spread: 0.85, stems: 4, thorns: sometimes}
     leaf: {persistence: deciduous, length_in: [1.25, 3], outline: [oblanceolate, obovate, elliptic], ratio: 2.6, margin: [scalloped, fine], tip: [round, acute], stalk: 0.15, color: green, underside: [green, hairy], autumn: yellow, details: clustered}
     fruit: {color: [red, orange], size_in: 0.28, count: 3}
     bark: {color: light-gray, twig: light-gray}
@@ -300,7 +300,7 @@ species:
     caution:
       poison: The winter berries are mildly toxic if swallowed.
     plant: {habit: [tree, shrub], form: irregular, height_ft: [6, 25], spread: 0.65, details: crooked}
-    leaf: {persistence: evergreen, length_in: [0.4, 1.5], outline: [oblong, linear, lance, elliptic], ratio: 4.2, margin: entire, tip: [bristle, acute], veins: faint, stalk: 0.07, color: dark, underside: green, details: [glossy, rolled]}
+    leaf: {persistence: evergreen, length_in: [0.4, 1.5], outline: [oblong, linear, lance, elliptic], ratio: 4.2, margin: [entire, fine], tip: [bristle, acute], veins: faint, stalk: 0.07, color: dark, underside: green, details: [glossy, rolled]}
     fruit: {color: [red, orange, yellow], size_in: 0.25, count: 1}
     bark: {type: warty, color: light-gray, twig: gray}
     account:

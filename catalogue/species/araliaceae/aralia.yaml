@@ -9,7 +9,7 @@ species:
       touch: Sap from the bark and roots can irritate the skin.
       poison: The berries are mildly poisonous.
     plant: {habit: [tree, shrub], form: flat-topped, height_ft: [10, 35], spread: 0.6, bare_trunk: 0.6, stems: 3, density: sparse, thorns: always}
-    leaf: {type: bipinnate, arrangement: alternate, persistence: deciduous, length_in: [24, 60], pinnae: [6, 10], leaflets: [5, 13], leaflet_in: 2.8, outline: ovate, ratio: 1.8, margin: [fine, toothed], tip: [taper, acute], base: round, color: blue-green, underside: pale, autumn: yellow, details: spiny-stalk}
+    leaf: {type: [bipinnate, pinnate], arrangement: alternate, persistence: deciduous, length_in: [24, 60], pinnae: [6, 10], leaflets: [5, 13], leaflet_in: 2.8, outline: ovate, ratio: 1.8, margin: [fine, toothed], tip: [taper, acute], base: round, color: blue-green, underside: pale, autumn: yellow, details: spiny-stalk}
     flower: {color: [white, cream], type: star, size_in: 0.15, cluster: panicle, petals: 5, posture: erect}
     fruit: {type: berry, color: [black, purple], size_in: 0.25, cluster: panicle, stalk_color: magenta}
     bark: {type: furrowed, color: gray-brown, twig: tan, relief: fine, details: [thorns, scars]}

@@ -33,6 +33,7 @@ species:
     synonyms: [Sabal texana]
     states: TX
     frequency: scarce
+    rare: true
     plant: {habit: tree, form: palm, height_ft: [20, 50], spread: 0.5, bare_trunk: 0.55, stems: 1, density: dense, details: skirt}
     leaf: {length_in: [42, 72], stalk: 1, sinus: 0.65, color: green, details: [arched, threads]}
     fruit: {size_in: 0.7, ratio: 0.9, posture: hanging}

@@ -60,7 +60,7 @@ species:
     states: AZ CA NM NV TX
     frequency: occasional
     plant: {form: broom, height_ft: [3, 13], spread: 0.8}
-    leaf: {type: [simple, heath], length_in: [0.5, 2.5], outline: linear, ratio: 25, margin: entire, tip: acute, veins: faint, stalk: 0, color: green, underside: green, scent: strong}
+    leaf: {type: [simple, heath, pinnate-lobed], length_in: [0.5, 2.5], outline: linear, ratio: 25, margin: entire, tip: acute, veins: faint, stalk: 0, lobes: [3, 5], lobe_tip: pointed, sinus: 0.95, color: green, underside: green, scent: strong}
     flower: {color: [cream, white, yellow-green]}
     fruit: {type: winged, also: dry, color: [cream, white, tan], size_in: 0.18, cluster: spike}
     bark: {color: gray-brown, twig: tan}
@@ -85,7 +85,7 @@ species:
     states: AZ CA NV UT
     frequency: common
     plant: {form: bushy, height_ft: [2, 7], spread: 1.4, density: sparse}
-    leaf: {type: [simple, heath], length_in: [0.75, 2], outline: linear, ratio: 22, margin: entire, tip: acute, veins: faint, stalk: 0, color: yellow-green, underside: green, scent: strong}
+    leaf: {type: [simple, heath, pinnate-lobed], length_in: [0.75, 2], outline: linear, ratio: 22, margin: entire, tip: acute, veins: faint, stalk: 0, lobes: [3, 5], lobe_tip: pointed, sinus: 0.95, color: yellow-green, underside: green, scent: strong}
     flower: {color: [cream, yellow, white]}
     fruit: {type: winged, also: dry, color: [white, cream, pink], size_in: 0.3, cluster: spike}
     bark: {color: tan, twig: yellow}

@@ -12,7 +12,7 @@ species:
     states: CA CO ID MT NM NV OR UT WA WY
     frequency: common
     plant: {form: mound, height_ft: [0.4, 2], spread: 1.8}
-    leaf: {type: tip-lobed, length_in: [0.2, 0.6], outline: wedge, ratio: 2, tip: round, lobes: [3, 3], lobe_tip: round, sinus: 0.35, color: gray-green, details: clustered}
+    leaf: {type: [tip-lobed, simple], length_in: [0.2, 0.6], outline: wedge, ratio: 2, margin: [entire, coarse], tip: round, lobes: [3, 3], lobe_tip: round, sinus: 0.35, color: gray-green, details: clustered}
     fruit: {cluster: spike}
     bark: {color: gray-brown, type: fibrous, twig: light-gray}
     account:
@@ -36,7 +36,7 @@ species:
     states: AZ CA CO NM NV TX UT
     frequency: occasional
     plant: {form: mound, height_ft: [0.7, 2], spread: 1.4}
-    leaf: {type: [tip-lobed, simple], length_in: [0.3, 1], outline: [wedge, linear], ratio: 4, tip: acute, lobes: [3, 3], lobe_tip: pointed, sinus: 0.15}
+    leaf: {type: [tip-lobed, simple], length_in: [0.3, 1], outline: [wedge, linear], ratio: 4, margin: [entire, coarse], tip: acute, lobes: [3, 3], lobe_tip: pointed, sinus: 0.15}
     bark: {color: gray-brown, type: fibrous, twig: white}
     account:
       look_for: A low, silvery sagebrush of rimrock whose narrow leaves end in three small, sharp teeth.
@@ -128,7 +128,7 @@ species:
     states: AZ CA CO ID MT NM NV OR UT WY
     frequency: common
     plant: {form: mound, height_ft: [0.4, 2], spread: 1.6, density: dense}
-    leaf: {type: tip-lobed, length_in: [0.2, 0.8], outline: wedge, ratio: 2.7, tip: round, lobes: [3, 3], lobe_tip: round, sinus: 0.2, color: gray-green, underside: [hairy, white-felt], details: clustered}
+    leaf: {type: [tip-lobed, simple], length_in: [0.2, 0.8], outline: wedge, ratio: 2.7, margin: [entire, coarse], tip: round, lobes: [3, 3], lobe_tip: round, sinus: 0.2, color: gray-green, underside: [hairy, white-felt], details: clustered}
     flower: {color: [yellow, brown]}
     fruit: {cluster: spike}
     bark: {color: dark-brown, type: fibrous, twig: tan}
@@ -200,8 +200,8 @@ species:
     synonyms: [Seriphidium tridentatum, Artemisia vaseyana]
     states: AZ CA CO ID MT ND NE NM NV OR SD UT WA WY
     frequency: common
-    plant: {form: bushy, height_ft: [2, 13], spread: 1.1, details: crooked}
-    leaf: {type: tip-lobed, length_in: [0.4, 1.75], outline: [wedge, oblanceolate], ratio: 4, tip: round, lobes: [3, 3], lobe_tip: round, sinus: 0.18, details: clustered}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [2, 13], spread: 1.1, details: crooked}
+    leaf: {type: [tip-lobed, simple], length_in: [0.4, 1.75], outline: [wedge, oblanceolate], ratio: 4, margin: [entire, coarse], tip: round, lobes: [3, 3], lobe_tip: round, sinus: 0.18, details: clustered}
     bark: {color: gray-brown, type: fibrous, twig: light-gray, relief: coarse}
     account:
       look_for: A silver-gray, sharply fragrant shrub with a shaggy trunk and narrow wedge-shaped leaves that end in three blunt teeth.

@@ -88,7 +88,7 @@ species:
     states: AZ CA CO ID KS MT ND NE NM NV OK OR SD TX UT WA WY
     frequency: common
     plant: {form: broom, height_ft: [1, 8], spread: 1.2, density: dense}
-    leaf: {type: simple, persistence: [deciduous, evergreen], length_in: [0.75, 3], ratio: 20, color: gray-green, underside: [hairy, white-felt, green], scent: strong}
+    leaf: {type: [simple, heath], persistence: [deciduous, evergreen], length_in: [0.75, 3], ratio: 20, color: gray-green, underside: [hairy, white-felt, green], scent: strong}
     flower: {size_in: 0.45, cluster: flat}
     fruit: {size_in: 0.4, cluster: flat}
     bark: {color: gray-brown, type: fibrous, twig: light-gray}

@@ -13,7 +13,7 @@ species:
     plant: {habit: [shrub, tree], form: thicket, height_ft: [3, 30], spread: 1.3, stems: 9}
     leaf: {length_in: [1.5, 4], outline: [ovate, elliptic, round], ratio: 1.3, margin: [fine, double], tip: [acute, round], base: round, stalk: 0.2, color: green, underside: [green, hairy], scent: faint, details: glossy}
     flower: {color: [yellow, yellow-green], size_in: 3.5, details: null}
-    fruit: {size_in: 0.6, ratio: 1.7, count: 4, details: stalked}
+    fruit: {also: winged, size_in: 0.6, ratio: 1.7, count: 4, details: stalked}
     bark: {type: lenticelled, color: gray, twig: red-brown}
     account:
       look_for: Shiny, finely toothed leaves, pointed buds, and little woody cones on thin stalks as long as themselves.
@@ -38,7 +38,7 @@ species:
     plant: {habit: [shrub, tree], form: thicket, height_ft: [8, 35], spread: 1, stems: 7}
     leaf: {length_in: [1.5, 4.5], outline: [ovate, elliptic], ratio: 1.4, margin: [double, coarse], tip: [acute, round], base: round, stalk: 0.22, color: dark, underside: [pale, hairy, green]}
     flower: {color: [red-brown, yellow], size_in: 2.5}
-    fruit: {size_in: 0.55, ratio: 1.4, count: 4, posture: hanging}
+    fruit: {also: winged, size_in: 0.55, ratio: 1.4, count: 4, posture: hanging}
     bark: {type: lenticelled, color: gray-brown, twig: red-brown}
     account:
       look_for: Leaning dark stems speckled with pale dashes, dull double-toothed leaves, and small cones that hang on all winter.
@@ -83,7 +83,6 @@ species:
     other_names: [New Mexican alder]
     states: AZ NM
     frequency: occasional
-    rare: true
     plant: {habit: tree, form: oval, height_ft: [30, 80], spread: 0.55}
     leaf: {length_in: [2, 3.5], outline: [elliptic, ovate, lance], ratio: 1.8, margin: [double, toothed], tip: acute, base: wedge, stalk: 0.22, color: dark, underside: [green, hairy]}
     flower: {color: [yellow-green, yellow], size_in: 3}

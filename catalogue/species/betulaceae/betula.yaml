@@ -183,7 +183,7 @@ species:
     other_names: [Old-field birch, Wire birch, Poplar birch]
     states: CT DE IL IN MA MD ME NC NH NJ NY OH PA RI VA VT WV
     frequency: common
-    plant: {habit: tree, form: columnar, height_ft: [20, 40], spread: 0.5, stems: 3, density: sparse}
+    plant: {habit: [tree, shrub], form: columnar, height_ft: [20, 40], spread: 0.5, stems: 3, density: sparse}
     leaf: {length_in: [2, 3.5], outline: triangle, ratio: 1.45, margin: [double, coarse], tip: taper, base: flat, stalk: 0.35, color: green, underside: green, details: glossy}
     flower: {size_in: 3}
     fruit: {size_in: 0.9, ratio: 3.2}

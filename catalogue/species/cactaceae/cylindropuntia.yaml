@@ -12,7 +12,7 @@ species:
     frequency: common
     caution:
       touch: Barbed spines and tufts of hairlike bristles lodge in the skin and are hard to remove.
-    plant: {habit: shrub, height_ft: [3, 10], spread: 1.2, bare_trunk: 0.1, stems: 4, density: sparse}
+    plant: {habit: [shrub, tree], height_ft: [3, 10], spread: 1.2, bare_trunk: 0.1, stems: 4, density: sparse}
     leaf: {color: green}
     flower: {color: [yellow, orange, red], size_in: 2, eye: red}
     fruit: {type: berry, also: dry, color: [tan, green], size_in: 1.1, ratio: 1.3, details: [spiny, warty]}
@@ -39,7 +39,7 @@ species:
     frequency: common
     caution:
       touch: Joints break off at the lightest contact and anchor in the skin with barbed spines. Lift them away with a comb, never with fingers.
-    plant: {habit: shrub, height_ft: [3, 8], spread: 0.55, bare_trunk: 0.45, stems: 1, density: dense}
+    plant: {habit: [shrub, tree], height_ft: [3, 8], spread: 0.55, bare_trunk: 0.45, stems: 1, density: dense}
     leaf: {color: silver}
     flower: {color: [yellow-green, green], size_in: 1.5, eye: green}
     fruit: {type: berry, color: [yellow, yellow-green], size_in: 0.75, ratio: 1.2, details: warty}

@@ -39,7 +39,7 @@ species:
     plant: {habit: shrub, form: bushy, height_ft: [4, 12], spread: 1.1, density: dense}
     leaf: {length_in: [2, 6], outline: [ovate, lance, oblong], ratio: 2.3, tip: acute, base: round, color: green, underside: [green, hairy]}
     flower: {color: [wine, red], type: star, size_in: 2, petals: 20}
-    fruit: {type: capsule, color: [brown, green], size_in: 1.4, ratio: 1.5, posture: erect}
+    fruit: {type: capsule, also: pod, color: [brown, green], size_in: 1.4, ratio: 1.5, posture: erect}
     bark: {type: smooth, color: brown, twig: brown}
     account:
       look_for: Wine-red flowers like small water lilies on a big-leaved, aromatic streamside bush.

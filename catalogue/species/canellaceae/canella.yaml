@@ -6,6 +6,7 @@ species:
     synonyms: [Canella alba]
     states: FL
     frequency: scarce
+    rare: true
     plant: {habit: [tree, shrub], form: oval, height_ft: [12, 30], spread: 0.6, density: dense}
     leaf: {type: simple, arrangement: alternate, persistence: evergreen, length_in: [2, 5], outline: [obovate, oblanceolate], ratio: 2.4, margin: entire, tip: [round, notched], base: wedge, veins: faint, stalk: 0.08, color: dark, underside: [green, pale], scent: strong, details: glossy}
     flower: {color: [red, wine, purple], type: cup, size_in: 0.25, cluster: flat, petals: 5, eye: yellow}

@@ -11,7 +11,7 @@ species:
     states: CA CO CT DC DE IA ID IL IN KY MA MD ME MI MN MO MT NC ND NE NH NJ NM NY OH OR PA RI SD UT VA VT WA WI WV WY
     frequency: common
     plant: {habit: shrub, form: thicket, height_ft: [1.5, 6], spread: 1.2}
-    leaf: {type: [simple, pinnate-lobed], length_in: [0.8, 2.5], outline: [elliptic, ovate, round], ratio: 1.4, margin: [entire, wavy], base: round, lobes: [3, 7], lobe_tip: round, sinus: 0.3, color: blue-green, underside: [pale, hairy, green]}
+    leaf: {type: [simple, pinnate-lobed], length_in: [0.8, 2.5], outline: [elliptic, ovate, round], ratio: 1.4, margin: [entire, wavy, coarse], base: round, lobes: [3, 7], lobe_tip: round, sinus: 0.3, color: blue-green, underside: [pale, hairy, green]}
     flower: {size_in: 0.25}
     fruit: {size_in: 0.45, ratio: 1, cluster: head, count: 4}
     bark: {color: gray-brown, twig: tan}
@@ -65,7 +65,7 @@ species:
     states: CA ID NV OR WA
     frequency: common
     plant: {habit: shrub, form: mat, height_ft: [0.5, 2], spread: 3, density: sparse}
-    leaf: {length_in: [0.4, 1.3], outline: [round, elliptic, ovate], ratio: 1.25, margin: [entire, wavy], base: round, color: green, underside: [hairy, pale]}
+    leaf: {type: [simple, pinnate-lobed], length_in: [0.4, 1.3], outline: [round, elliptic, ovate], ratio: 1.25, margin: [entire, wavy], base: round, lobes: [3, 7], lobe_tip: round, sinus: 0.25, color: green, underside: [hairy, pale]}
     flower: {size_in: 0.18}
     fruit: {size_in: 0.3, ratio: 1, cluster: head, count: 2}
     bark: {color: gray-brown, twig: tan}
@@ -91,7 +91,7 @@ species:
     states: CO IA ID IL IN KS MI MN MO MT ND NE NM OH OK OR PA SD TX UT WA WI WY
     frequency: common
     plant: {habit: shrub, form: thicket, height_ft: [1.5, 4], spread: 1.8, density: dense}
-    leaf: {length_in: [1, 3], outline: [ovate, elliptic], ratio: 1.5, margin: [entire, wavy, scalloped], base: round, stalk: 0.13, color: gray-green, underside: [pale, hairy]}
+    leaf: {type: [simple, pinnate-lobed], length_in: [1, 3], outline: [ovate, elliptic], ratio: 1.5, margin: [entire, wavy, scalloped], base: round, stalk: 0.13, lobes: [3, 7], lobe_tip: round, sinus: 0.25, color: gray-green, underside: [pale, hairy]}
     flower: {size_in: 0.33, details: long-stamens}
     fruit: {color: [white, green, black], size_in: 0.33, ratio: 1, cluster: spike, count: 9}
     bark: {color: gray-brown, twig: red-brown}
@@ -144,7 +144,7 @@ species:
     states: AZ CA CO ID MT NM NV OR TX UT WA WY
     frequency: common
     plant: {habit: shrub, form: arching, height_ft: [1.5, 5], spread: 1.3}
-    leaf: {length_in: [0.4, 1.5], outline: [elliptic, ovate, round], ratio: 1.6, margin: entire, tip: [acute, round], base: wedge, color: gray-green, underside: [pale, hairy]}
+    leaf: {type: [simple, pinnate-lobed], length_in: [0.4, 1.5], outline: [elliptic, ovate, round], ratio: 1.6, margin: [entire, coarse], tip: [acute, round], base: wedge, lobes: [3, 7], lobe_tip: round, sinus: 0.25, color: gray-green, underside: [pale, hairy]}
     flower: {type: tube, size_in: 0.4, count: 2, posture: hanging}
     fruit: {size_in: 0.38, ratio: 1.35, count: 2, posture: hanging}
     bark: {color: gray-brown, twig: red-brown}

@@ -8,7 +8,7 @@ species:
     frequency: occasional
     plant: {habit: [tree, shrub], form: pyramidal, height_ft: [20, 125], spread: 0.4, details: drooping}
     leaf: {type: spray, arrangement: opposite, persistence: evergreen, length_in: [0.06, 0.2], color: blue-green, underside: green, scent: strong, details: drooping}
-    fruit: {type: globe-cone, color: [red-brown, green], size_in: 0.4, ratio: 1, parts: 4, details: [horned, bloom]}
+    fruit: {type: globe-cone, also: fleshy, color: [red-brown, green], size_in: 0.4, ratio: 1, parts: 4, details: [horned, bloom]}
     bark: {type: shaggy, color: gray, inner: cinnamon, twig: red-brown}
     account:
       look_for: A wilted-looking mountain conifer with flat sprays hanging straight down from its limbs, and shaggy gray bark.

@@ -13,7 +13,7 @@ species:
     frequency: occasional
     plant: {form: pyramidal, height_ft: [80, 200], spread: 0.28, details: drooping}
     leaf: {length_in: [0.06, 0.12], underside: pale, details: banded}
-    fruit: {color: [red-brown, blue, green], size_in: 0.35, parts: 8}
+    fruit: {also: fleshy, color: [red-brown, blue, green], size_in: 0.35, parts: 8}
     bark: {color: gray-brown, inner: red-brown, relief: coarse}
     account:
       look_for: Lacy, flat blue-green sprays with a row of tiny white X marks on the underside.
@@ -37,7 +37,7 @@ species:
     frequency: occasional
     plant: {form: spire, height_ft: [40, 90], spread: 0.27, bare_trunk: 0.4}
     leaf: {type: [spray, scale], length_in: [0.06, 0.12], underside: green}
-    fruit: {color: [blue, purple, red-brown], size_in: 0.25, parts: 6}
+    fruit: {also: fleshy, color: [blue, purple, red-brown], size_in: 0.25, parts: 6}
     bark: {color: gray, inner: red-brown}
     account:
       look_for: Straight, close-packed trunks in a swamp, with fine blue-green sprays and crumpled, pea-sized cones.

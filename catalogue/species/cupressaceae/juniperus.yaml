@@ -129,7 +129,7 @@ species:
     states: TX
     frequency: scarce
     rare: true
-    plant: {habit: tree, form: weeping, height_ft: [15, 40], spread: 0.8, density: medium, details: drooping}
+    plant: {habit: [tree, shrub], form: weeping, height_ft: [15, 40], spread: 0.8, density: medium, details: drooping}
     leaf: {arrangement: opposite, color: yellow-green, details: drooping}
     fruit: {color: [red-brown, tan, purple], size_in: 0.5}
     bark: {color: red-brown, inner: cinnamon}
@@ -152,7 +152,6 @@ species:
     synonyms: [Juniperus occidentalis var. australis]
     states: CA NV
     frequency: occasional
-    rare: true
     plant: {habit: tree, form: irregular, height_ft: [20, 85], spread: 0.75, bare_trunk: 0.2, details: [massive, crooked]}
     leaf: {arrangement: [whorled, opposite], color: gray-green}
     fruit: {color: [blue, black], size_in: 0.3}

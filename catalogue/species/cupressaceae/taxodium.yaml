@@ -12,11 +12,11 @@ species:
     states: AL FL GA LA MS NC SC VA
     frequency: common
     plant: {form: columnar, height_ft: [15, 90], spread: 0.3, bare_trunk: 0.4, density: sparse, details: buttressed}
-    leaf: {type: flat, length_in: [0.12, 0.4], details: combed}
+    leaf: {type: awl, length_in: [0.12, 0.4]}
     fruit: {size_in: 0.9}
     bark: {color: gray, relief: coarse, details: fluted}
     account:
-      look_for: A swollen-based wetland tree whose short needles are pressed against stringlike shoots that point upward.
+      look_for: A swollen-based wetland tree whose tiny, awl-like leaves are pressed against stringlike shoots that point upward.
       description: This smaller relative of baldcypress lives in still, acid, infertile water. It fills much of the Okefenokee Swamp and forms the cypress domes of Florida, tallest in the middle. On the thin marl of the Everglades, century-old dwarfs stand hardly higher than a person can reach. In South Florida its limbs often bristle with air plants and orchids.
       size: Usually 40 to 70 ft tall, sometimes 90 ft, and 15 ft or less where stunted.
       leaves: Soft, awl-like and ⅛ to ⅜ in long, spiraling around the shoot. They turn rusty and drop in late fall. Sprouts may have feathery foliage.
@@ -34,7 +34,7 @@ species:
     states: AL AR DE FL GA IL IN KY LA MD MO MS NC OK SC TN TX VA
     frequency: common
     plant: {form: pyramidal, height_ft: [60, 130], spread: 0.45, bare_trunk: 0.3, details: buttressed}
-    leaf: {length_in: [0.4, 0.75], ratio: 12}
+    leaf: {arrangement: [alternate, opposite], length_in: [0.4, 0.75], ratio: 12}
     fruit: {size_in: 1.1}
     bark: {details: fluted}
     account:
@@ -48,7 +48,7 @@ species:
       twigs: Slender and red-brown, with small round buds.
       habitat: River swamps, bayous, oxbow lakes and the banks of Texas Hill Country streams.
     similar:
-      Taxodium ascendens: Short needles lie close against upright, cordlike shoots.
+      Taxodium ascendens: Tiny, awl-like leaves lie close against upright, cordlike shoots.
       Taxodium mucronatum: Nearly evergreen and usually without knees, along the lower Rio Grande.
   - id: 238
     latin: Taxodium mucronatum
@@ -59,7 +59,7 @@ species:
     frequency: scarce
     rare: true
     plant: {form: spreading, height_ft: [40, 80], spread: 0.9, details: [massive, drooping]}
-    leaf: {persistence: [evergreen, deciduous], length_in: [0.25, 0.6], ratio: 11, autumn: null, details: drooping}
+    leaf: {arrangement: [alternate, opposite], persistence: [evergreen, deciduous], length_in: [0.25, 0.6], ratio: 11, autumn: null, details: drooping}
     fruit: {size_in: 0.8, ratio: 1.15}
     bark: {color: brown, details: fluted}
     account:

@@ -35,7 +35,7 @@ species:
     other_names: [Bristly manzanita, Columbia manzanita]
     states: CA OR WA
     frequency: occasional
-    plant: {habit: shrub, form: bushy, height_ft: [3, 15], spread: 1.1, details: crooked}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 15], spread: 1.1, details: crooked}
     leaf: {length_in: [1, 2.5], outline: [elliptic, ovate], ratio: 2, tip: acute, base: wedge, stalk: 0.15, color: gray-green, underside: [hairy, pale]}
     fruit: {color: [red-brown, red], size_in: 0.35}
     bark: {twig: gray}
@@ -297,7 +297,7 @@ species:
     synonyms: [Arctostaphylos mariposa]
     states: CA OR
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [4, 15], spread: 1.1, details: crooked}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [4, 15], spread: 1.1, details: crooked}
     leaf: {length_in: [1, 2], outline: [round, ovate, elliptic], ratio: 1.25, tip: [round, acute], base: round, stalk: 0.25, color: silver, underside: pale}
     flower: {color: [pink, white]}
     fruit: {color: [red, red-brown], size_in: 0.28, count: 7}

@@ -90,6 +90,7 @@ species:
     synonyms: [Azalea austrina]
     states: AL FL GA MS
     frequency: scarce
+    rare: true
     caution:
       poison: Every part is toxic, including the nectar of the honeysuckle-like flowers.
     plant: {habit: shrub, form: upright, height_ft: [6, 15], spread: 0.7, density: sparse}

@@ -11,7 +11,7 @@ species:
     states: CT DE IA IL IN MA MD ME MI MN NC NH NJ NY OH PA RI TN VA VT WI WV
     frequency: common
     plant: {habit: shrub, form: thicket, height_ft: [0.3, 2], spread: 2.4}
-    leaf: {length_in: [0.6, 1.5], outline: [elliptic, lance], ratio: 2.7, margin: fine, tip: acute, color: green, underside: [green, pale], autumn: red, details: glossy}
+    leaf: {length_in: [0.6, 1.5], outline: [elliptic, lance], ratio: 2.7, margin: [fine, entire], tip: acute, color: green, underside: [green, pale], autumn: red, details: glossy}
     flower: {size_in: 0.22, count: 5}
     fruit: {color: [blue, black], size_in: 0.3, count: 5}
     bark: {color: red-brown, twig: green}
@@ -160,7 +160,7 @@ species:
     states: AL AR FL GA LA MS NC SC TN TX VA
     frequency: common
     plant: {habit: shrub, form: bushy, height_ft: [4, 12], spread: 0.9}
-    leaf: {length_in: [0.5, 1.25], outline: [elliptic, ovate], ratio: 2, margin: fine, tip: acute, base: round, color: light, underside: [green, hairy], autumn: red, details: glossy}
+    leaf: {length_in: [0.5, 1.25], outline: [elliptic, ovate], ratio: 2, margin: [fine, entire], tip: acute, base: round, color: light, underside: [green, hairy], autumn: red, details: glossy}
     flower: {color: [pink, white], size_in: 0.25, count: 4, details: bare-twig}
     fruit: {color: [black, blue], size_in: 0.3, count: 3, details: crown}
     bark: {color: gray-brown, twig: green}
@@ -482,7 +482,7 @@ species:
     states: CA CO ID MT NM NV OR SD UT WA WY
     frequency: common
     plant: {habit: shrub, form: broom, height_ft: [0.3, 1.2], spread: 1.8, density: dense}
-    leaf: {length_in: [0.25, 0.6], outline: [ovate, lance, elliptic], ratio: 2, margin: fine, tip: acute, veins: faint, color: light, underside: green, autumn: yellow}
+    leaf: {length_in: [0.25, 0.6], outline: [ovate, lance, elliptic], ratio: 2, margin: [fine, entire], tip: acute, veins: faint, color: light, underside: green, autumn: yellow}
     flower: {color: [pink, white], size_in: 0.14, cluster: axil, count: 2}
     fruit: {color: red, size_in: 0.18, cluster: single, details: null}
     bark: {color: brown, twig: green}
@@ -557,7 +557,7 @@ species:
     states: AL AR FL GA LA MS NC SC TX
     frequency: occasional
     plant: {habit: shrub, form: upright, height_ft: [3, 13], spread: 0.7, stems: 7}
-    leaf: {length_in: [1.25, 3], outline: [elliptic, oblanceolate, obovate], ratio: 2.4, margin: fine, tip: [acute, taper], color: green, underside: [green, pale, hairy], autumn: orange}
+    leaf: {length_in: [1.25, 3], outline: [elliptic, oblanceolate, obovate], ratio: 2.4, margin: [fine, entire], tip: [acute, taper], color: green, underside: [green, pale, hairy], autumn: orange}
     flower: {size_in: 0.35, count: 6, details: bare-twig}
     fruit: {color: [black, blue], size_in: 0.37, count: 5, details: crown}
     bark: {type: fibrous, color: gray, inner: cinnamon, twig: green}

@@ -37,7 +37,7 @@ species:
     frequency: occasional
     caution:
       poison: The shiny scarlet seeds are poisonous to people and pets.
-    plant: {habit: [shrub, tree], form: open, height_ft: [3, 20], spread: 0.9, thorns: always}
+    plant: {habit: [shrub, tree], form: open, height_ft: [3, 20], spread: 0.9, thorns: sometimes}
     leaf: {length_in: [5, 9], outline: [triangle, diamond, ovate], ratio: 1.2, tip: [taper, acute], base: wedge, leaflet_in: 2.7, color: light, details: spiny-stalk}
     flower: {size_in: 1.9}
     fruit: {color: [black, brown], size_in: 6, ratio: 10}

@@ -8,7 +8,7 @@ species:
     caution:
       poison: The seeds, pod pulp and leaves are poisonous to people, pets and livestock.
     plant: {habit: tree, form: oval, height_ft: [50, 100], spread: 0.65, density: sparse}
-    leaf: {type: bipinnate, arrangement: alternate, persistence: deciduous, length_in: [12, 36], outline: ovate, ratio: 1.9, margin: entire, tip: [acute, taper], base: round, pinnae: [6, 18], leaflets: [6, 14], leaflet_in: 2, color: blue-green, underside: [green, pale], autumn: yellow}
+    leaf: {type: [bipinnate, pinnate], arrangement: alternate, persistence: deciduous, length_in: [12, 36], outline: ovate, ratio: 1.9, margin: entire, tip: [acute, taper], base: round, pinnae: [6, 18], leaflets: [6, 14], leaflet_in: 2, color: blue-green, underside: [green, pale], autumn: yellow}
     flower: {color: [white, green], type: star, size_in: 0.75, petals: 5, cluster: panicle}
     fruit: {type: pod, color: [red-brown, brown, green], size_in: 6, ratio: 3.5, posture: hanging, details: [plump, bloom]}
     bark: {type: scaly, color: gray, inner: red-brown, twig: gray-brown, relief: coarse}

@@ -5,8 +5,8 @@ species:
     other_names: [Ironwood, Palo fierro, Tesota]
     states: AZ CA
     frequency: common
-    plant: {habit: tree, form: round, height_ft: [15, 35], spread: 1.1, stems: 3, bare_trunk: 0.15, thorns: always}
-    leaf: {type: pinnate, arrangement: alternate, persistence: evergreen, length_in: [1, 3], outline: [oblong, obovate, elliptic], ratio: 2.3, margin: entire, tip: round, base: wedge, veins: faint, leaflets: [8, 20], leaflet_in: 0.5, color: gray-green, underside: hairy}
+    plant: {habit: [tree, shrub], form: round, height_ft: [15, 35], spread: 1.1, stems: 3, bare_trunk: 0.15, thorns: always}
+    leaf: {type: pinnate, arrangement: alternate, persistence: [evergreen, deciduous], length_in: [1, 3], outline: [oblong, obovate, elliptic], ratio: 2.3, margin: entire, tip: round, base: wedge, veins: faint, leaflets: [8, 20], leaflet_in: 0.5, color: gray-green, underside: hairy}
     flower: {color: [lavender, pink, purple, white], type: pea, size_in: 0.5, cluster: raceme}
     fruit: {type: pod, color: [brown, tan], size_in: 2, ratio: 4.5, posture: hanging, details: [plump, beaded, hairy]}
     bark: {type: shaggy, color: gray, twig: light-gray}

@@ -12,7 +12,7 @@ species:
     states: AZ CA NV
     frequency: common
     plant: {form: spreading, height_ft: [15, 40], spread: 1.15, stems: 2, bare_trunk: 0.15, details: drooping}
-    leaf: {length_in: [0.5, 1], outline: [oblong, obovate], ratio: 1.9, pinnae: [2, 2], leaflets: [4, 8], leaflet_in: 0.22, color: blue-green}
+    leaf: {type: [bipinnate, leafless, pinnate], length_in: [0.5, 1], outline: [oblong, obovate], ratio: 1.9, pinnae: [2, 2], leaflets: [4, 8], leaflet_in: 0.22, color: blue-green}
     flower: {size_in: 0.75}
     fruit: {size_in: 2.8, ratio: 5.5}
     bark: {type: smooth, color: green, twig: green}
@@ -62,7 +62,7 @@ species:
     states: TX
     frequency: common
     plant: {habit: [shrub, tree], form: open, height_ft: [4, 25], spread: 1.2, details: crooked}
-    leaf: {length_in: [0.5, 1], outline: [oblong, obovate], ratio: 2, pinnae: [2, 4], leaflets: [2, 6], leaflet_in: 0.22, color: blue-green}
+    leaf: {type: [bipinnate, leafless, pinnate], length_in: [0.5, 1], outline: [oblong, obovate], ratio: 2, pinnae: [2, 4], leaflets: [2, 6], leaflet_in: 0.22, color: blue-green}
     flower: {size_in: 0.75, eye: red}
     fruit: {color: [brown, tan], size_in: 1.8, ratio: 5}
     bark: {type: smooth, color: green, twig: green}

@@ -37,7 +37,7 @@ species:
     states: AZ CA NM NV TX UT
     frequency: occasional
     plant: {form: vase, height_ft: [8, 30], spread: 0.95, stems: 4, density: sparse}
-    leaf: {length_in: [1, 3], outline: [oblong, elliptic], ratio: 3, pinnae: [2, 4], leaflets: [10, 18], leaflet_in: 0.35, color: gray-green, underside: hairy}
+    leaf: {type: [bipinnate, pinnate], length_in: [1, 3], outline: [oblong, elliptic], ratio: 3, pinnae: [2, 4], leaflets: [10, 18], leaflet_in: 0.35, color: gray-green, underside: hairy}
     flower: {size_in: 2.2}
     fruit: {type: pod, color: [tan, yellow, brown], size_in: 1.5, ratio: 6, cluster: head, count: 6, details: [twisted, plump]}
     bark: {type: shaggy, color: gray-brown, twig: red-brown}
@@ -62,7 +62,7 @@ species:
     states: AZ NM
     frequency: common
     plant: {form: spreading, height_ft: [10, 50], spread: 1.2, stems: 2, details: crooked}
-    leaf: {length_in: [2.5, 6], outline: oblong, ratio: 3.5, pinnae: [2, 4], leaflets: [28, 56], leaflet_in: 0.35, color: gray-green, underside: hairy}
+    leaf: {type: [bipinnate, pinnate], length_in: [2.5, 6], outline: oblong, ratio: 3.5, pinnae: [2, 4], leaflets: [28, 56], leaflet_in: 0.35, color: gray-green, underside: hairy}
     flower: {size_in: 2.8}
     fruit: {type: pod, color: [tan, wine], size_in: 5.5, ratio: 14, posture: hanging, details: [beaded, hairy]}
     bark: {type: shaggy, color: dark-brown, twig: brown}

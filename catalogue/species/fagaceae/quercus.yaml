@@ -358,7 +358,7 @@ species:
     states: CA
     frequency: common
     plant: {habit: tree, form: round, height_ft: [20, 65], spread: 0.95, details: crooked}
-    leaf: {type: [pinnate-lobed, simple], persistence: deciduous, length_in: [1.2, 3.2], outline: [oblong, obovate, elliptic], ratio: 1.9, margin: [entire, wavy], tip: round, base: round, stalk: 0.09, lobes: [5, 7], lobe_tip: round, sinus: 0.2, color: blue, underside: [pale, hairy]}
+    leaf: {type: [pinnate-lobed, simple], persistence: deciduous, length_in: [1.2, 3.2], outline: [oblong, obovate, elliptic], ratio: 1.9, margin: [entire, wavy, coarse], tip: round, base: round, stalk: 0.09, lobes: [5, 7], lobe_tip: round, sinus: 0.2, color: blue, underside: [pale, hairy]}
     flower: {size_in: 1.5}
     fruit: {size_in: 1.1, ratio: 1.7, cup: 0.2, details: warty}
     bark: {type: scaly, color: light-gray, twig: gray-brown, relief: fine}
@@ -733,7 +733,7 @@ species:
     states: AL FL GA LA MS NC SC TX VA
     frequency: common
     plant: {habit: tree, form: round, height_ft: [40, 90], spread: 0.75, density: dense}
-    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [1.2, 4], outline: [elliptic, lance, oblanceolate], ratio: 3.3, margin: entire, tip: [bristle, acute], base: wedge, veins: faint, stalk: 0.04, color: green, underside: green, details: glossy}
+    leaf: {type: [simple, tip-lobed], persistence: [evergreen, deciduous], length_in: [1.2, 4], outline: [elliptic, lance, oblanceolate], ratio: 3.3, margin: [entire, coarse], tip: [bristle, acute], base: wedge, veins: faint, stalk: 0.04, lobes: [3, 5], lobe_tip: bristle, sinus: 0.15, color: green, underside: green, details: glossy}
     flower: {size_in: 1.4}
     fruit: {size_in: 0.5, ratio: 1.05, cup: 0.28}
     bark: {type: furrowed, color: dark-gray, twig: red-brown, relief: fine}
@@ -956,7 +956,7 @@ species:
     synonyms: [Quercus catesbaei]
     states: AL FL GA LA MS NC SC VA
     frequency: common
-    plant: {habit: tree, form: irregular, height_ft: [20, 60], spread: 0.65, density: sparse, details: crooked}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [20, 60], spread: 0.65, density: sparse, details: crooked}
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [4, 9], outline: [obovate, ovate, elliptic], ratio: 1.25, margin: [entire, coarse], base: wedge, stalk: 0.08, lobes: [3, 7], lobe_tip: bristle, sinus: 0.84, color: yellow-green, underside: green, autumn: red, details: glossy}
     flower: {size_in: 4}
     fruit: {size_in: 0.95, ratio: 1.2, cup: 0.4}
@@ -1106,7 +1106,7 @@ species:
     other_names: [Blackjack, Barren oak]
     states: AL AR DC DE FL GA IA IL IN KS KY LA MD MO MS NC NE NJ NY OH OK PA SC TN TX VA WV
     frequency: common
-    plant: {habit: tree, form: irregular, height_ft: [15, 50], spread: 0.8, bare_trunk: 0.2, details: [crooked, drooping]}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [15, 50], spread: 0.8, bare_trunk: 0.2, details: [crooked, drooping]}
     leaf: {type: [tip-lobed, pinnate-lobed, simple], persistence: deciduous, length_in: [3, 7], outline: [wedge, obovate], ratio: 1.15, margin: [entire, wavy], tip: [round, bristle], base: round, stalk: 0.09, lobes: [3, 5], lobe_tip: [bristle, round], sinus: 0.18, color: dark, underside: [rusty, hairy], autumn: red-brown, details: glossy}
     flower: {size_in: 3}
     fruit: {size_in: 0.7, ratio: 1.3, cup: 0.5}
@@ -1133,7 +1133,7 @@ species:
     states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC NJ OK PA SC TN TX VA
     frequency: occasional
     plant: {habit: tree, form: oval, height_ft: [60, 120], spread: 0.68, bare_trunk: 0.4}
-    leaf: {type: simple, persistence: deciduous, length_in: [4, 10], outline: obovate, ratio: 1.6, margin: [scalloped, coarse], tip: [acute, round], base: wedge, veins: straight, stalk: 0.1, color: dark, underside: [hairy, pale], autumn: red-brown}
+    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [4, 10], outline: obovate, ratio: 1.6, margin: [scalloped, coarse], tip: [acute, round], base: wedge, veins: straight, stalk: 0.1, lobes: [17, 31], lobe_tip: round, sinus: 0.12, color: dark, underside: [hairy, pale], autumn: red-brown}
     flower: {size_in: 3}
     fruit: {size_in: 1.3, ratio: 1.3, cup: 0.4}
     bark: {type: scaly, color: light-gray, twig: red-brown}
@@ -1158,7 +1158,7 @@ species:
     states: AL FL GA LA MS NC SC
     frequency: occasional
     plant: {habit: shrub, form: thicket, height_ft: [0.7, 3], spread: 2, stems: 12}
-    leaf: {type: simple, persistence: evergreen, length_in: [1.5, 4], outline: [obovate, oblanceolate], ratio: 2.3, margin: [entire, toothed, spiny], tip: [round, acute], base: wedge, stalk: 0.04, color: dark, underside: [pale, hairy], details: glossy}
+    leaf: {type: [simple, pinnate-lobed], persistence: evergreen, length_in: [1.5, 4], outline: [obovate, oblanceolate], ratio: 2.3, margin: [entire, toothed, spiny], tip: [round, acute], base: wedge, stalk: 0.04, lobes: [3, 7], lobe_tip: pointed, sinus: 0.2, color: dark, underside: [pale, hairy], details: glossy}
     flower: {size_in: 1.3}
     fruit: {size_in: 0.7, ratio: 1.7, cup: 0.42, count: 2, details: stalked}
     bark: {type: smooth, color: gray-brown, twig: tan}
@@ -1207,7 +1207,7 @@ species:
     states: AL CT DC DE GA IL IN KY LA MA MD ME MI MS NC NH NJ NY OH PA RI SC TN VA VT WV
     frequency: common
     plant: {habit: tree, form: round, height_ft: [50, 100], spread: 0.75}
-    leaf: {type: simple, persistence: deciduous, length_in: [4, 8], outline: [obovate, elliptic], ratio: 1.85, margin: [scalloped, coarse], tip: [acute, round], base: wedge, veins: straight, stalk: 0.13, color: yellow-green, underside: [pale, hairy], autumn: yellow}
+    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [4, 8], outline: [obovate, elliptic], ratio: 1.85, margin: [scalloped, coarse], tip: [acute, round], base: wedge, veins: straight, stalk: 0.13, lobes: [17, 31], lobe_tip: round, sinus: 0.12, color: yellow-green, underside: [pale, hairy], autumn: yellow}
     flower: {size_in: 3}
     fruit: {size_in: 1.2, ratio: 1.5, cup: 0.4, details: warty}
     bark: {type: furrowed, color: gray-brown, inner: red-brown, twig: brown, relief: coarse}
@@ -1233,7 +1233,7 @@ species:
     states: AL AR CT DC FL GA IA IL IN KS KY LA MA MD MI MN MO MS NC NE NJ NM NY OH OK PA SC TN TX VA VT WI WV
     frequency: common
     plant: {habit: tree, form: round, height_ft: [40, 100], spread: 0.8}
-    leaf: {type: simple, persistence: deciduous, length_in: [3, 7], outline: [oblong, lance, obovate], ratio: 2.3, margin: [coarse, scalloped], tip: [acute, taper], base: wedge, veins: straight, stalk: 0.18, color: green, underside: [pale, hairy], autumn: yellow, details: glossy}
+    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [3, 7], outline: [oblong, lance, obovate], ratio: 2.3, margin: [coarse, scalloped], tip: [acute, taper], base: wedge, veins: straight, stalk: 0.18, lobes: [17, 27], lobe_tip: [pointed, round], sinus: 0.15, color: green, underside: [pale, hairy], autumn: yellow, details: glossy}
     flower: {size_in: 3.5}
     fruit: {color: [brown, black, green], size_in: 0.7, ratio: 1.35, cup: 0.4}
     bark: {type: scaly, color: light-gray, twig: brown, relief: fine}
@@ -1308,7 +1308,7 @@ species:
     states: AZ NM TX
     frequency: occasional
     plant: {habit: [tree, shrub], form: spreading, height_ft: [12, 35], spread: 1.15}
-    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [1, 2.3], outline: [oblong, elliptic], ratio: 2.3, margin: entire, tip: round, base: heart, veins: faint, stalk: 0.09, color: blue, underside: pale}
+    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [1, 2.3], outline: [oblong, elliptic], ratio: 2.3, margin: [entire, coarse], tip: round, base: heart, veins: faint, stalk: 0.09, color: blue, underside: pale}
     flower: {size_in: 1.3}
     fruit: {size_in: 0.65, ratio: 1.6, cup: 0.33, details: warty}
     bark: {type: blocky, color: light-gray, twig: red-brown, relief: fine}
@@ -1484,7 +1484,7 @@ species:
     states: AL AR CT DC DE GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC NE NH NJ NY OH OK PA RI TN VA VT WI WV
     frequency: scarce
     plant: {habit: [shrub, tree], form: thicket, height_ft: [2, 16], spread: 1.35, stems: 8}
-    leaf: {type: simple, persistence: deciduous, length_in: [1.5, 5], outline: obovate, ratio: 1.9, margin: [coarse, scalloped], tip: [acute, round], base: wedge, veins: straight, stalk: 0.1, color: green, underside: [pale, hairy], autumn: orange}
+    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [1.5, 5], outline: obovate, ratio: 1.9, margin: [coarse, scalloped], tip: [acute, round], base: wedge, veins: straight, stalk: 0.1, lobes: [7, 17], lobe_tip: [pointed, round], sinus: 0.15, color: green, underside: [pale, hairy], autumn: orange}
     flower: {size_in: 1.7}
     fruit: {size_in: 0.6, ratio: 1.35, cup: 0.4, count: 2, details: warty}
     bark: {type: scaly, color: gray, twig: gray-brown, relief: fine}
@@ -1683,7 +1683,7 @@ species:
     states: AL AR FL GA LA MS NC OK SC TX
     frequency: occasional
     plant: {habit: [tree, shrub], form: round, height_ft: [8, 90], spread: 0.75}
-    leaf: {type: [simple, pinnate-lobed, tip-lobed], persistence: deciduous, length_in: [1.5, 5], outline: [obovate, oblanceolate, oblong], ratio: 2.1, margin: [wavy, entire], tip: round, base: wedge, stalk: 0.05, lobes: [3, 7], lobe_tip: round, sinus: 0.18, color: green, underside: [pale, white-felt, green], autumn: red-brown, details: glossy}
+    leaf: {type: [simple, pinnate-lobed, tip-lobed], persistence: deciduous, length_in: [1.5, 5], outline: [obovate, oblanceolate, oblong], ratio: 2.1, margin: [wavy, entire, scalloped], tip: round, base: wedge, stalk: 0.05, lobes: [3, 7], lobe_tip: round, sinus: 0.18, color: green, underside: [pale, white-felt, green], autumn: red-brown, details: glossy}
     flower: {size_in: 2}
     fruit: {size_in: 0.55, ratio: 1.15, cup: 0.18}
     bark: {type: scaly, color: light-gray, twig: gray-brown}

@@ -8,6 +8,7 @@ species:
     other_names: [Dwarf fothergilla, Coastal witch-alder]
     states: AL FL GA NC SC
     frequency: scarce
+    rare: true
     plant: {habit: shrub, form: thicket, height_ft: [1, 3], spread: 1.3}
     leaf: {length_in: [1, 2.5], outline: [obovate, elliptic, oblong], ratio: 1.8, base: round, color: blue-green, underside: [hairy, pale], autumn: red}
     flower: {color: [white, cream], type: brush, size_in: 1.3, posture: erect, details: bare-twig}
@@ -33,6 +34,7 @@ species:
     synonyms: [Fothergilla monticola, Fothergilla latifolia]
     states: AL AR GA NC SC TN
     frequency: scarce
+    rare: true
     plant: {habit: shrub, form: upright, height_ft: [3, 15], spread: 0.9}
     leaf: {length_in: [2, 5], outline: [obovate, round, elliptic], ratio: 1.3, base: oblique, color: green, underside: [pale, hairy], autumn: orange}
     flower: {color: [white, cream], type: brush, size_in: 2.2, posture: erect}

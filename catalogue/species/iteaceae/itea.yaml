@@ -6,7 +6,7 @@ species:
     states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC NJ OK PA SC TN TX VA
     frequency: common
     plant: {habit: shrub, form: arching, height_ft: [3, 10], spread: 1.2}
-    leaf: {type: simple, arrangement: alternate, persistence: deciduous, length_in: [1.5, 4], outline: [elliptic, oblong, oblanceolate], ratio: 2.5, margin: fine, tip: [acute, taper], base: wedge, veins: looping, stalk: 0.08, color: green, underside: [green, hairy], autumn: wine}
+    leaf: {type: simple, arrangement: alternate, persistence: [deciduous, evergreen], length_in: [1.5, 4], outline: [elliptic, oblong, oblanceolate], ratio: 2.5, margin: fine, tip: [acute, taper], base: wedge, veins: looping, stalk: 0.08, color: green, underside: [green, hairy], autumn: wine}
     flower: {color: white, type: star, size_in: 0.35, cluster: raceme, petals: 5, count: 40, posture: hanging}
     fruit: {type: capsule, color: [brown, tan], size_in: 0.3, ratio: 3, cluster: raceme, parts: 2, details: beaked}
     bark: {type: smooth, color: gray-brown, twig: red}

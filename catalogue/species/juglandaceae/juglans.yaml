@@ -13,7 +13,7 @@ species:
     plant: {habit: [tree, shrub], form: spreading, height_ft: [15, 45], spread: 1.1, stems: 3, bare_trunk: 0.15}
     leaf: {length_in: [6, 10], outline: [lance, elliptic, oblong], ratio: 3, tip: [acute, round], leaflets: [9, 17], leaflet_in: 2.2, color: green, underside: green}
     flower: {size_in: 3}
-    fruit: {size_in: 1.1}
+    fruit: {also: fleshy, size_in: 1.1}
     bark: {type: furrowed, color: dark-gray, twig: brown}
     account:
       look_for: A low, many-trunked hillside tree with ferny, aromatic leaves and round green fruit about an inch wide.
@@ -34,11 +34,10 @@ species:
     other_names: [White walnut, Oilnut]
     states: AL AR CT DC DE GA IA IL IN KY MA MD ME MI MN MO MS NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: scarce
-    rare: true
     plant: {habit: tree, form: spreading, height_ft: [40, 80], spread: 0.9, density: sparse}
     leaf: {length_in: [15, 25], outline: [oblong, lance, ovate], ratio: 2.5, tip: [taper, acute], leaflets: [11, 17], leaflet_in: 3.5, color: yellow-green, underside: hairy, scent: faint}
     flower: {size_in: 4}
-    fruit: {color: [green, brown], size_in: 2.2, ratio: 1.65, cluster: head, count: 3, posture: hanging, details: hairy}
+    fruit: {also: fleshy, color: [green, brown], size_in: 2.2, ratio: 1.65, cluster: head, count: 3, posture: hanging, details: hairy}
     bark: {type: interlacing, color: light-gray, inner: dark-gray, twig: gray-brown}
     caution:
       touch: Juice from the husks stains the skin and can irritate it.
@@ -65,7 +64,7 @@ species:
     plant: {habit: tree, form: round, height_ft: [30, 75], spread: 0.9}
     leaf: {length_in: [9, 18], outline: lance, ratio: 3.8, leaflets: [13, 21], leaflet_in: 3.3, color: green, underside: green}
     flower: {size_in: 4}
-    fruit: {size_in: 1.7}
+    fruit: {also: fleshy, size_in: 1.7}
     bark: {type: furrowed, color: gray-brown, twig: brown}
     account:
       look_for: A single-trunked valley tree with many narrow, long-pointed leaflets and round fruit the size of a golf ball.
@@ -90,7 +89,7 @@ species:
     plant: {habit: tree, form: round, height_ft: [25, 60], spread: 1, bare_trunk: 0.25}
     leaf: {length_in: [7, 14], outline: [lance, ovate], ratio: 3.1, margin: [toothed, coarse, fine], leaflets: [9, 15], leaflet_in: 3, color: yellow-green, underside: [green, hairy]}
     flower: {size_in: 2.8}
-    fruit: {size_in: 1.25, details: hairy}
+    fruit: {also: fleshy, size_in: 1.25, details: hairy}
     bark: {type: furrowed, color: gray-brown, twig: red-brown, relief: coarse}
     account:
       look_for: A broad canyon tree with pungent, yellow-green compound leaves and fuzzy round fruit a little over an inch wide.
@@ -116,7 +115,7 @@ species:
     plant: {habit: [tree, shrub], form: round, height_ft: [10, 30], spread: 1.05, stems: 3, bare_trunk: 0.15}
     leaf: {length_in: [5, 12], outline: lance, ratio: 5.5, margin: [fine, entire], leaflets: [15, 25], leaflet_in: 2.4, color: yellow-green, underside: green}
     flower: {size_in: 2.2}
-    fruit: {size_in: 0.75}
+    fruit: {also: fleshy, size_in: 0.75}
     bark: {type: furrowed, color: gray, twig: red-brown}
     account:
       look_for: A bushy tree of dry creek beds, with very slim, curved leaflets and walnuts no bigger than marbles.
@@ -141,7 +140,7 @@ species:
     plant: {habit: tree, form: round, height_ft: [50, 120], spread: 0.8, bare_trunk: 0.35, density: sparse}
     leaf: {length_in: [12, 24], outline: [lance, ovate], ratio: 3, leaflets: [14, 23], leaflet_in: 3.3, color: yellow-green, underside: [hairy, green]}
     flower: {size_in: 3.5}
-    fruit: {color: [yellow-green, green, black, brown], size_in: 2.2}
+    fruit: {also: fleshy, color: [yellow-green, green, black, brown], size_in: 2.2}
     bark: {type: interlacing, color: dark-gray, inner: dark-brown, twig: gray-brown, relief: coarse}
     caution:
       touch: The husks stain skin dark brown for days and give some people a rash.

@@ -4,6 +4,7 @@ species:
     name: Pondspice
     states: FL GA LA MD NC SC VA
     frequency: scarce
+    rare: true
     plant: {habit: shrub, form: bushy, height_ft: [4, 12], spread: 1, density: sparse, details: crooked}
     leaf: {type: simple, arrangement: alternate, persistence: deciduous, length_in: [0.5, 1.5], outline: [oblong, elliptic, lance], ratio: 2.8, margin: entire, tip: [acute, round], base: wedge, veins: faint, stalk: 0.1, color: green, underside: [green, pale], autumn: yellow, scent: faint}
     flower: {color: yellow, type: star, size_in: 0.25, cluster: umbel, petals: 6, count: 4, details: bare-twig}

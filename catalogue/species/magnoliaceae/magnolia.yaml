@@ -40,7 +40,7 @@ species:
     plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 30], spread: 0.9, density: sparse, details: crooked}
     leaf: {arrangement: [alternate, whorled], length_in: [10, 22], outline: obovate, ratio: 1.9, tip: [acute, round], base: eared, stalk: 0.16, color: light, underside: [pale, white-felt, hairy], details: clustered}
     flower: {color: [white, cream], size_in: 9, petals: 6, eye: purple}
-    fruit: {color: [pink, red, brown], size_in: 2.2, ratio: 1.6}
+    fruit: {also: fleshy, color: [pink, red, brown], size_in: 2.2, ratio: 1.6}
     bark: {type: smooth, color: gray, twig: green}
     account:
       look_for: A small, leaning tree of Panhandle ravines with huge, eared leaves that are chalky white beneath.
@@ -64,7 +64,7 @@ species:
     plant: {habit: tree, form: irregular, height_ft: [30, 75], spread: 0.6, stems: 2, density: sparse}
     leaf: {arrangement: [alternate, whorled], length_in: [8, 16], outline: [obovate, oblanceolate], ratio: 1.9, tip: [acute, round], base: eared, stalk: 0.25, color: green, underside: [green, pale], autumn: brown, details: clustered}
     flower: {color: [cream, white, yellow], size_in: 8, petals: 8}
-    fruit: {color: [red, pink, brown], size_in: 4, ratio: 2.4}
+    fruit: {also: fleshy, color: [red, pink, brown], size_in: 4, ratio: 2.4}
     bark: {type: smooth, color: gray-brown, twig: red-brown}
     account:
       look_for: Wheels of long, hairless leaves, each with two earlobes at its base, on a southern Appalachian slope.
@@ -88,7 +88,7 @@ species:
     plant: {habit: tree, form: pyramidal, height_ft: [50, 100], spread: 0.6, bare_trunk: 0.12, density: dense}
     leaf: {persistence: evergreen, length_in: [5, 10], outline: [elliptic, oblong, ovate], ratio: 2.3, tip: [acute, round], base: wedge, veins: faint, stalk: 0.14, color: dark, underside: [rusty, hairy, green], scent: faint, details: [glossy, rolled]}
     flower: {color: [white, cream], size_in: 9, petals: 9}
-    fruit: {color: [red-brown, pink, red, brown], size_in: 3.5, ratio: 1.7, details: hairy}
+    fruit: {also: fleshy, color: [red-brown, pink, red, brown], size_in: 3.5, ratio: 1.7, details: hairy}
     bark: {type: smooth, color: gray, twig: red-brown}
     account:
       look_for: Large, stiff, lacquered evergreen leaves with rusty felt beneath, and white flowers as wide as a plate.
@@ -113,7 +113,7 @@ species:
     plant: {habit: tree, form: round, height_ft: [25, 60], spread: 0.7, density: sparse}
     leaf: {arrangement: [alternate, whorled], length_in: [18, 34], outline: [obovate, oblong], ratio: 2.5, tip: [acute, round], base: eared, stalk: 0.13, color: light, underside: [pale, white-felt, hairy], autumn: yellow, details: clustered}
     flower: {color: [white, cream], size_in: 13, petals: 6, eye: purple}
-    fruit: {color: [pink, red, brown], size_in: 2.8, ratio: 1.1, details: hairy}
+    fruit: {also: fleshy, color: [pink, red, brown], size_in: 2.8, ratio: 1.1, details: hairy}
     bark: {type: smooth, color: light-gray, twig: green}
     account:
       look_for: Leaves as long as an arm, eared at the base and silvery white beneath.
@@ -138,7 +138,7 @@ species:
     plant: {habit: tree, form: pyramidal, height_ft: [15, 50], spread: 0.5, density: sparse}
     leaf: {arrangement: [alternate, whorled], length_in: [5, 9], outline: [obovate, diamond], ratio: 1.8, tip: [acute, round], base: eared, stalk: 0.22, color: green, underside: [green, pale], autumn: yellow, details: clustered}
     flower: {color: [cream, white], size_in: 5.5, petals: 8}
-    fruit: {color: [red, pink, brown], size_in: 2.2, ratio: 1.9}
+    fruit: {also: fleshy, color: [red, pink, brown], size_in: 2.2, ratio: 1.9}
     bark: {type: smooth, color: gray-brown, twig: red-brown}
     account:
       look_for: Kite-shaped leaves that pinch in above two small earlobes, set in rings at the twig tips.
@@ -163,7 +163,7 @@ species:
     plant: {habit: tree, form: irregular, height_ft: [15, 45], spread: 0.8, stems: 3, density: sparse}
     leaf: {arrangement: [alternate, whorled], length_in: [10, 24], outline: [obovate, oblanceolate, elliptic], ratio: 2.4, tip: [acute, taper], base: wedge, stalk: 0.07, color: green, underside: [green, hairy, pale], details: clustered}
     flower: {color: [white, cream], size_in: 8, petals: 7}
-    fruit: {color: [pink, red, brown], size_in: 3.5, ratio: 2.2}
+    fruit: {also: fleshy, color: [pink, red, brown], size_in: 3.5, ratio: 2.2}
     bark: {type: smooth, color: light-gray, twig: brown}
     account:
       look_for: Very large leaves, pointed at both ends, that spread from each twig tip like the ribs of an umbrella.
@@ -189,7 +189,7 @@ species:
     plant: {habit: [tree, shrub], form: oval, height_ft: [10, 80], spread: 0.5, stems: 2}
     leaf: {persistence: [evergreen, deciduous], length_in: [3, 6], outline: [elliptic, oblong, lance], ratio: 2.8, tip: [acute, round], base: wedge, stalk: 0.15, color: green, underside: [pale, white-felt], scent: strong, details: glossy}
     flower: {color: [white, cream], size_in: 2.7, petals: 9}
-    fruit: {color: [red, brown, green], size_in: 1.7, ratio: 1.5}
+    fruit: {also: fleshy, color: [red, brown, green], size_in: 1.7, ratio: 1.5}
     bark: {type: smooth, color: light-gray, twig: green}
     account:
       look_for: A swamp tree whose narrow, spicy-scented leaves flash chalky white undersides in a breeze.

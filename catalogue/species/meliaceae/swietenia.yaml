@@ -9,7 +9,7 @@ species:
     plant: {habit: tree, form: round, height_ft: [30, 70], spread: 0.95, details: buttressed}
     leaf: {type: pinnate, arrangement: alternate, persistence: [evergreen, deciduous], length_in: [4, 8], leaflets: [4, 10], leaflet_in: 2, outline: [ovate, lance], ratio: 2.5, margin: entire, tip: taper, base: oblique, color: green, underside: green, details: glossy}
     flower: {color: [yellow-green, white, cream]}
-    fruit: {type: capsule, also: winged, color: [brown, gray], size_in: 3.5, ratio: 1.5, parts: 5, posture: erect, details: stalked}
+    fruit: {type: capsule, also: [winged, pod], color: [brown, gray], size_in: 3.5, ratio: 1.5, parts: 5, posture: erect, details: stalked}
     bark: {type: scaly, color: dark-brown, inner: red-brown, twig: gray-brown, relief: coarse}
     account:
       look_for: Woody, egg-shaped capsules standing upright above leaves with curved, lopsided leaflets and none at the tip.

@@ -10,7 +10,7 @@ species:
     caution:
       touch: The milky sap can irritate sensitive skin and the eyes.
     plant: {habit: tree, form: spreading, height_ft: [35, 65], spread: 1.15, density: dense, details: [buttressed, massive]}
-    leaf: {length_in: [2, 5], outline: [elliptic, oblong, obovate], ratio: 1.9, tip: [acute, round], base: wedge, stalk: 0.22, color: dark}
+    leaf: {persistence: [evergreen, deciduous], length_in: [2, 5], outline: [elliptic, oblong, obovate], ratio: 1.9, tip: [acute, round], base: wedge, stalk: 0.22, color: dark}
     flower: {color: green}
     fruit: {type: berry, color: [yellow, red, purple], size_in: 0.4, cluster: axil}
     bark: {type: smooth, color: light-gray, twig: tan, details: fluted}
@@ -36,7 +36,7 @@ species:
     frequency: occasional
     caution:
       touch: Its white latex may cause a mild rash.
-    plant: {habit: tree, form: round, height_ft: [25, 50], spread: 1, details: buttressed}
+    plant: {habit: [tree, shrub], form: round, height_ft: [25, 50], spread: 1, details: buttressed}
     leaf: {persistence: [evergreen, deciduous], length_in: [2, 6], outline: [ovate, elliptic], ratio: 1.6, tip: [taper, acute], base: round, stalk: 0.45, color: green}
     flower: {color: green}
     fruit: {type: berry, color: [red, yellow, green], size_in: 0.5, cluster: axil, details: stalked}

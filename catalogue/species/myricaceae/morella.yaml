@@ -110,7 +110,7 @@ species:
     states: CT DC DE MA MD ME NC NH NJ NY OH PA RI VA VT
     frequency: common
     plant: {habit: shrub, form: mound, height_ft: [2, 10], spread: 1.4, density: dense}
-    leaf: {persistence: deciduous, length_in: [1.5, 3.5], outline: [obovate, oblanceolate, elliptic], ratio: 2.6, margin: [toothed, entire], tip: [round, acute], color: green, underside: [green, hairy, pale], scent: strong, details: glossy}
+    leaf: {persistence: [deciduous, evergreen], length_in: [1.5, 3.5], outline: [obovate, oblanceolate, elliptic], ratio: 2.6, margin: [toothed, entire], tip: [round, acute], color: green, underside: [green, hairy, pale], scent: strong, details: glossy}
     fruit: {color: [gray, white, blue], size_in: 0.2, count: 10}
     bark: {type: smooth, color: gray, twig: gray-brown}
     account:

@@ -35,7 +35,7 @@ species:
     synonyms: [Nyssa sylvatica var. biflora, Nyssa ursina]
     states: AL AR DE FL GA IL KY LA MD MO MS NC NJ SC TN TX VA
     frequency: common
-    plant: {habit: tree, form: columnar, height_ft: [40, 100], spread: 0.38, bare_trunk: 0.4, details: buttressed}
+    plant: {habit: [tree, shrub], form: columnar, height_ft: [40, 100], spread: 0.38, bare_trunk: 0.4, details: buttressed}
     leaf: {length_in: [1.5, 4], outline: [oblanceolate, elliptic, oblong], ratio: 2.8, margin: entire, tip: [round, acute], base: wedge, stalk: 0.13, color: dark, underside: [green, pale], autumn: red, details: glossy}
     fruit: {color: [blue, black], size_in: 0.45, ratio: 1.3, cluster: umbel, count: 2, details: stalked}
     bark: {type: furrowed, color: gray, twig: red-brown}
@@ -82,7 +82,7 @@ species:
     states: AL AR CT DC DE FL GA IL IN KY LA MA MD ME MI MO MS NC NH NJ NY OH OK PA RI SC TN TX VA VT WI WV
     frequency: common
     plant: {habit: tree, form: pyramidal, height_ft: [30, 100], spread: 0.55, details: layered}
-    leaf: {length_in: [2, 6], outline: [obovate, elliptic], ratio: 1.9, margin: [entire, wavy], tip: [acute, taper], base: wedge, stalk: 0.18, color: dark, underside: [green, pale], autumn: red, details: [glossy, clustered]}
+    leaf: {length_in: [2, 6], outline: [obovate, elliptic], ratio: 1.9, margin: [entire, wavy, coarse], tip: [acute, taper], base: wedge, stalk: 0.18, color: dark, underside: [green, pale], autumn: red, details: [glossy, clustered]}
     fruit: {color: [blue, black], size_in: 0.45, ratio: 1.3, cluster: umbel, count: 3, details: stalked}
     bark: {type: blocky, color: gray, twig: red-brown, relief: coarse}
     account:

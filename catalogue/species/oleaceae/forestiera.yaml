@@ -9,7 +9,7 @@ species:
     other_names: [Eastern swampprivet]
     states: AL AR FL GA IL IN KS KY LA MO MS OK SC TN TX
     frequency: occasional
-    plant: {habit: [shrub, tree], form: arching, height_ft: [8, 35], spread: 1, stems: 5}
+    plant: {habit: [shrub, tree], form: arching, height_ft: [8, 35], spread: 1, stems: 5, thorns: sometimes}
     leaf: {persistence: deciduous, length_in: [1.5, 4.5], outline: [elliptic, diamond, ovate, lance], ratio: 2.7, margin: [fine, entire], tip: taper, veins: looping, stalk: 0.18, color: light, underside: green, autumn: yellow}
     flower: {color: [yellow, yellow-green], type: brush, size_in: 0.5, cluster: axil, details: bare-twig}
     fruit: {color: [purple, black, wine], size_in: 0.55, ratio: 2.4, count: 3, details: curved}
@@ -58,7 +58,7 @@ species:
     states: AL FL GA KY LA MS SC TN TX
     frequency: scarce
     plant: {habit: shrub, form: bushy, height_ft: [4, 13], spread: 1, stems: 6}
-    leaf: {persistence: deciduous, length_in: [0.8, 2], outline: [elliptic, obovate, ovate], ratio: 2, margin: [fine, scalloped], tip: [round, acute], veins: looping, stalk: 0.15, color: green, underside: [hairy, green], autumn: yellow}
+    leaf: {persistence: deciduous, length_in: [0.8, 2], outline: [elliptic, obovate, ovate], ratio: 2, margin: [fine, scalloped, entire], tip: [round, acute], veins: looping, stalk: 0.15, color: green, underside: [hairy, green], autumn: yellow}
     fruit: {color: [blue, black], size_in: 0.3, ratio: 1.4, count: 2, details: bloom}
     bark: {color: gray, twig: gray-brown}
     account:

@@ -108,7 +108,7 @@ species:
     synonyms: [Fraxinus pauciflora]
     states: AL AR FL GA LA MS NC SC TX VA
     frequency: common
-    plant: {habit: tree, form: irregular, height_ft: [15, 50], spread: 0.65, stems: 3, details: buttressed}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [15, 50], spread: 0.65, stems: 3, details: buttressed}
     leaf: {length_in: [6, 12], outline: [elliptic, ovate, lance], ratio: 2.3, margin: [toothed, fine, entire], tip: [acute, taper], leaflets: [5, 7], leaflet_in: 3.2, color: green, underside: [green, pale, hairy]}
     fruit: {size_in: 1.7, ratio: 2.6}
     bark: {type: scaly, color: light-gray, twig: gray-brown, relief: fine}

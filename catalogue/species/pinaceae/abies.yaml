@@ -33,8 +33,8 @@ species:
     other_names: [Balsam, Canada balsam, Canaan fir]
     states: CT IA MA MD ME MI MN NH NY PA VA VT WI WV
     frequency: common
-    plant: {height_ft: [35, 80], spread: 0.33, bare_trunk: 0.06}
-    leaf: {type: [two-ranked, flat], length_in: [0.5, 1.2], color: dark, details: [glossy, banded]}
+    plant: {habit: [tree, shrub], height_ft: [35, 80], spread: 0.33, bare_trunk: 0.06}
+    leaf: {type: [two-ranked, flat], arrangement: [alternate, opposite], length_in: [0.5, 1.2], color: dark, details: [glossy, banded]}
     fruit: {color: [purple, gray, brown], size_in: 2.75, ratio: 2.6}
     bark: {twig: gray, details: blisters}
     account:
@@ -132,7 +132,7 @@ species:
     states: CA ID MT OR WA
     frequency: common
     plant: {height_ft: [100, 250], spread: 0.27}
-    leaf: {type: [two-ranked, flat], length_in: [0.8, 2.25], color: dark, details: [glossy, banded]}
+    leaf: {type: [two-ranked, flat], arrangement: [alternate, opposite], length_in: [0.8, 2.25], color: dark, details: [glossy, banded]}
     fruit: {color: [yellow-green, green, brown], size_in: 3.25, ratio: 2.5}
     bark: {type: furrowed, color: gray-brown, inner: red-brown, twig: brown}
     account:
@@ -156,7 +156,7 @@ species:
     synonyms: [Abies bifolia, Abies arizonica]
     states: AZ CA CO ID MT NM NV OR UT WA WY
     frequency: common
-    plant: {height_ft: [20, 120], spread: 0.18, bare_trunk: 0.03}
+    plant: {habit: [tree, shrub], height_ft: [20, 120], spread: 0.18, bare_trunk: 0.03}
     leaf: {length_in: [0.6, 1.4], color: blue-green, details: [combed, banded]}
     fruit: {color: [purple, gray], size_in: 3.25, ratio: 2.5}
     bark: {color: light-gray, twig: gray-brown, details: blisters}

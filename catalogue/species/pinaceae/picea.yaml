@@ -34,7 +34,7 @@ species:
     other_names: [Mountain spruce]
     states: AZ CA CO ID MT NM NV OR UT WA WY
     frequency: common
-    plant: {height_ft: [50, 160], spread: 0.25}
+    plant: {habit: [tree, shrub], height_ft: [50, 160], spread: 0.25}
     leaf: {length_in: [0.6, 1.2], color: blue-green, scent: strong}
     fruit: {color: [tan, brown, purple], size_in: 2, ratio: 2.1, scales: papery}
     bark: {color: red-brown, inner: cinnamon, twig: tan}
@@ -83,7 +83,7 @@ species:
     other_names: [Bog spruce, Swamp spruce]
     states: CT MA ME MI MN NH NJ NY PA RI VT WI
     frequency: common
-    plant: {height_ft: [15, 70], spread: 0.17, density: medium, details: drooping}
+    plant: {habit: [tree, shrub], height_ft: [15, 70], spread: 0.17, density: medium, details: drooping}
     leaf: {length_in: [0.25, 0.6], tip: [round, acute], color: gray-green}
     fruit: {color: [brown, purple, gray], size_in: 1, ratio: 1.4, count: 4}
     bark: {color: dark-gray, inner: brown, twig: brown, relief: fine}

@@ -32,8 +32,7 @@ species:
     other_names: [Bristlecone pine, Colorado bristlecone pine]
     states: AZ CO NM
     frequency: occasional
-    rare: true
-    plant: {form: irregular, height_ft: [15, 50], spread: 0.75, bare_trunk: 0.1, details: crooked}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [15, 50], spread: 0.75, bare_trunk: 0.1, details: crooked}
     leaf: {bundle: 5, length_in: [1, 1.6], color: blue-green}
     fruit: {color: [brown, purple], size_in: 3, ratio: 1.8, scales: prickle}
     bark: {type: furrowed, color: gray-brown, inner: red-brown, twig: orange}
@@ -149,7 +148,7 @@ species:
     other_names: [Mexican piñon]
     states: AZ NM TX
     frequency: occasional
-    plant: {form: round, height_ft: [15, 45], spread: 0.8, bare_trunk: 0.2}
+    plant: {habit: [tree, shrub], form: round, height_ft: [15, 45], spread: 0.8, bare_trunk: 0.2}
     leaf: {bundle: [3, 2], length_in: [1, 2.4], color: green}
     fruit: {color: [red-brown, tan], size_in: 1.4, ratio: 0.9, scales: thick}
     bark: {type: scaly, color: dark-brown, inner: red-brown, twig: gray}
@@ -197,7 +196,7 @@ species:
     synonyms: [Pinus murrayana]
     states: CA CO ID MT NV OR SD UT WA WY
     frequency: common
-    plant: {form: columnar, height_ft: [20, 110], spread: 0.25, bare_trunk: 0.42}
+    plant: {habit: [tree, shrub], form: columnar, height_ft: [20, 110], spread: 0.25, bare_trunk: 0.42}
     leaf: {bundle: 2, length_in: [1, 3], color: yellow-green, details: twisted}
     fruit: {color: [tan, brown, gray], size_in: 1.6, ratio: 1.4, count: 2, scales: prickle, details: lopsided}
     bark: {type: scaly, color: gray-brown, inner: orange, twig: orange, relief: fine}
@@ -363,7 +362,7 @@ species:
     other_names: [Rocky Mountain white pine]
     states: AZ CA CO ID MT ND NE NM NV OR SD UT WY
     frequency: common
-    plant: {form: irregular, height_ft: [20, 65], spread: 0.75, bare_trunk: 0.15, stems: 2, details: crooked}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [20, 65], spread: 0.75, bare_trunk: 0.15, stems: 2, details: crooked}
     leaf: {bundle: 5, length_in: [1.25, 3.25], color: blue-green, details: clustered}
     fruit: {color: [tan, green], size_in: 4.5, ratio: 1.9, scales: thick}
     bark: {type: scaly, color: gray, inner: dark-brown, twig: light-gray}
@@ -645,7 +644,7 @@ species:
     synonyms: [Pinus juarezensis]
     states: CA
     frequency: scarce
-    plant: {form: pyramidal, height_ft: [15, 45], spread: 0.75, bare_trunk: 0.08, density: dense}
+    plant: {habit: [tree, shrub], form: pyramidal, height_ft: [15, 45], spread: 0.75, bare_trunk: 0.08, density: dense}
     leaf: {bundle: [4, 5, 3], length_in: [1, 2], color: blue-green, underside: pale, details: banded}
     fruit: {color: [tan, brown], size_in: 2, ratio: 1, scales: thick}
     bark: {type: furrowed, color: red-brown, twig: tan}
@@ -739,7 +738,7 @@ species:
     name: Pitch pine
     states: CT DC DE GA KY MA MD ME NC NH NJ NY OH PA RI SC TN VA VT WV
     frequency: common
-    plant: {form: irregular, height_ft: [20, 90], spread: 0.6, bare_trunk: 0.33, details: crooked}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [20, 90], spread: 0.6, bare_trunk: 0.33, details: crooked}
     leaf: {bundle: 3, length_in: [2.5, 5], color: yellow-green, details: twisted}
     fruit: {color: [brown, gray], size_in: 2.4, ratio: 1.2, count: 3, scales: prickle}
     bark: {type: plated, color: dark-brown, inner: red-brown, twig: orange, relief: coarse}

@@ -11,7 +11,7 @@ species:
     states: AL CT DC DE GA IN KY MA MD ME MI MN NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
     plant: {height_ft: [60, 150], spread: 0.5}
-    leaf: {length_in: [0.3, 0.7], ratio: 6}
+    leaf: {arrangement: [alternate, opposite], length_in: [0.3, 0.7], ratio: 6}
     fruit: {size_in: 0.75, ratio: 1.5}
     bark: {color: gray-brown, twig: tan}
     account:
@@ -57,7 +57,7 @@ species:
     states: CA ID MT OR WA
     frequency: common
     plant: {height_ft: [90, 220], spread: 0.32}
-    leaf: {length_in: [0.25, 0.8], ratio: 7}
+    leaf: {arrangement: [alternate, opposite], length_in: [0.25, 0.8], ratio: 7}
     fruit: {size_in: 0.9, ratio: 1.5}
     bark: {color: gray-brown, twig: gray-brown, relief: fine}
     account:
@@ -79,7 +79,7 @@ species:
     other_names: [Black hemlock, Alpine hemlock]
     states: CA ID MT NV OR WA
     frequency: common
-    plant: {form: spire, height_ft: [25, 130], spread: 0.3}
+    plant: {habit: [tree, shrub], form: spire, height_ft: [25, 130], spread: 0.3}
     leaf: {type: [flat, four-sided], length_in: [0.4, 1], ratio: 10, color: blue-green, details: combed}
     fruit: {color: [purple, brown], size_in: 2, ratio: 2.5}
     bark: {color: dark-gray, twig: red-brown}

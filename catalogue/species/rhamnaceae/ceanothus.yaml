@@ -58,7 +58,6 @@ species:
     other_names: [Thickleaf wild lilac]
     states: CA
     frequency: common
-    rare: true
     plant: {form: upright, height_ft: [5, 13], spread: 1}
     leaf: {arrangement: opposite, length_in: [0.5, 1.4], outline: [elliptic, ovate, obovate], ratio: 1.6, margin: [toothed, spiny, entire], tip: round, base: wedge, veins: faint, color: gray-green, underside: white-felt, details: rolled}
     flower: {cluster: umbel}
@@ -157,7 +156,7 @@ species:
     states: AZ CA NM OR WA
     frequency: common
     plant: {form: arching, height_ft: [3, 13], spread: 1.1}
-    leaf: {persistence: deciduous, length_in: [0.8, 3], outline: [ovate, elliptic, oblong], ratio: 1.9, margin: entire, tip: [acute, round], color: light, underside: [green, pale, hairy]}
+    leaf: {persistence: [deciduous, evergreen], length_in: [0.8, 3], outline: [ovate, elliptic, oblong], ratio: 1.9, margin: entire, tip: [acute, round], color: light, underside: [green, pale, hairy]}
     flower: {color: [white, blue, pink]}
     bark: {color: gray-brown, type: smooth, twig: green}
     account:
@@ -323,7 +322,7 @@ species:
     states: CA
     frequency: common
     plant: {habit: [shrub, tree], form: upright, height_ft: [7, 20], spread: 0.9, thorns: sometimes}
-    leaf: {length_in: [0.6, 2], outline: [elliptic, oblong], ratio: 1.9, margin: entire, tip: [round, notched], base: wedge, veins: looping, color: green, underside: green, details: glossy}
+    leaf: {length_in: [0.6, 2], outline: [elliptic, oblong], ratio: 1.9, margin: [entire, fine], tip: [round, notched], base: wedge, veins: looping, color: green, underside: green, details: glossy}
     flower: {color: [blue, lavender, white]}
     fruit: {size_in: 0.22}
     bark: {color: green, type: smooth, twig: green}

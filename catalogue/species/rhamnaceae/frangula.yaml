@@ -38,7 +38,7 @@ species:
     frequency: common
     caution:
       poison: The bark and berries can cause severe stomach upset.
-    plant: {habit: shrub, form: bushy, height_ft: [3, 16], spread: 1.15, density: dense}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 16], spread: 1.15, density: dense}
     leaf: {persistence: evergreen, length_in: [1, 4], ratio: 2.4, margin: [fine, entire], tip: [acute, round], color: dark, underside: [green, pale, white-felt], details: rolled}
     fruit: {size_in: 0.45}
     bark: {type: smooth, color: gray-brown, twig: red}

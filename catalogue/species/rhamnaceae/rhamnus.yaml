@@ -62,7 +62,7 @@ species:
     states: AZ CA NV OR
     frequency: common
     plant: {habit: [shrub, tree], form: upright, height_ft: [4, 15], spread: 0.9, density: dense}
-    leaf: {persistence: evergreen, length_in: [0.75, 1.6], outline: [round, ovate, elliptic], ratio: 1.25, margin: [spiny, toothed], tip: [round, notched], base: round, color: dark, underside: [green, rusty], details: glossy}
+    leaf: {persistence: evergreen, length_in: [0.75, 1.6], outline: [round, ovate, elliptic], ratio: 1.25, margin: [spiny, toothed, entire], tip: [round, notched], base: round, color: dark, underside: [green, rusty], details: glossy}
     fruit: {color: red}
     bark: {type: smooth, color: dark-gray, twig: gray-brown}
     account:

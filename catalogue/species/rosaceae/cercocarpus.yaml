@@ -11,7 +11,7 @@ species:
     states: AZ CA OR
     frequency: common
     plant: {habit: [shrub, tree], form: upright, height_ft: [6, 25], spread: 0.75}
-    leaf: {length_in: [0.5, 1.75], outline: [obovate, elliptic], ratio: 1.6, margin: [toothed, fine], tip: [round, acute], underside: [pale, hairy]}
+    leaf: {persistence: [evergreen, deciduous], length_in: [0.5, 1.75], outline: [obovate, elliptic], ratio: 1.6, margin: [toothed, fine], tip: [round, acute], underside: [pale, hairy]}
     fruit: {size_in: 2.75}
     bark: {type: smooth, color: gray, twig: red-brown}
     account:

@@ -12,7 +12,7 @@ species:
     states: AL FL GA MS NC SC VA
     frequency: occasional
     plant: {form: round, height_ft: [10, 30], spread: 0.85, thorns: sometimes}
-    leaf: {type: simple, length_in: [1, 2], outline: [obovate, oblanceolate, elliptic], ratio: 2.1, margin: [scalloped, fine, toothed], tip: [acute, round], veins: looping, stalk: 0.12, color: dark, underside: [green, hairy], details: glossy}
+    leaf: {type: [simple, tip-lobed], length_in: [1, 2], outline: [obovate, oblanceolate, elliptic], ratio: 2.1, margin: [scalloped, fine, toothed], tip: [acute, round], veins: looping, stalk: 0.12, lobes: [3, 3], lobe_tip: [round, pointed], sinus: 0.15, color: dark, underside: [green, hairy], details: glossy}
     flower: {size_in: 0.9, cluster: umbel, count: 3, eye: pink, details: bare-twig}
     fruit: {color: red, size_in: 0.4, cluster: umbel, count: 2}
     bark: {color: gray, inner: red-brown}
@@ -210,7 +210,7 @@ species:
     synonyms: [Crataegus biltmoreana, Crataegus boyntonii, Crataegus foetida]
     states: AL AR CT DC DE GA IL IN KY MA MD MI MO MS NC NH NJ NY OH OK PA RI SC TN VA VT WI WV
     frequency: occasional
-    plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 20], spread: 1, details: crooked}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 20], spread: 1, thorns: sometimes, details: crooked}
     leaf: {type: [pinnate-lobed, simple], length_in: [1.5, 2.75], outline: [ovate, elliptic], ratio: 1.35, margin: [double, toothed], tip: acute, stalk: 0.4, lobes: [7, 9], lobe_tip: pointed, sinus: 0.2, underside: [green, hairy], autumn: orange}
     flower: {size_in: 0.7, count: 5, eye: cream}
     fruit: {color: [orange, red-brown, green, yellow, red], size_in: 0.42, count: 3}
@@ -284,7 +284,7 @@ species:
     synonyms: [Crataegus arkansana, Crataegus viburnifolia]
     states: AL AR GA IA IL IN KS KY LA MI MN MO MS ND NE OH OK PA SD TN TX VA WI WV
     frequency: common
-    plant: {habit: tree, form: spreading, height_ft: [20, 40], spread: 1.1, thorns: sometimes}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [20, 40], spread: 1.1, thorns: sometimes}
     leaf: {type: [pinnate-lobed, simple], length_in: [2, 4.5], outline: [ovate, triangle], ratio: 1.12, margin: [double, coarse, toothed], tip: acute, base: flat, stalk: 0.4, lobes: [9, 11], lobe_tip: pointed, sinus: 0.22, color: yellow-green, underside: hairy, autumn: yellow}
     flower: {size_in: 0.95, count: 9, eye: cream}
     fruit: {color: red, size_in: 0.7, count: 4, posture: hanging}
@@ -334,7 +334,7 @@ species:
     states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC NJ OH PA SC TN VA WV
     frequency: occasional
     plant: {form: oval, height_ft: [15, 35], spread: 0.8, density: dense}
-    leaf: {type: [pinnate-lobed, palmate-lobed], length_in: [1, 2.75], outline: [triangle, ovate], ratio: 1.15, margin: [toothed, double], tip: [acute, taper], base: flat, stalk: 0.5, lobes: [3, 5], lobe_tip: pointed, sinus: 0.4, color: dark, underside: [green, pale], autumn: red, details: glossy}
+    leaf: {type: [pinnate-lobed, palmate-lobed, simple], length_in: [1, 2.75], outline: [triangle, ovate], ratio: 1.15, margin: [toothed, double], tip: [acute, taper], base: flat, stalk: 0.5, lobes: [3, 5], lobe_tip: pointed, sinus: 0.4, color: dark, underside: [green, pale], autumn: red, details: glossy}
     flower: {size_in: 0.45, count: 24, eye: cream}
     fruit: {color: [red, orange], size_in: 0.23, count: 18}
     bark: {relief: fine, details: thorns}
@@ -505,7 +505,7 @@ species:
     synonyms: [Crataegus glabriuscula, Crataegus arborescens]
     states: AL AR DE FL GA IL IN KS KY LA MD MO MS NC OK PA SC TN TX VA WV
     frequency: common
-    plant: {habit: tree, form: vase, height_ft: [20, 45], spread: 0.9, thorns: sometimes}
+    plant: {habit: [tree, shrub], form: vase, height_ft: [20, 45], spread: 0.9, thorns: sometimes}
     leaf: {type: [simple, pinnate-lobed], length_in: [1, 2.75], outline: [elliptic, diamond, ovate], ratio: 1.7, margin: [toothed, double], tip: acute, stalk: 0.35, lobes: [3, 7], lobe_tip: pointed, sinus: 0.2, underside: green, autumn: red, details: glossy}
     flower: {size_in: 0.55, count: 16, eye: cream}
     fruit: {color: [red, orange], size_in: 0.27, count: 12, posture: hanging}

@@ -37,7 +37,7 @@ species:
     states: CO ID MT NV OR UT WA WY
     frequency: common
     plant: {form: thicket, height_ft: [2, 7], spread: 1.3}
-    leaf: {length_in: [1, 2.5], outline: [round, ovate], ratio: 1, margin: [double, scalloped], base: heart, lobe_tip: round, sinus: 0.27, underside: [hairy, pale, green], autumn: red}
+    leaf: {type: [palmate-lobed, simple], length_in: [1, 2.5], outline: [round, ovate], ratio: 1, margin: [double, scalloped], tip: [round, acute], base: heart, lobe_tip: round, sinus: 0.27, underside: [hairy, pale, green], autumn: red}
     flower: {size_in: 0.45, count: 18, eye: yellow}
     fruit: {color: [brown, red-brown], size_in: 0.22, count: 12, parts: 2, details: [hairy, calyx]}
     bark: {color: gray-brown, inner: cinnamon, twig: brown}
@@ -61,7 +61,7 @@ species:
     states: AZ CO MT NM NV OK SD TX UT WY
     frequency: occasional
     plant: {form: bushy, height_ft: [1.5, 5], spread: 1.3}
-    leaf: {length_in: [0.6, 1.5], outline: [round, ovate], ratio: 1, margin: [double, scalloped], base: heart, lobe_tip: round, sinus: 0.42, underside: green, autumn: orange}
+    leaf: {type: [palmate-lobed, simple], length_in: [0.6, 1.5], outline: [round, ovate], ratio: 1, margin: [double, scalloped], tip: [round, acute], base: heart, lobe_tip: round, sinus: 0.42, underside: green, autumn: orange}
     flower: {color: [white, pink], size_in: 0.33, count: 14}
     fruit: {color: [red-brown, brown], size_in: 0.18, count: 10, parts: 2, details: [hairy, calyx]}
     bark: {color: brown, inner: tan, twig: tan}

@@ -279,7 +279,7 @@ species:
     frequency: common
     caution:
       poison: Its pits and foliage can form cyanide when swallowed.
-    plant: {habit: shrub, form: thicket, height_ft: [3, 12], spread: 1.6, density: dense}
+    plant: {habit: shrub, form: thicket, height_ft: [3, 12], spread: 1.6, density: dense, thorns: sometimes}
     leaf: {length_in: [1.25, 2.75], outline: [elliptic, ovate, obovate], ratio: 1.75, tip: [acute, round], base: round, stalk: 0.13, underside: [hairy, pale], autumn: orange}
     flower: {color: [white, pink], size_in: 0.55, count: 3, details: bare-twig}
     fruit: {color: [purple, blue, red, yellow], size_in: 0.75, details: bloom}

@@ -112,7 +112,7 @@ species:
     synonyms: [Rubus strigosus, Rubus idaeus var. strigosus, Rubus melanolasius]
     states: AZ CA CO CT DE IA ID IL IN MA MD ME MI MN MO MT NC ND NE NH NJ NM NV NY OH OK OR PA RI SD TN UT VA VT WA WI WV WY
     frequency: common
-    plant: {form: thicket, height_ft: [1.5, 6], spread: 1.3, thorns: always}
+    plant: {form: thicket, height_ft: [1.5, 6], spread: 1.3, thorns: sometimes}
     leaf: {type: [pinnate, trifoliate], length_in: [3, 7], outline: [ovate, lance], ratio: 1.7, tip: [taper, acute], base: round, veins: straight, leaflets: [3, 7], leaflet_in: 2.25, underside: [white-felt, pale, hairy], autumn: red, details: graded}
     flower: {type: star, size_in: 0.4, cluster: raceme, count: 4}
     fruit: {color: red, size_in: 0.5, ratio: 1, cluster: raceme, count: 3, posture: hanging, details: calyx}

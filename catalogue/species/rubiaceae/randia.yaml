@@ -6,7 +6,7 @@ species:
     synonyms: [Randia mitis]
     states: FL
     frequency: common
-    plant: {habit: shrub, form: upright, height_ft: [2, 10], spread: 0.75, thorns: sometimes}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [2, 10], spread: 0.75, thorns: sometimes}
     leaf: {type: simple, arrangement: [opposite, whorled], persistence: evergreen, length_in: [0.5, 2], outline: [obovate, round, elliptic], ratio: 1.6, margin: entire, tip: [round, acute], base: wedge, veins: faint, stalk: 0.05, color: green, underside: green, details: [glossy, clustered]}
     flower: {color: white, type: star, size_in: 0.5, cluster: axil, petals: 5}
     fruit: {type: berry, color: [white, green], size_in: 0.4, ratio: 1.15, cluster: axil, details: crown}

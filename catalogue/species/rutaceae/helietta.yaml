@@ -5,6 +5,7 @@ species:
     other_names: [Baretta]
     states: TX
     frequency: scarce
+    rare: true
     plant: {habit: [shrub, tree], form: upright, height_ft: [6, 25], spread: 0.7}
     leaf: {type: trifoliate, arrangement: opposite, persistence: evergreen, length_in: [1.25, 2.5], leaflets: [3, 3], leaflet_in: 1.1, outline: [obovate, oblong], ratio: 2.3, margin: entire, tip: [round, notched], base: wedge, veins: faint, color: yellow-green, underside: green, scent: strong, details: [glossy, graded]}
     flower: {color: [white, yellow-green]}

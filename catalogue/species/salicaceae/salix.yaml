@@ -289,7 +289,7 @@ species:
     synonyms: [Salix hindsiana, Salix argophylla]
     states: AZ CA CO ID KS MT NE NM NV OR TX UT WA WY
     frequency: common
-    plant: {habit: shrub, form: thicket, height_ft: [4, 20], spread: 1.2, stems: 16}
+    plant: {habit: [shrub, tree], form: thicket, height_ft: [4, 20], spread: 1.2, stems: 16}
     leaf: {length_in: [1.5, 5], outline: linear, ratio: 13, margin: [entire, fine], tip: [acute, taper], veins: faint, stalk: 0.03, color: gray-green, underside: [hairy, white-felt, pale]}
     flower: {size_in: 1.4}
     fruit: {size_in: 1.8}
@@ -390,7 +390,7 @@ species:
     synonyms: [Salix nigra var. vallicola]
     states: AZ CA CO NM NV TX UT
     frequency: common
-    plant: {habit: tree, form: spreading, height_ft: [20, 70], spread: 0.9, details: crooked}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [20, 70], spread: 0.9, details: crooked}
     leaf: {length_in: [2.5, 5], outline: [lance, linear], ratio: 7.5, margin: fine, tip: taper, stalk: 0.06, color: light, underside: green}
     flower: {size_in: 2.2}
     fruit: {size_in: 2.3}
@@ -494,7 +494,7 @@ species:
     synonyms: [Salix bonplandiana var. laevigata]
     states: AZ CA NM NV OR UT
     frequency: common
-    plant: {habit: tree, form: round, height_ft: [15, 50], spread: 0.9, stems: 2}
+    plant: {habit: [tree, shrub], form: round, height_ft: [15, 50], spread: 0.9, stems: 2}
     leaf: {length_in: [2.5, 6], outline: [lance, oblong, elliptic], ratio: 4.5, margin: [fine, entire], tip: [taper, acute], stalk: 0.09, color: green, underside: pale, details: glossy}
     flower: {size_in: 2.8}
     fruit: {size_in: 2.6}
@@ -668,7 +668,7 @@ species:
     other_names: [Swamp willow, Gulf black willow]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC NE NH NJ NY OH OK PA RI SC TN TX VA VT WI WV
     frequency: common
-    plant: {habit: tree, form: irregular, height_ft: [30, 100], spread: 0.8, stems: 2, details: crooked}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [30, 100], spread: 0.8, stems: 2, details: crooked}
     leaf: {length_in: [3, 6], outline: [lance, linear], ratio: 8.5, margin: fine, tip: taper, stalk: 0.06, color: light, underside: green}
     flower: {size_in: 2}
     fruit: {size_in: 2.4}
@@ -847,7 +847,7 @@ species:
     states: CA ID MT OR WA
     frequency: common
     plant: {habit: [shrub, tree], form: bushy, height_ft: [6, 26], spread: 0.95, stems: 6}
-    leaf: {length_in: [1.5, 4], outline: [obovate, oblanceolate, elliptic], ratio: 2.7, margin: [entire, wavy], tip: [round, acute], stalk: 0.11, color: dark, underside: [white-felt, hairy], details: rolled}
+    leaf: {length_in: [1.5, 4], outline: [obovate, oblanceolate, elliptic], ratio: 2.7, margin: [entire, wavy, fine], tip: [round, acute], stalk: 0.11, color: dark, underside: [white-felt, hairy], details: rolled}
     flower: {color: [yellow, gray], size_in: 2}
     fruit: {size_in: 2.8, details: hairy}
     bark: {type: smooth, color: gray, twig: red-brown}

@@ -9,7 +9,7 @@ species:
     synonyms: [Sapindus saponaria var. drummondii]
     states: AR AZ CO KS LA MO NM OK TX
     frequency: common
-    plant: {habit: tree, form: round, height_ft: [15, 50], spread: 0.8}
+    plant: {habit: [tree, shrub], form: round, height_ft: [15, 50], spread: 0.8}
     leaf: {persistence: deciduous, length_in: [8, 15], outline: lance, ratio: 4, tip: [taper, acute], leaflets: [8, 18], leaflet_in: 2.8, color: yellow-green, underside: [green, hairy], autumn: yellow}
     fruit: {type: berry, color: [yellow, orange, black], size_in: 0.5, ratio: 1, cluster: panicle, count: 14, seed_color: black}
     bark: {type: scaly, color: gray-brown, inner: red-brown, twig: gray}

@@ -4,7 +4,7 @@ species:
     name: Satinleaf
     states: FL
     frequency: occasional
-    plant: {habit: tree, form: oval, height_ft: [15, 40], spread: 0.55}
+    plant: {habit: [tree, shrub], form: oval, height_ft: [15, 40], spread: 0.55}
     leaf: {type: simple, arrangement: alternate, persistence: evergreen, length_in: [2, 5], outline: [elliptic, ovate], ratio: 2, margin: entire, tip: [acute, taper], base: round, veins: straight, stalk: 0.12, color: dark, underside: rusty, details: glossy}
     flower: {color: [cream, yellow-green]}
     fruit: {type: berry, color: [purple, black], size_in: 0.8, ratio: 1.8, cluster: axil, count: 2}

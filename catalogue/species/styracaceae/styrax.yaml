@@ -63,7 +63,7 @@ species:
     frequency: scarce
     rare: true
     plant: {habit: [shrub, tree], form: open, height_ft: [5, 18], spread: 0.9}
-    leaf: {length_in: [1.75, 4], outline: [round, ovate, heart], ratio: 1.1, margin: [entire, wavy, coarse], tip: [round, acute], base: heart, stalk: 0.17, color: light, underside: [green, white-felt, hairy]}
+    leaf: {type: [simple, palmate-lobed], length_in: [1.75, 4], outline: [round, ovate, heart], ratio: 1.1, margin: [entire, wavy, coarse], tip: [round, acute], base: heart, stalk: 0.17, lobes: [3, 5], lobe_tip: [round, pointed], sinus: 0.15, color: light, underside: [green, white-felt, hairy]}
     flower: {size_in: 0.7, cluster: raceme, count: 4}
     fruit: {size_in: 0.35, cluster: raceme, count: 2}
     bark: {color: gray, twig: gray-brown}

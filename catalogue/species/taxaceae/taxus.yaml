@@ -12,7 +12,7 @@ species:
     caution:
       poison: The seeds, needles and bark are poisonous to people and livestock.
     plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 50], spread: 0.75, density: sparse, details: [crooked, drooping]}
-    leaf: {length_in: [0.4, 1.1], ratio: 9}
+    leaf: {arrangement: [alternate, opposite], length_in: [0.4, 1.1], ratio: 9}
     bark: {type: peeling, inner: purple, details: fluted}
     account:
       look_for: A dark, straggly understory tree with flaking purple and rose bark, and pointed needles that are green beneath.
@@ -37,7 +37,7 @@ species:
     caution:
       poison: The needles, twigs and seeds contain a heart poison that can be fatal if swallowed.
     plant: {habit: shrub, form: thicket, height_ft: [1, 6], spread: 2.4}
-    leaf: {length_in: [0.4, 1], ratio: 9}
+    leaf: {arrangement: [alternate, opposite], length_in: [0.4, 1], ratio: 9}
     fruit: {size_in: 0.35}
     account:
       look_for: A sprawling evergreen of deep shade, with flat, pointed needles that are plain pale green underneath.
@@ -62,7 +62,7 @@ species:
     caution:
       poison: Its seeds and foliage are dangerously poisonous.
     plant: {habit: [tree, shrub], form: spreading, height_ft: [8, 25], spread: 1, density: sparse}
-    leaf: {length_in: [0.5, 1.1], ratio: 12}
+    leaf: {arrangement: [alternate, opposite], length_in: [0.5, 1.1], ratio: 12}
     bark: {color: brown, inner: purple}
     account:
       look_for: A small, bushy ravine tree with flat, dark needles that are soft and do not prick.

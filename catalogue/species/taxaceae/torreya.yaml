@@ -12,7 +12,7 @@ species:
     rare: true
     plant: {habit: tree, height_ft: [15, 80], spread: 0.6}
     leaf: {length_in: [1.2, 3], ratio: 15}
-    fruit: {color: [green, purple], size_in: 1.3, ratio: 1.45}
+    fruit: {also: nut, color: [green, purple], size_in: 1.3, ratio: 1.45}
     bark: {type: furrowed, color: gray-brown, twig: green, relief: fine}
     account:
       look_for: Flat rows of long, rigid, glossy needles with tips sharp enough to draw blood.
@@ -36,7 +36,7 @@ species:
     rare: true
     plant: {habit: [tree, shrub], height_ft: [3, 40], spread: 0.6, density: sparse}
     leaf: {length_in: [0.6, 1.5], ratio: 10}
-    fruit: {color: [green, purple], size_in: 1.2, ratio: 1.3}
+    fruit: {also: nut, color: [green, purple], size_in: 1.2, ratio: 1.3}
     bark: {type: fibrous, color: brown, inner: orange, twig: green, relief: fine}
     account:
       look_for: A spindly evergreen with whorled branches and stiff, shiny, needle-sharp leaves in two rows.

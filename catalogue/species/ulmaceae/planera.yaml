@@ -5,7 +5,7 @@ species:
     other_names: [Planertree]
     states: AL AR FL GA IL KY LA MO MS NC OK SC TN TX
     frequency: occasional
-    plant: {habit: tree, form: spreading, height_ft: [15, 50], spread: 0.95, bare_trunk: 0.2, stems: 2}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [15, 50], spread: 0.95, bare_trunk: 0.2, stems: 2}
     leaf: {type: simple, arrangement: alternate, persistence: deciduous, length_in: [1.2, 3], outline: ovate, ratio: 2, margin: [toothed, scalloped], tip: acute, base: oblique, veins: straight, stalk: 0.1, color: dark, underside: green}
     flower: {color: [yellow-green, green]}
     fruit: {type: bur, also: [dry, fleshy], color: [brown, green], size_in: 0.4, cluster: axil, details: warty}

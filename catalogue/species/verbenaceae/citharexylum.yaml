@@ -34,7 +34,7 @@ species:
     states: FL
     frequency: occasional
     plant: {habit: [tree, shrub], form: oval, height_ft: [10, 30], spread: 0.65, stems: 2}
-    leaf: {length_in: [2.5, 6], outline: [elliptic, oblong, obovate], ratio: 2.6, margin: entire, tip: [acute, round, notched], stalk: 0.17, color: yellow-green, underside: green, details: [glossy, red-stalk]}
+    leaf: {persistence: [evergreen, deciduous], length_in: [2.5, 6], outline: [elliptic, oblong, obovate], ratio: 2.6, margin: entire, tip: [acute, round, notched], stalk: 0.17, color: yellow-green, underside: green, details: [glossy, red-stalk]}
     flower: {size_in: 0.3, cluster: raceme, posture: hanging}
     fruit: {type: berry, color: [orange, red-brown, black], size_in: 0.4, cluster: raceme, count: 14, posture: hanging, details: calyx}
     bark: {type: fibrous, color: gray-brown, twig: tan, relief: fine}

@@ -11,7 +11,7 @@ species:
     states: AL AR AZ CA CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS MT NC ND NE NH NJ NM NY OH OK PA RI SC SD TN TX VA VT WI WV WY
     frequency: common
     plant: {habit: shrub, form: arching, height_ft: [5, 15], spread: 1.1, stems: 8}
-    leaf: {length_in: [6, 13], outline: [elliptic, lance, ovate], ratio: 2.5, base: wedge, leaflets: [5, 11], leaflet_in: 3.8, color: green, underside: [green, hairy]}
+    leaf: {persistence: [deciduous, evergreen], length_in: [6, 13], outline: [elliptic, lance, ovate], ratio: 2.5, base: wedge, leaflets: [5, 11], leaflet_in: 3.8, color: green, underside: [green, hairy]}
     flower: {color: [white, cream], cluster: flat}
     fruit: {color: [black, purple], size_in: 0.2, cluster: flat, posture: hanging, stalk_color: wine}
     bark: {type: warty, color: gray-brown, twig: tan}

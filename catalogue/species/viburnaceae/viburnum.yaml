@@ -181,7 +181,7 @@ species:
     states: AL AR CT DC DE FL GA KY LA MD MS NC NJ NY PA RI SC TN TX VA WV
     frequency: common
     plant: {habit: [shrub, tree], form: upright, height_ft: [6, 20], spread: 0.8, stems: 4}
-    leaf: {length_in: [2.5, 6], outline: [elliptic, oblong, obovate, lance], ratio: 2.3, margin: [entire, wavy, scalloped], tip: [acute, taper], base: wedge, veins: looping, stalk: 0.13, color: dark, underside: [green, rusty], autumn: wine, details: [glossy, rolled]}
+    leaf: {persistence: [deciduous, evergreen], length_in: [2.5, 6], outline: [elliptic, oblong, obovate, lance], ratio: 2.3, margin: [entire, wavy, scalloped], tip: [acute, taper], base: wedge, veins: looping, stalk: 0.13, color: dark, underside: [green, rusty], autumn: wine, details: [glossy, rolled]}
     fruit: {color: [blue, pink, black], size_in: 0.33, ratio: 1.1, count: 20, details: [bloom, stalked]}
     bark: {type: smooth, color: gray-brown, twig: red-brown}
     account:

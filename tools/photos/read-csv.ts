@@ -8,14 +8,16 @@ export interface CsvRow {
   cells: Record<string, string>;
 }
 
-/** Reads a table whose first row names exactly these columns, in any order and case. */
+/** Reads a table whose first row names these columns, in any order and case. */
 export function readCsv(file: string, columns: string[]): CsvRow[] {
   const text = readFileSync(file, 'utf8');
   if (/[\0\ufffd]/.test(text)) throw new ContentError([`${file}: save this file as CSV in UTF-8`]);
+  if (text.trim() === '') throw new ContentError([`${file}: is empty`]);
 
   const checkHeader = (cells: string[]) => {
     const names = cells.map((cell) => cell.toLowerCase());
-    if (names.filter(Boolean).sort().join() === [...columns].sort().join()) return names;
+    const isNamedOnce = (column: string) => names.filter((name) => name === column).length === 1;
+    if (columns.every(isNamedOnce)) return names;
     throw new ContentError([
       `${file}: the first row must name the columns ${columns.join(', ')}, but reads "${cells.join(', ')}"`,
     ]);
@@ -29,6 +31,7 @@ export function readCsv(file: string, columns: string[]): CsvRow[] {
       record_delimiter: ['\r\n', '\n', '\r'],
       trim: true,
       skip_empty_lines: true,
+      relax_column_count_less: true,
       skip_records_with_empty_values: true,
       cast: tidyLine,
       columns: checkHeader,

@@ -1,4 +1,6 @@
+import { drawBark } from './bark';
 import type { Drawer } from './canvas';
+import { drawFruit } from './fruit';
 import { drawHabit } from './habit';
 import { drawLeaf } from './leaf';
 
@@ -6,4 +8,6 @@ import { drawLeaf } from './leaf';
 export const DRAWERS = {
   leaf: drawLeaf,
   habit: drawHabit,
+  fruit: drawFruit,
+  bark: drawBark,
 } satisfies Record<string, Drawer>;

@@ -1,0 +1,127 @@
+import {
+  ACCENT,
+  darker,
+  lens,
+  lighter,
+  lines,
+  ORIGIN,
+  point,
+  solid,
+  step,
+  wash,
+  WEIGHT,
+  type Part,
+} from '../canvas';
+import { seam, type Body } from '../canvas/body';
+import { around, fanned } from '../cluster/layout';
+import { bySize, isSpeck, type Pose } from '../cluster/unit';
+import { bodyOf, has, misshapen, skin, stalkOf, type Fruit, type FruitMaker } from './fruit';
+import { hairsAt, seedAt, trimmings } from './trimmings';
+
+/** More follicles than this lie in a ring, like a star. */
+const UPRIGHT_FOLLICLES = 5;
+
+/** The gap between parting valves, with a seed in it where the record gives its color. */
+function gape(fruit: Fruit, body: Body, pose: Pose): Part {
+  const { seed_color, ripe } = fruit;
+  const width = Math.min(1, body.width) * (seed_color ? 0.44 : 0.13);
+  return [
+    solid(
+      [lens(point(0, seed_color ? 0.2 : 0.42), point(0, 0.99), width, 0.62)],
+      darker(ripe, 0.6),
+      { rounded: true, stroke: lighter(ripe, 0.35), weight: WEIGHT.fine },
+    ),
+    ...(seed_color ? seedAt(point(0, 0.64), width * 0.95, ACCENT[seed_color], pose.heading) : []),
+  ];
+}
+
+/** A dry case that splits into valves. */
+export const capsule: FruitMaker = (fruit) => {
+  const { parts = 2, ratio = 1, ripe: color } = fruit;
+  const body = bodyOf(
+    fruit,
+    ratio > 1.15 ? { widestAt: 0.4, pointed: 0.35, fullness: 2.3 } : { fullness: 2.2 },
+  );
+  const turns =
+    parts <= 2 ? [0] : parts === 3 ? [-58, 0, 58] : parts <= 5 ? [-40, 0, 40] : fanned(5, 112);
+  return {
+    width: body.width,
+    stalk: stalkOf(fruit),
+    stands: true,
+    most: fruit.size_in > 1 ? 7 : 32,
+    draw: (pose) =>
+      misshapen(fruit, [
+        ...skin(body, color, pose),
+        lines(
+          turns.map((turn) => seam(body, turn, turn ? bySize(pose, 4, 6, 12) : 2)),
+          darker(color, 0.55),
+          { rounded: true, weight: bySize(pose, WEIGHT.fine, WEIGHT.fine, WEIGHT.outline) },
+        ),
+        ...(isSpeck(pose) ? [] : gape(fruit, body, pose)),
+        ...trimmings({ fruit, body, color, pose }),
+      ]),
+  };
+};
+
+/** Several pointed cases from one flower, each splitting along one side. */
+export const follicles: FruitMaker = (fruit) => {
+  const { parts = 1, ripe, random } = fruit;
+  if (parts === 1) return capsule(fruit);
+  const star = parts > UPRIGHT_FOLLICLES;
+  const hub = star ? point(0, 0.5) : ORIGIN;
+  const [length, plumpness] = star ? [0.5, 1.9 / parts] : [1, 0.36];
+  return {
+    width: 0.95,
+    stalk: stalkOf(fruit),
+    stands: true,
+    most: star ? 5 : 44,
+    draw(pose) {
+      const shown = isSpeck(pose) ? Math.min(3, parts) : parts;
+      const headings = star
+        ? around(parts, 10)
+        : fanned(shown, Math.min(64, 28 * (shown - 1))).sort(
+            (one, other) => Math.abs(other) - Math.abs(one),
+          );
+      const outAlong = (heading: number, share: number) => step(hub, heading, length * share);
+      const cases = headings.map((heading) => lens(hub, outAlong(heading, 1), plumpness, 0.55));
+      if (isSpeck(pose)) return [solid(cases, ripe, { rounded: true, weight: WEIGHT.fine })];
+      const roots = headings.flatMap((heading) =>
+        [0.5, 0.7].map((share) => ({ at: outAlong(heading * 1.4, share), heading: heading * 2.5 })),
+      );
+      return [
+        ...cases.map((outline, index) =>
+          solid([outline], lighter(ripe, (index % 5) * 0.05), {
+            rounded: true,
+            weight: WEIGHT.fine,
+          }),
+        ),
+        wash(
+          headings.map((heading) =>
+            lens(outAlong(heading, 0.5), outAlong(heading, 0.95), plumpness * 0.2),
+          ),
+          darker(ripe, 0.6),
+          { rounded: true },
+        ),
+        hairsAt(has(fruit, 'hairy') ? roots : [], 0.13, darker(ripe, 0.3), random),
+        ...trimmings({ fruit, body: bodyOf(fruit), color: ripe, pose }, ['hairy']),
+      ];
+    },
+  };
+};
+
+/** Any tiny dry fruit. */
+export const nutlets: FruitMaker = (fruit) => {
+  const body = bodyOf(
+    fruit,
+    has(fruit, 'stalked') ? {} : { ratio: 1.35, widestAt: 0.45, pointed: 0.25 },
+  );
+  return {
+    width: body.width,
+    stalk: stalkOf(fruit),
+    stands: true,
+    draw: (pose) => [
+      ...skin(body, fruit.ripe, pose),
+      ...trimmings({ fruit, body, color: fruit.ripe, pose }),
+    ],
+  };
+};

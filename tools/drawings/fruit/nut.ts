@@ -1,0 +1,177 @@
+import {
+  ACCENT,
+  between,
+  darker,
+  distance,
+  headingOf,
+  inked,
+  lens,
+  lerp,
+  lighter,
+  lines,
+  modeled,
+  ORIGIN,
+  place,
+  placing,
+  point,
+  reversed,
+  solid,
+  spike,
+  step,
+  symmetric,
+  WEIGHT,
+  type Part,
+} from '../canvas';
+import { roundBody, seam } from '../canvas/body';
+import { dots, fanned, ray } from '../cluster/layout';
+import { bySize, type Pose } from '../cluster/unit';
+import { bodyOf, has, skin, unripeColor, type Fruit, type FruitMaker } from './fruit';
+import { edgeOf, hairsAt, looseSeed, studs, trimmings } from './trimmings';
+
+/** In inches. A bur this large bears a thicket of branched needles, not separate prickles. */
+const NEEDLED_FROM = 1;
+
+/** A nut in a leathery husk, with seams where it splits. */
+export const husk: FruitMaker = (fruit) => {
+  const body = bodyOf(fruit, { fullness: 2.1, pointed: (fruit.ratio ?? 1) > 1.2 ? 0.25 : 0 });
+  const unripe = (fruit.count ?? 1) > 1 ? unripeColor(fruit) : undefined;
+  const seams = fruit.parts
+    ? [-28, 360 / fruit.parts - 38].map((turn) => seam(body, turn, 14))
+    : [];
+  const ridge = WEIGHT.bold * (has(fruit, 'ribbed') ? 3 : 1);
+  return {
+    width: body.width,
+    stalk: 0.16,
+    woody: true,
+    most: 4,
+    note: unripe && 'The green husk is unripe.',
+    ...looseSeed(fruit, 0.58),
+    draw(pose) {
+      const color = (pose.index === 1 && unripe) || fruit.ripe;
+      const freckles = studs(body, bySize(pose, 0, 12, 50)).map(({ at }) =>
+        step(between(at, point(0, 0.5), 0.08), fruit.random.between(0, 360), 0.025),
+      );
+      return [
+        solid([spike(point(0, 0.97), 0, 0.08, 0.08)], darker(color, 0.4)),
+        ...skin(body, color, pose),
+        { ...dots(freckles, darker(color, 0.6), WEIGHT.outline), opacity: 0.3 },
+        lines(seams, inked(color), { rounded: true, weight: ridge + WEIGHT.outline }),
+        lines(seams, lighter(color, 0.3), { rounded: true, weight: ridge - WEIGHT.outline }),
+        ...trimmings({ fruit, body, color, pose }, ['ribbed']),
+      ];
+    },
+  };
+};
+
+function needles(fruit: Fruit, pose: Pose): Part {
+  const { ripe, random } = fruit;
+  const core = roundBody({ ratio: fruit.ratio });
+  const tufts = studs(
+    core,
+    Math.round(bySize(pose, 20, 60, 150) / Math.sqrt(fruit.count ?? 1)),
+  ).map(({ at, heading, out }) => {
+    const end = (turn: number) =>
+      step(
+        at,
+        heading + turn * lerp(2.5, 1, out) + random.jitter(14),
+        random.between(0.14, 0.24) * lerp(0.6, 1, out),
+      );
+    return [end(-17), at, end(17)];
+  });
+  return place(
+    [
+      ...skin(core, darker(ripe, 0.22), pose),
+      lines(tufts, darker(ripe, 0.5), { weight: WEIGHT.bold * 1.2 }),
+      lines(tufts, lighter(ripe, 0.3), { weight: WEIGHT.outline }),
+    ],
+    { scale: 0.76, at: point(0, 0.04) },
+  );
+}
+
+export const bur: FruitMaker = (fruit) => {
+  const body = bodyOf(fruit, { pointed: fruit.parts ? 0.3 : 0 });
+  const color = fruit.ripe;
+  const needled = has(fruit, 'spiny') && fruit.size_in >= NEEDLED_FROM;
+  const softBracts = studs(body, has(fruit, 'bracts') ? 60 : 0).map(({ at, heading, out }) =>
+    lens(at, step(at, heading, 0.28 * out), 0.05),
+  );
+  const split = [...seam(body, -10).slice(2), ...reversed(seam(body, 14).slice(3))];
+  return {
+    width: body.width,
+    stalk: needled ? 0.06 : 0.3,
+    woody: true,
+    most: needled ? 4 : 12,
+    draw: (pose) =>
+      needled
+        ? needles(fruit, pose)
+        : [
+            ...skin(body, color, pose),
+            solid(fruit.parts ? [split] : [], darker(color, 0.55), { rounded: true }),
+            solid(softBracts, lighter(color, 0.15), { rounded: true, weight: WEIGHT.fine }),
+            ...trimmings({ fruit, body, color, pose }),
+          ],
+  };
+};
+
+const FLASK = symmetric([
+  point(0, -0.02),
+  point(0.2, 0.02),
+  point(0.22, 0.34),
+  point(0.06, 0.48),
+  point(0.045, 0.85),
+  point(0.09, 1, true),
+  point(0.03, 0.95, true),
+  point(0, 1.01, true),
+]);
+
+function beakedHusk({ ripe, random }: Fruit, hairy: boolean): Part {
+  const veins = [-0.5, 0.1, 0.6].map((squeeze) => FLASK.slice(0, 6).map(placing({ squeeze })));
+  return [
+    solid([FLASK], ripe, { rounded: true, fill: modeled(ripe) }),
+    lines(veins, darker(ripe, 0.35), { rounded: true }),
+    hairsAt(
+      edgeOf(reversed(FLASK).map(placing({ squeeze: 0.85 })), hairy ? 60 : 0),
+      0.04,
+      darker(ripe, 0.3),
+      random,
+    ),
+  ];
+}
+
+/** Two ragged bracts, the nearer one drawn back from the nut. */
+function ruffledHusk({ ripe, random }: Fruit, pose: Pose): Part {
+  const bract = (reach: number, color: string): Part => {
+    const hub = point(0, reach * 0.4);
+    const teeth = fanned(21, 210).map((heading, index) => {
+      const { x, y } = step(ORIGIN, heading, (index % 2 ? 0.78 : 1) * random.between(0.92, 1.08));
+      return point(x * 0.5, hub.y + y * reach * 0.6, true);
+    });
+    const veins = teeth
+      .filter((_, index) => index % 2 === 0)
+      .map((tooth) => ray(ORIGIN, headingOf(ORIGIN, tooth), distance(ORIGIN, tooth) * 0.85));
+    return [
+      solid([[point(0.25, 0), point(-0.25, 0), ...teeth]], color, {
+        rounded: true,
+        fill: modeled(color, 0.2),
+      }),
+      lines(veins, darker(color, 0.3)),
+    ];
+  };
+  return [
+    ...bract(1, darker(ripe, 0.12)),
+    ...place(skin(roundBody({ pointed: 0.15 }), ACCENT['red-brown'], pose), {
+      at: point(0, 0.2),
+      scale: 0.56,
+    }),
+    ...bract(0.52, lighter(ripe, 0.15)),
+  ];
+}
+
+export const leafyHusk: FruitMaker = (fruit) => ({
+  width: has(fruit, 'beaked') ? 0.8 : 1.15,
+  stalk: 0.1,
+  woody: true,
+  most: 4,
+  draw: (pose) =>
+    has(fruit, 'beaked') ? beakedHusk(fruit, has(fruit, 'hairy')) : ruffledHusk(fruit, pose),
+});

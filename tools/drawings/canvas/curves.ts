@@ -1,3 +1,4 @@
+import { bisectLeft } from 'd3-array';
 import { curveCatmullRom, curveCatmullRomClosed, type CurveFactory } from 'd3-shape';
 import {
   between,
@@ -89,18 +90,19 @@ export const lengthOf = (path: Path): number =>
 /** Measures a path once, and then finds the station at any share of its length. */
 export function along(path: Path): (share: number) => Station {
   let length = 0;
-  const spans = path.slice(1).flatMap((to, index) => {
-    const from = path[index] ?? to;
-    const start = length;
-    length += distance(from, to);
-    return length > start ? { from, to, start, end: length, heading: headingOf(from, to) } : [];
-  });
+  const distances = path.map(
+    (at, index) => (length += distance(path[Math.max(0, index - 1)] ?? at, at)),
+  );
   return (share) => {
-    const reach = clamp(share, 0, 1) * length;
-    const span = spans.find(({ end }) => end >= reach);
-    if (!span) return { at: path[0] ?? ORIGIN, heading: 0 };
-    const { from, to, start, end, heading } = span;
-    return { at: between(from, to, (reach - start) / (end - start)), heading };
+    // Starting just past zero skips any points that repeat the first.
+    const reach = clamp(share, Number.EPSILON, 1) * length;
+    const index = bisectLeft(distances, reach);
+    const [from, to, start = 0] = [path[index - 1], path[index], distances[index - 1]];
+    if (!from || !to) return { at: path[0] ?? ORIGIN, heading: 0 };
+    return {
+      at: between(from, to, (reach - start) / distance(from, to)),
+      heading: headingOf(from, to),
+    };
   };
 }
 

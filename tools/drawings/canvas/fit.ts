@@ -1,4 +1,4 @@
-import { distance, point, type Point } from './geometry';
+import { point, type Point } from './geometry';
 import { boundsOf, warp, type Part } from './part';
 import { FRAME } from './svg';
 
@@ -24,11 +24,12 @@ const MARGIN = 0.06;
 const CIRCLE_RADIUS = 0.49 * FRAME;
 
 function reachFrom(center: Point, part: Part): number {
-  let reach = 0;
+  let squared = 0;
   for (const path of part.flatMap(({ paths }) => paths)) {
-    for (const at of path) reach = Math.max(reach, distance(center, at));
+    for (const { x, y } of path)
+      squared = Math.max(squared, (x - center.x) ** 2 + (y - center.y) ** 2);
   }
-  return reach;
+  return Math.sqrt(squared);
 }
 
 /** Scales a part of any size to fill the frame. */

@@ -1,11 +1,15 @@
 import { boundsOf, clamp, place, point, type Part } from '../canvas';
 
 const ROWS = 28;
+/** Width over height. */
+const SQUAT = 0.85;
 const GAP = 0.035;
 
 /** Stands a smaller part to the right of the main one, as close as it goes without touching. */
 export function beside(main: Part, extra: Part): Part {
-  const { bottom, top } = boundsOf(main);
+  const { left, right, top, bottom: foot } = boundsOf(main);
+  // Beside a squat part the extra one stands lower, so that the two still fill a square.
+  const bottom = foot - clamp(right - left - (top - foot) * SQUAT, 0, (top - foot) * 0.3) * 0.75;
   const height = top - bottom;
   const standing = place(extra, { at: point(0, bottom - boundsOf(extra).bottom) });
   const rowOf = (y: number) => clamp(Math.floor(((y - bottom) / height) * ROWS), 0, ROWS - 1);

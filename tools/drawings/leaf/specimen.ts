@@ -31,5 +31,11 @@ export const usualLength = (leaf: LeafTraits): number => usual(leaf.length_in ??
 export const usualCount = ([least, most]: [number, number]): number =>
   least + 2 * Math.round((most - least - 1) / 4);
 
+/** A leaf that usually had three leaflets would have been recorded as trifoliate. */
+export function leafletCount({ type, leaflets = [5, 5] }: LeafTraits): number {
+  if (type[0] === 'trifoliate') return 3;
+  return usualCount(leaflets) === 3 && leaflets[1] >= 5 ? 5 : usualCount(leaflets);
+}
+
 export const has = (leaf: LeafTraits, detail: LeafTraits['details'][number]): boolean =>
   leaf.details.includes(detail);

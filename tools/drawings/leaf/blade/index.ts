@@ -32,8 +32,9 @@ export function blade(
   const { leaf, random } = sitter;
   const half = (side: number) => cutter({ leaf, random, side, prominence });
   const sway = random.jitter(SWAY);
-  return warp(paintBlade(half(-1), half(1), sitter, prominence), ({ x, y }) => ({
+  return warp(paintBlade(half(-1), half(1), sitter, prominence), ({ x, y, sharp }) => ({
     x: x + sway * y * y,
     y,
+    sharp,
   }));
 }

@@ -71,8 +71,8 @@ const TOOTHINGS: Record<Exclude<LeafTraits['margin'][number], 'entire'>, Toothin
 /** The other margins that an observer might name tell how large and few the teeth are. */
 function boldnessOf([margin, ...others]: LeafTraits['margin']): number {
   if (margin === 'scalloped' && others.includes('coarse'))
-    return others.includes('wavy') ? 2 : 1.35;
-  return margin === 'coarse' && others[0] === 'entire' ? 1.5 : 1;
+    return others.includes('wavy') ? 2.8 : 1.35;
+  return margin === 'coarse' && others[0] === 'entire' ? 2.6 : 1;
 }
 
 /** Cuts the recorded margin into the stretch of an edge between two shares of its length. */
@@ -86,7 +86,10 @@ export function toothed(
   if (margin === 'entire' || prominence < SHOWS.teeth) return edge;
   const { tooth, ...usual } = TOOTHINGS[margin];
   const boldness = boldnessOf(leaf.margin);
-  const [frequency, height] = [usual.frequency / boldness, usual.height * boldness];
+  const [frequency, height] = [
+    usual.frequency / boldness,
+    usual.height * boldness ** (margin === 'coarse' ? 0.3 : 1),
+  ];
   // On a small blade the finest teeth would blur into the outline, so there are fewer, larger ones.
   const visibleFrequency = Math.min(frequency, prominence * 55);
   const narrowing = clamp(2.6 / ratioOf(leaf), 0.35, 1);
@@ -103,5 +106,8 @@ export function toothed(
     });
   });
   const plainBase = series(5, (share) => stationAt(share * from).at).slice(0, -1);
-  return curve([...plainBase, ...teeth.flat(), stationAt(to).at, stationAt(1).at], 4);
+  return curve(
+    [...plainBase, ...teeth.flat(), stationAt(to).at, stationAt(1).at],
+    prominence < SHOWS.veinlets ? 2 : 4,
+  );
 }

@@ -46,8 +46,13 @@ function lowerEdge(base: Base, widest: Point, fullness: number, side: number): P
       return sweep(point(foot * 0.6, 0.005), flank);
     case 'flat':
       return sweep(point(foot * 0.85, -0.015), flank * 1.5);
-    case 'heart':
-      return sweep(point(foot * 0.3, -foot * 0.34), flank * 1.7 + foot * 0.1);
+    case 'heart': {
+      const lobe = point(foot * 0.42, -foot * 0.2);
+      return [
+        ...bezier(ORIGIN, point(foot * 0.08, lobe.y * 0.6), point(lobe.x * 0.55, lobe.y), lobe, 6),
+        ...sweep(point(lerp(lobe.x, width, 0.6), lobe.y), (height - lobe.y) * 0.55, lobe),
+      ];
+    }
     case 'oblique':
       return side < 0
         ? sweep(point(foot * 0.5, -foot * 0.3), flank * 1.3)
@@ -67,7 +72,10 @@ function upperEdge(tip: Tip, widest: Point, fullness: number): Path {
     bezier(widest, at(1, rise * fullness), arriving, point(0, 1));
   switch (tip) {
     case 'acute':
-      return sweep(0.42, at(0.46, lerp(0.6, 0.78, fullness)));
+      // A blade as broad as it is long comes to its point abruptly.
+      return width > 0.85 * (1 - height)
+        ? sweep(0.58, at(0.3, 0.8))
+        : sweep(0.42, at(0.46, lerp(0.6, 0.78, fullness)));
     case 'bristle':
       return sweep(0.48, at(0.5, 0.84));
     case 'taper':

@@ -1,6 +1,6 @@
 import type { LeafTraits } from '../../../catalogue/traits';
 import { bezier, clamp, distance, lerp, ORIGIN, point, series, step } from '../../canvas';
-import { usualCount } from '../specimen';
+import { usualCount, usualLength } from '../specimen';
 import type { Cut, HalfBlade } from './half-blade';
 import { DOME, POINT, SHOULDERED, SLASHED, type LobeShape } from './lobe-shapes';
 import { lobed, type Lobe } from './lobes';
@@ -11,6 +11,7 @@ const FAN = [0, 40, 98, 122, 136];
 /** The heading on which the edge leaves the stalk. */
 const LEAVING = { wedge: 62, round: 104, oblique: 104, flat: 112, heart: 156, eared: 156 };
 const DEEP = 0.6;
+const LARGE_INCHES = 5;
 
 function shapeOf({ margin, lobe_tip, sinus = 0 }: LeafTraits): LobeShape {
   const fewTeeth = margin.includes('coarse') && margin.includes('entire');
@@ -19,10 +20,10 @@ function shapeOf({ margin, lobe_tip, sinus = 0 }: LeafTraits): LobeShape {
   return margin[0] === 'coarse' && sinus > DEEP ? SLASHED : POINT;
 }
 
-/** Coarse teeth are part of some shapes, and on the others are scooped like a holly's. */
-function marginOf({ margin }: LeafTraits, shape: LobeShape): LeafTraits['margin'] {
+/** Coarse teeth are part of some shapes, and on other large leaves are scooped, as on a sycamore. */
+function marginOf(leaf: LeafTraits, shape: LobeShape): LeafTraits['margin'] {
   if (shape === SHOULDERED || shape === SLASHED) return [];
-  return shape === POINT && margin[0] === 'coarse' ? ['spiny'] : margin;
+  return leaf.margin[0] === 'coarse' && usualLength(leaf) > LARGE_INCHES ? ['spiny'] : leaf.margin;
 }
 
 /** Lobes whose veins all spread from the stalk, as on a maple. */

@@ -13,7 +13,7 @@ import {
 } from '../../canvas';
 import { usual } from '../specimen';
 import type { Cut, HalfBlade } from './half-blade';
-import { ANTLERED, BRISTLED, FINGER, PADDLE, POINT, type LobeShape } from './lobe-shapes';
+import { ANTLERED, BRISTLED, DOME, FINGER, PADDLE, POINT, type LobeShape } from './lobe-shapes';
 import { lobed, type Lobe } from './lobes';
 import { baseOf, outlineOf, ratioOf, smoothEdge } from './outline';
 import { threadlike } from './threadlike';
@@ -21,6 +21,8 @@ import { threadlike } from './threadlike';
 const DEEP = 0.62;
 const VERY_DEEP = 0.8;
 const TO_THE_MIDRIB = 0.9;
+/** Rise over run. */
+const STEEPEST_VEIN = 1.05;
 /** The heading on which the edge leaves the stalk. */
 const LEAVING = { wedge: 36, round: 76, oblique: 76, flat: 84, heart: 125, eared: 110 };
 
@@ -49,7 +51,7 @@ const FIDDLE: Rung[] = [
 ];
 
 function evenRungs(pairs: number, lowWaisted: boolean): Rung[] {
-  const lowest = (lowWaisted ? 0.2 : 0.17) + 0.4 / pairs;
+  const lowest = Math.min((lowWaisted ? 0.2 : 0.17) + 0.4 / pairs, 1.15 / pairs);
   const highest = 0.98 - 0.46 / pairs;
   return series(pairs, (share) => ({
     from: lerp(lowest * 0.45, highest * 0.74, share),
@@ -63,15 +65,16 @@ function planOf(leaf: LeafTraits): { rungs: Rung[]; shape: LobeShape } {
   const { lobes = [7, 7], sinus = 0.4, lobe_tip, margin } = leaf;
   // The deepest sinuses need room, so between two counts they take the smaller.
   const settle = sinus > VERY_DEEP ? Math.floor : Math.round;
-  const pairs = clamp(settle((usual(lobes) - 1) / 2), 1, 9);
+  const pairs = clamp(settle((usual(lobes) - 1) / 2), 1, 12);
   const rungs = evenRungs(pairs, outlineOf(leaf).widest[0] < 0.4);
   if (lobe_tip[0] === 'bristle')
     return { rungs, shape: sinus > DEEP && margin[0] === 'coarse' ? ANTLERED : BRISTLED };
   if (lobe_tip[0] === 'pointed') return { rungs, shape: POINT };
-  if (sinus > DEEP && margin.includes('scalloped')) return { rungs: FIDDLE, shape: FINGER };
+  if (sinus > DEEP && margin.includes('scalloped') && leaf.outline[0] === 'obovate')
+    return { rungs: FIDDLE, shape: FINGER };
   if (pairs === 2 && sinus >= 0.5 && sinus < 0.7 && ratioOf(leaf) < 1.7)
     return { rungs: CROSS, shape: PADDLE };
-  return { rungs, shape: FINGER };
+  return { rungs, shape: pairs > 6 ? DOME : FINGER };
 }
 
 /** From the stalk to the lowest lobe: to its tip, or to its foot if it has teeth of its own. */
@@ -92,6 +95,12 @@ function baseEdge(leaf: LeafTraits, { root, tip, shape }: Lobe): Path {
   );
 }
 
+/** Large teeth would swamp small lobes, and bristled lobes have teeth of their own. */
+function marginOf({ margin, lobe_tip }: LeafTraits, pairs: number): LeafTraits['margin'] {
+  if (lobe_tip[0] === 'bristle' || margin[0] === 'entire' || margin[0] === 'wavy') return [];
+  return pairs > 2 && lobe_tip[0] === 'pointed' ? ['fine'] : margin;
+}
+
 /** Lobes along a midrib, as on an oak or a hawthorn. Their tips touch the recorded outline. */
 export function pinnateLobed(cut: Cut): HalfBlade {
   const { leaf, random, side } = cut;
@@ -103,7 +112,7 @@ export function pinnateLobed(cut: Cut): HalfBlade {
   const stagger = side * 0.012;
 
   const sideLobes = rungs.map(({ from, to, reach }, index): Lobe => ({
-    root: point(0, from + stagger),
+    root: point(0, Math.max(from, to - widthAt(to) * STEEPEST_VEIN) + stagger),
     tip: point(
       widthAt(to) * reach * random.between(0.96, 1.04),
       to + stagger + random.jitter(0.008),
@@ -111,19 +120,19 @@ export function pinnateLobed(cut: Cut): HalfBlade {
     shape,
     sinus: sinusAbove(rungs[index - 1]),
   }));
-  const top = rungs.at(-1);
+
   const endLobe: Lobe = {
-    root: point(0, lerp(top?.from ?? 0, 1, 0.15)),
+    root: point(0, lerp(sideLobes.at(-1)?.root.y ?? 0, 1, 0.15)),
     tip: point(0, 1),
     shape,
-    sinus: sinusAbove(top),
+    sinus: sinusAbove(rungs.at(-1)),
   };
-  const shapeHasMargin = leaf.lobe_tip[0] === 'bristle' || leaf.margin[0] === 'wavy';
+
   return lobed(
     {
       base: baseEdge(leaf, sideLobes[0] ?? endLobe),
       lobes: [...sideLobes, endLobe],
-      margin: shapeHasMargin ? [] : leaf.margin,
+      margin: marginOf(leaf, rungs.length),
     },
     cut,
   );

@@ -16,7 +16,7 @@ export function tipLobed(cut: Cut): HalfBlade {
   const halfWidth = 0.5 / ratioOf(leaf);
   const shape =
     leaf.lobe_tip[0] === 'pointed' ? POINT : halfWidth > BROAD || sinus > 0.4 ? FINGER : DOME;
-  const shoulder = 1 - halfWidth * (halfWidth > BROAD ? 0.72 : 0.5);
+  const shoulder = 1 - (halfWidth > BROAD ? 0.11 + halfWidth * 0.24 : halfWidth * 0.5);
   const lobes = series<Lobe>(pairs + 1, (share) => ({
     root: point(0, shoulder - lerp(0.44, 0.3, share)),
     tip: point(halfWidth * (1 - share), lerp(1, shoulder, (1 - share) ** 2)),
@@ -27,7 +27,7 @@ export function tipLobed(cut: Cut): HalfBlade {
   const bulge = shape === POINT ? -0.02 : (halfWidth * 0.42) / pairs;
   const base = bezier(
     ORIGIN,
-    point(halfWidth * lerp(0.42, 0, sinus), shoulder * (baseOf(leaf) === 'wedge' ? 0.5 : 0.3)),
+    point(halfWidth * lerp(0.42, 0, sinus), shoulder * (baseOf(leaf) === 'wedge' ? 0.5 : 0.38)),
     point(end.x + bulge, end.y - Math.abs(bulge) * 1.5),
     end,
   );

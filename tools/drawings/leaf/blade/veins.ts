@@ -45,7 +45,7 @@ function looping(edgeAt: EdgeAt, shares: number[]): Path[] {
 function arching(edgeAt: EdgeAt, root: Point, from: number, to: number, outward: number): Path {
   return [
     root,
-    ...series(4, (share) => edgeAt(lerp(from, to, share), lerp(outward, 0.8, share * share))),
+    ...series(3, (share) => edgeAt(lerp(from, to, share), lerp(outward, outward + 0.18, share))),
   ];
 }
 
@@ -111,16 +111,21 @@ export function veinsWithin(
           arching(
             edgeAt,
             point(0, lerp(0.04, 0.5, share ** 1.2)),
-            lerp(0.27, 0.7, share),
-            lerp(0.58, 0.93, share),
-            lerp(0.7, 0.36, share),
+            lerp(0.25, 0.66, share),
+            lerp(0.6, 0.88, share),
+            lerp(0.7, 0.25, share),
           ),
         ),
       };
     case 'three':
       return {
         ribs: [arching(edgeAt, ORIGIN, 0.32, 0.74, 0.45)],
-        veins: looping(edgeAt, spaced(3, 0.72, 0.86)),
+        veins: [
+          ...looping(edgeAt, spaced(3, 0.7, 0.86)),
+          ...spaced(4, 0.32, 0.56).map((share) =>
+            bowKnots(edgeAt(share, lerp(0.3, 0.72, share)), edgeAt(share + 0.09, 0.86), 0.12),
+          ),
+        ],
       };
     case 'palmate': {
       const ribs = [0.26, 0.45, 0.66].map((share) => rib(ORIGIN, edgeAt(share, 0.96)));

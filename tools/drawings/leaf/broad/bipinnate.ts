@@ -84,7 +84,10 @@ export function bipinnateLeaf(sitter: Sitter, prominence: number): Part {
   const stations = branches.flatMap((branch) => leafletStations(branch, count));
   const leaflet = blade(
     sitter,
-    Math.min(SHOWS.teeth, (1.3 * prominence * size) / (reach + branchLength)),
+    Math.min(
+      stations.length > 16 ? SHOWS.teeth : SHOWS.relief,
+      (1.3 * prominence * size) / (reach + branchLength),
+    ),
   );
   const leaflets =
     stations.length <= MOST_FULL_LEAFLETS * prominence ** 2

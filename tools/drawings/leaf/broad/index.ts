@@ -1,4 +1,4 @@
-import { boundsOf, place, point, type Part } from '../../canvas';
+import { boundsOf, place, point } from '../../canvas';
 import { beside, withCloseUp } from '../beside';
 import { blade } from '../blade';
 import { mitten } from '../blade/mitten';
@@ -22,9 +22,11 @@ const SAMPLE_PROMINENCE = 0.45;
 function suitsSprig(sitter: Sitter): boolean {
   const { leaf, plant } = sitter;
   const length = usualLength(leaf);
+  if (leaf.type[0] === 'palmate-lobed') return length < TINY;
   if (leaf.type[0] !== 'simple' || (leaf.stalk ?? 0) > 0.5) return length < SPRIG_BELOW.any;
   const isShrub = plant.habit[0] === 'shrub';
   if (isShrub && has(leaf, 'clustered')) return true;
+  if (!secondColor(sitter) && leaf.arrangement[0] !== 'alternate') return true;
   const isPlain =
     !secondColor(sitter) || (isShrub && leaf.margin[0] === 'entire' && leaf.veins !== 'palmate');
   return (
@@ -32,25 +34,18 @@ function suitsSprig(sitter: Sitter): boolean {
   );
 }
 
-/** Two sprigs of tiny leaves from one fork. */
-function forkedSprig(sitter: Sitter): Part {
-  const branch = (leaves: number) => sprig(sitter, singleLeaf, { leaves, prominence: leaves / 13 });
-  const main = branch(11);
-  const fork = point(0, boundsOf(main).top * 0.035);
-  return place([...place(branch(6), { at: fork, heading: -62, scale: 0.9 }), ...main], {
-    heading: 16,
-  });
-}
-
 function onTwig(sitter: Sitter, makeLeaf: LeafMaker): Specimen {
   const second = secondColor(sitter);
   const compound = makeLeaf !== singleLeaf;
   if (compound || usualLength(sitter.leaf) < TINY) {
-    const twig = compound
-      ? sprig(sitter, makeLeaf, { leaves: 5, prominence: 0.9 })
-      : forkedSprig(sitter);
+    const twig = place(
+      sprig(sitter, makeLeaf, { leaves: compound ? 5 : 10, prominence: compound ? 0.7 : 1 }),
+      {
+        heading: 4,
+      },
+    );
     return {
-      part: withCloseUp(twig, makeLeaf(sitter, 0.55), 0.45),
+      part: withCloseUp(twig, makeLeaf(sitter, 0.55), 0.48, 20),
       notes: ['One leaf is enlarged beside the twig.'],
     };
   }

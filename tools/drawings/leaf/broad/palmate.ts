@@ -1,7 +1,7 @@
 import { bow, clamp, lerp, ORIGIN, place, point, series, step, type Part } from '../../canvas';
 import { blade } from '../blade';
 import { ratioOf } from '../blade/outline';
-import { usualCount, usualLength, type Sitter } from '../specimen';
+import { leafletCount, usualLength, type Sitter } from '../specimen';
 import { stalks } from './stalk';
 
 const WIDEST_FAN = 128;
@@ -14,7 +14,7 @@ const END_LEAFLET_STALK = 0.5;
 /** Three or more leaflets from the end of one stalk, in inches. */
 export function palmateLeaf(sitter: Sitter, prominence: number): Part {
   const { leaf, random } = sitter;
-  const count = leaf.type[0] === 'trifoliate' ? 3 : usualCount(leaf.leaflets ?? [5, 5]);
+  const count = leafletCount(leaf);
   const length = leaf.leaflet_in ?? usualLength(leaf) * 0.6;
   const hub = point(0, clamp(leaf.stalk ?? usualLength(leaf) / length - 1, 0.12, 0.95));
   const parting = clamp(135 / ratioOf(leaf), count === 3 ? 62 : 42, 78);

@@ -18,7 +18,7 @@ import {
 import { blade } from '../blade';
 import { SHOWS } from '../blade/half-blade';
 import { ratioOf } from '../blade/outline';
-import { has, usualCount, usualLength, type Sitter } from '../specimen';
+import { has, leafletCount, usualLength, type Sitter } from '../specimen';
 import { stalks } from './stalk';
 
 const MOST_PAIRS = 18;
@@ -26,7 +26,7 @@ const MOST_PAIRS = 18;
 /** Leaflets in pairs along one stalk, in inches. */
 export function pinnateLeaf(sitter: Sitter, prominence: number): Part {
   const { leaf, random } = sitter;
-  const count = usualCount(leaf.leaflets ?? [7, 7]);
+  const count = leafletCount(leaf);
   const pairs = clamp(Math.floor(count / 2), 1, MOST_PAIRS);
   const hasEndLeaflet = count % 2 === 1;
   const size = leaf.leaflet_in ?? usualLength(leaf) / 3;

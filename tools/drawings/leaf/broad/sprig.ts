@@ -1,4 +1,3 @@
-import type { LeafTraits } from '../../../catalogue/traits';
 import {
   along,
   boundsOf,
@@ -6,29 +5,21 @@ import {
   clamp,
   lerp,
   merge,
-  mix,
   ORIGIN,
   place,
   point,
   series,
   shaded,
   sideOf,
-  SIDES,
-  solid,
-  spike,
-  stems,
   step,
   sunlit,
-  twigColor,
   warp,
-  WEIGHT,
-  WOOD,
   type Part,
-  type Station,
 } from '../../canvas';
 import { SHOWS } from '../blade/half-blade';
-import { has, usualLength, type Sitter } from '../specimen';
-import { buds } from '../twig';
+import { has, type Sitter } from '../specimen';
+import { seatingOf } from './seating';
+import { wood } from './wood';
 
 export type LeafMaker = (sitter: Sitter, prominence: number) => Part;
 
@@ -38,97 +29,6 @@ interface SprigPlan {
   prominence: number;
   /** The color of the lowest leaf, where it differs. */
   turned?: string;
-}
-
-interface Seating {
-  /** Each leaf at a node: its share of the turn from the twig, and its size. */
-  seats: [turn: number, scale: number][];
-  /** Between nodes, in leaf widths. */
-  gap: number;
-  /** The turn from the twig at the lowest node and at the highest, in degrees. */
-  turns: [number, number];
-  /** Whether the nodes take the two sides by turns. */
-  zigzag?: boolean;
-}
-
-const SEATINGS = {
-  alternate: { seats: [[1, 1]], gap: 0.74, turns: [64, 27], zigzag: true },
-  opposite: {
-    seats: [
-      [1, 1],
-      [-1, 0.96],
-    ],
-    gap: 1.55,
-    turns: [64, 36],
-  },
-  whorled: {
-    seats: [
-      [1, 1],
-      [-1, 1],
-      [0.28, 0.78],
-    ],
-    gap: 1.9,
-    turns: [78, 54],
-  },
-  tufted: {
-    seats: [
-      [1.5, 0.72],
-      [0.45, 0.66],
-      [1, 1],
-    ],
-    gap: 1.35,
-    turns: [66, 30],
-    zigzag: true,
-  },
-  crowded: { seats: [[1, 1]], gap: 0.42, turns: [94, 14], zigzag: true },
-} satisfies Record<string, Seating>;
-
-/** In inches. Clustered leaves below this size tuft each node; larger ones crowd the twig's end. */
-const TUFTED_BELOW = 1.2;
-
-function seatingOf(leaf: LeafTraits): Seating {
-  const [arrangement = 'alternate'] = leaf.arrangement;
-  if (arrangement !== 'alternate' || !has(leaf, 'clustered') || leaf.leaflets)
-    return SEATINGS[arrangement];
-  return usualLength(leaf) < TUFTED_BELOW ? SEATINGS.tufted : SEATINGS.crowded;
-}
-
-/** The twig through the nodes. Its buds and older foot tell it from a compound leaf's stalk. */
-function wood(sitter: Sitter, nodes: Station[], width: number): Part {
-  const { zigzag } = seatingOf(sitter.leaf);
-  const axils = (turn: number) =>
-    nodes
-      .slice(0, -1)
-      .flatMap(({ at, heading }, index) =>
-        (zigzag ? [sideOf(index)] : SIDES).map((side) => ({ at, heading: heading + side * turn })),
-      );
-  const last = nodes.at(-1) ?? { at: ORIGIN, heading: 0 };
-  const end = { ...last, at: step(last.at, last.heading, width) };
-  const young = twigColor(sitter);
-  const old = mix(young, WOOD[sitter.bark.color], 0.8);
-  const thorns = sitter.plant.thorns === 'always' ? axils(108) : [];
-  return [
-    solid(
-      thorns.map(({ at, heading }) => spike(at, heading, width * 4.5, width * 0.7)),
-      young,
-      { weight: WEIGHT.fine },
-    ),
-    buds(sitter, axils(29), width * 2),
-    ...stems(
-      [
-        {
-          spine: [ORIGIN, ...nodes.map(({ at }) => at), end.at],
-          baseWidth: width * 1.15,
-          tipWidth: width * 0.6,
-        },
-      ],
-      old,
-      {
-        fill: { colors: [old, young, young], axis: [ORIGIN, end.at] },
-      },
-    ),
-    buds(sitter, [end], width * 1.9),
-  ];
 }
 
 /** Leaves on a woody twig, in inches. */
@@ -161,9 +61,10 @@ export function sprig(
   const arch = has(leaf, 'drooping') ? 0.26 : breadth < 0.3 ? 0.13 : 0.04;
   const leafProminence = (prominence * leafLength) / height;
   const leafIn = (tone: string) =>
-    warp(makeLeaf({ ...sitter, color: tone }, leafProminence), ({ x, y }) => ({
+    warp(makeLeaf({ ...sitter, color: tone }, leafProminence), ({ x, y, sharp }) => ({
       x: x + (arch * y * (y - leafLength * 0.6)) / leafLength,
       y,
+      sharp,
     }));
   const [dim, bright] = [leafIn(shaded(color, 0.1)), leafIn(sunlit(color, 0.06))];
   const foliage = nodes.flatMap(({ at, heading, share }, node) =>

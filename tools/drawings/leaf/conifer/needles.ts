@@ -39,12 +39,12 @@ export const longNeedle = (
     (share) => width * (share === 1 ? 0.35 : 1 + share / 2),
   );
 
-/** Deals shapes into a shaded layer, to go behind the twig, and two brighter ones for the front. */
-export function inDepth(shapes: Path[], color: string): { behind: Part; inFront: Part } {
+/** Sets wood among its needles, which are dealt into a shaded layer behind and two in front. */
+export function clothe(wood: Part, needles: Path[], color: string): Part {
   const tones = [shaded(color, 0.26), sunlit(color, 0.02), sunlit(color, 0.22)];
   const layers = tones.map((tone, layer) =>
     solid(
-      shapes.filter((_, index) => index % tones.length === layer),
+      needles.filter((_, index) => index % tones.length === layer),
       tone,
       {
         rounded: true,
@@ -53,11 +53,5 @@ export function inDepth(shapes: Path[], color: string): { behind: Part; inFront:
       },
     ),
   );
-  return { behind: layers.slice(0, 1), inFront: layers.slice(1) };
-}
-
-/** Sets wood among its needles. */
-export function clothe(wood: Part, needles: Path[], color: string): Part {
-  const { behind, inFront } = inDepth(needles, color);
-  return [...behind, ...wood, ...inFront];
+  return [...layers.slice(0, 1), ...wood, ...layers.slice(1)];
 }

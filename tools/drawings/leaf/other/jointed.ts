@@ -6,7 +6,6 @@ import {
   lerp,
   modeled,
   ORIGIN,
-  place,
   placing,
   point,
   series,

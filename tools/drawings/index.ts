@@ -1,5 +1,6 @@
 import { drawBark } from './bark';
 import type { Drawer } from './canvas';
+import { drawFlower } from './flower';
 import { drawFruit } from './fruit';
 import { drawHabit } from './habit';
 import { drawLeaf } from './leaf';
@@ -9,5 +10,6 @@ export const DRAWERS = {
   leaf: drawLeaf,
   habit: drawHabit,
   fruit: drawFruit,
+  flower: drawFlower,
   bark: drawBark,
 } satisfies Record<string, Drawer>;

@@ -79,9 +79,11 @@ export function pose(subject: Subject): Sitter {
   const figure = figureFor(feet);
   const figureShare = figure.feet / feet;
   const height = ROOM / Math.max(1, figureShare, spread + figureShare * figure.clearance);
+  // Needles shade one another, so a conifer is darker than any one of them.
+  const gloom = isConifer(subject) && leaf.color !== 'dark' ? 0.1 : 0;
   const green = shaded(
-    sunlit(FOLIAGE[leaf.color], random.between(0, 0.08)),
-    random.between(0, 0.06),
+    sunlit(FOLIAGE[leaf.color], random.between(0, 0.1)),
+    gloom + random.between(0, 0.06),
   );
   return {
     ...subject,
@@ -106,6 +108,9 @@ export const bears = ({ leaf }: Subject, ...types: LeafType[]): boolean =>
 
 export const hasSingleNeedles = (subject: Subject): boolean =>
   bears(subject, 'flat', 'four-sided', 'tuft', 'two-ranked');
+
+export const isLeafless = (subject: Subject): boolean =>
+  bears(subject, 'leafless', 'jointed', 'spines');
 
 export const isConifer = (subject: Subject): boolean =>
   hasSingleNeedles(subject) || bears(subject, 'bundle', 'scale', 'spray', 'awl');

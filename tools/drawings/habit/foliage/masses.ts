@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { distance, lines, point, series, step, wash, type Mark, type Part } from '../../canvas';
 import type { Sitter } from '../sitter';
 import { FRONT, raggedOutline, REAR, type Clump } from './clump';
@@ -29,6 +30,8 @@ export const THREE_TONES: Coats = {
 };
 
 const LIGHT_PER_LAYER = 0.025;
+/** A big crown gets coarser teeth rather than more points than this around its clumps. */
+const MOST_POINTS = 1450;
 
 function paintLayer(
   sitter: Sitter,
@@ -56,13 +59,13 @@ function paintLayer(
           at: point(at.x - 0.5 * shift * radius * stretch, at.y + (shift * radius) / stretch),
           radius: radius * size,
           tilt: (2 * texture.tilt * at.x) / sitter.width,
-          covers: size < 1 ? neighbors.filter((other) => other.layer > layer) : neighbors,
+          covers: shift > 0 ? neighbors.filter((other) => other.layer > layer) : neighbors,
         },
         texture,
         sitter.random,
       ),
     );
-    return wash(outlines, crownTone(sitter, light + layer * LIGHT_PER_LAYER));
+    return wash(outlines, crownTone(sitter, light + layer * LIGHT_PER_LAYER), { rounded: true });
   });
 }
 
@@ -71,9 +74,16 @@ export function paintMasses(
   sitter: Sitter,
   clumps: Clump[],
   wood: Part,
-  texture: Texture,
+  finest: Texture,
   coats: Coats,
 ): Part {
+  const edgeLength = sum(clumps, ({ radius }) => 2 * Math.PI * radius);
+  const coarseness = Math.max(1, edgeLength / MOST_POINTS / finest.toothGap);
+  const texture = {
+    ...finest,
+    toothGap: coarseness * finest.toothGap,
+    toothLength: Math.sqrt(coarseness) * finest.toothLength,
+  };
   return [
     ...paintLayer(sitter, clumps, REAR, texture, coats.rear),
     ...wood,
@@ -92,7 +102,7 @@ export function strayLeaves(
   const stretch = Math.sqrt(aspect);
   const dabs = clumps.map(({ at, radius }) => {
     const heading = Math.sign(at.x) * random.between(0, 150);
-    const offset = step(point(0, 0), heading, radius * random.between(1.15, 1.35));
+    const offset = step(point(0, 0), heading, radius * random.between(1.05, 1.3));
     const start = point(at.x + offset.x * stretch, Math.abs(at.y + offset.y / stretch));
     return [start, step(start, heading + random.jitter(50), 9)];
   });

@@ -2,6 +2,7 @@ import {
   clamp,
   corner,
   lerp,
+  ORIGIN,
   placing,
   point,
   series,
@@ -23,7 +24,7 @@ export interface Blade {
   length: number;
 }
 
-const LEAF_LIGHTS = [-0.26, -0.08, 0.1, 0.3];
+const LEAF_LIGHTS = [-0.18, -0.02, 0.15, 0.33];
 const LOBED = [
   point(-0.52, 0.2),
   point(-0.3, 0.36),
@@ -39,12 +40,18 @@ const LOBED = [
 const isFeathered = (sitter: Sitter) =>
   bears(sitter, 'pinnate', 'bipinnate', 'heath') || isConifer(sitter);
 
+/** The true length of one leaf, or of one leaflet of a feathered leaf. */
+export const bladeLength = (sitter: Sitter): number =>
+  leafLength(sitter) * (isFeathered(sitter) ? 0.3 : 1);
+
 /** Leaves are enlarged, the smallest most, or they would vanish on a tile. */
 export function bladeOf(sitter: Sitter): Blade {
   const { ratio = 2, tip, outline } = sitter.leaf;
-  const trueLength = leafLength(sitter) * (isFeathered(sitter) ? 0.25 : 1);
+
   const slimness = clamp(ratio, 1.3, 6);
-  const length = clamp(40 + trueLength, 56, 150) * (slimness / 2) ** 0.35;
+  const length =
+    clamp(14.5 * Math.sqrt(bladeLength(sitter)), 54, isFeathered(sitter) ? 100 : 160) *
+    (slimness / 2) ** 0.35;
   const width = length / slimness;
   if (bears(sitter, 'palmate-lobed'))
     return {
@@ -77,8 +84,9 @@ function seatsOf(sitter: Sitter): [along: number, angle: number][] {
     series(count, (_, node) =>
       SIDES.map((side): [number, number] => [node * gap, side * angle]),
     ).flat();
-  const { arrangement, details } = sitter.leaf;
-  if (isFeathered(sitter)) return [...pairs(4, 0.5, 64), [1.6, 0]];
+  const { arrangement, details, leaflets } = sitter.leaf;
+  // A pair of leaflets passes for one leaf at this distance.
+  if (isFeathered(sitter) && leaflets?.[1] !== 2) return [...pairs(4, 0.5, 64), [1.6, 0]];
   if (bears(sitter, 'palmate-lobed'))
     return [
       [0, -85],
@@ -87,22 +95,26 @@ function seatsOf(sitter: Sitter): [along: number, angle: number][] {
     ];
   if (bears(sitter, 'trifoliate')) return [...pairs(1, 0, 75), [0.15, 0]];
   if (bears(sitter, 'palmate') || details.includes('clustered') || arrangement[0] === 'whorled') {
-    return series(5, (share) => [0.5, lerp(-115, 115, share)]);
+    return series(5, (share) => [0.2, lerp(-115, 115, share)]);
   }
   if (arrangement[0] === 'opposite') return [...pairs(2, 0.75, 58), [1, 0]];
   return series(5, (share, node) => [1.3 * share, share < 1 ? sideOf(node) * 54 : 0]);
 }
 
 /** About `leaves` leaves in all, on sprigs that are set wherever `siteAt` says. */
-export function sprigs(sitter: Sitter, leaves: number, siteAt: (share: number) => Station): Path[] {
+export function sprigs(
+  sitter: Sitter,
+  leaves: number,
+  siteAt: (share: number, index: number) => Station | undefined,
+): Path[] {
   const blade = bladeOf(sitter);
   const seats = seatsOf(sitter);
   const count = Math.round(leaves / seats.length / (bears(sitter, 'palmate-lobed') ? 2 : 1));
-  return series(count, (share) => {
-    const { at, heading } = siteAt(share);
+  return series(count, (share, index) => {
+    const { at = ORIGIN, heading = 0 } = siteAt(share, index) ?? {};
     return seats.flatMap(([along, angle]) =>
       leafAt(
-        { at: step(at, heading, (along - 0.6) * blade.length), heading: heading + angle },
+        { at: step(at, heading, along * blade.length), heading: heading + angle },
         blade,
         sitter,
       ),

@@ -1,5 +1,13 @@
 import { clamp } from '../../canvas';
-import { bears, grows, hasSingleNeedles, isShrub, leafLength, type Sitter } from '../sitter';
+import {
+  bears,
+  grows,
+  hasSingleNeedles,
+  isLeafless,
+  isShrub,
+  leafLength,
+  type Sitter,
+} from '../sitter';
 
 /** How a clump of foliage looks from too far off to see its leaves. */
 export interface Texture {
@@ -13,15 +21,18 @@ export interface Texture {
   lift: number;
   /** The degrees by which teeth stray. */
   scatter: number;
+  /** Teeth are rounded like leaves, rather than pointed like needles. */
+  leafy?: boolean;
 }
 
 const BROAD: Texture = {
-  aspect: 1.55,
+  aspect: 1.6,
   tilt: 16,
   toothLength: 24,
   toothGap: 19,
-  lift: -0.15,
+  lift: -0.25,
   scatter: 55,
+  leafy: true,
 };
 const LAYERED: Texture = { ...BROAD, aspect: 2.7, tilt: 4 };
 const DROOPING: Texture = {
@@ -34,12 +45,12 @@ const DROOPING: Texture = {
 };
 const WEEPING: Texture = { ...DROOPING, aspect: 0.6, tilt: -8, toothLength: 60 };
 const BRISTLY: Texture = {
-  aspect: 1.9,
-  tilt: -12,
+  aspect: 2.2,
+  tilt: -14,
   toothLength: 34,
-  toothGap: 13,
-  lift: 0.7,
-  scatter: 14,
+  toothGap: 9,
+  lift: 0.9,
+  scatter: 12,
 };
 const FEATHERY: Texture = {
   aspect: 2.3,
@@ -50,29 +61,22 @@ const FEATHERY: Texture = {
   scatter: 25,
 };
 const FLAMING: Texture = {
-  aspect: 0.78,
+  aspect: 0.8,
   tilt: 32,
-  toothLength: 28,
-  toothGap: 18,
+  toothLength: 34,
+  toothGap: 14,
   lift: 1.1,
   scatter: 20,
 };
 const TWIGGY: Texture = {
   aspect: 1.2,
   tilt: 20,
-  toothLength: 62,
+  toothLength: 80,
   toothGap: 13,
   lift: 0.4,
   scatter: 30,
 };
-const FINE: Texture = {
-  aspect: 1.1,
-  tilt: 30,
-  toothLength: 26,
-  toothGap: 18,
-  lift: 0.5,
-  scatter: 55,
-};
+const FINE: Texture = { ...BROAD, aspect: 1.1, tilt: 30, toothGap: 24, lift: 0.5, scatter: 40 };
 
 export function textureOf(sitter: Sitter): Texture {
   const longest = sitter.leaf.length_in?.[1] ?? 0;
@@ -80,15 +84,22 @@ export function textureOf(sitter: Sitter): Texture {
   if (bears(sitter, 'bundle'))
     return {
       ...BRISTLY,
-      aspect: sitter.form === 'tiered' ? 2.8 : clamp(2.1 - longest / 16, 1.1, 2),
-      toothLength: 22 + 2.2 * longest,
+      aspect: sitter.form === 'tiered' ? 2.5 : clamp(2.1 - longest / 20, 1.3, 2),
+      toothLength: 32 + 1.3 * longest,
     };
+  if (sitter.form === 'mat') return { ...BRISTLY, toothLength: 46, lift: 1.3 };
   if (bears(sitter, 'scale', 'spray', 'heath')) return FLAMING;
-  if (bears(sitter, 'leafless', 'jointed', 'spines')) return TWIGGY;
-  if (grows(sitter, 'drooping')) return DROOPING;
+  if (isLeafless(sitter)) return TWIGGY;
+  if (grows(sitter, 'drooping')) return { ...DROOPING, leafy: !hasSingleNeedles(sitter) };
   if (hasSingleNeedles(sitter)) return isShrub(sitter) ? BRISTLY : FEATHERY;
   if (grows(sitter, 'layered') || sitter.form === 'flat-topped') return LAYERED;
-  if (isShrub(sitter)) return FINE;
+  if (isShrub(sitter)) {
+    const toothLength = clamp(22 + 3 * (sitter.leaf.ratio ?? 2) + leafLength(sitter) / 3, 30, 48);
+    return sitter.form === 'upright'
+      ? { ...FINE, toothLength, aspect: 0.8 }
+      : { ...FINE, toothLength };
+  }
+  if (bears(sitter, 'awl')) return { ...BROAD, leafy: false };
   if (bears(sitter, 'bipinnate')) return FEATHERY;
   const toothLength = clamp(20 + leafLength(sitter) / 2, 22, 42);
   const isWillowy = bears(sitter, 'pinnate') || (sitter.leaf.ratio ?? 0) >= 4.5;

@@ -27,15 +27,15 @@ export function arching(sitter: Sitter): Portrait {
     const reach =
       sideOf(index) *
       (width / 2) *
-      lerp(0.25, 1, Math.min(1, 1.6 * lean)) *
+      lerp(0.16, 1, Math.min(1, 2.2 * lean)) *
       random.between(0.75, 1);
     const crest = height * lerp(1.05, 0.42, lean ** 1.3) * random.between(0.92, 1.08);
     const root = point(reach * random.between(0.02, 0.16), -6);
-    const tip = point(reach, crest * lerp(0.92, 0.35, lean));
+    const tip = point(reach, crest * lerp(0.9, 0.4, lean));
     return bezier(
       root,
-      point(root.x + 0.08 * reach, 0.75 * crest),
-      point(0.6 * reach, crest * lerp(1, 1.3, lean)),
+      point(root.x + 0.2 * reach, 0.75 * crest),
+      point(0.6 * reach, crest * lerp(1.15, 1.35, lean)),
       tip,
       10,
     );
@@ -46,7 +46,7 @@ export function arching(sitter: Sitter): Portrait {
     return series(
       Math.round(Math.min(mostLeaves, (1.8 * lengthOf(cane)) / blade.length)),
       (share, index) => {
-        const { at, heading } = stationAt(lerp(0.34, 1, share));
+        const { at, heading } = stationAt(lerp(0.28, 1, share));
         return leafAt(
           { at, heading: heading + (share < 1 ? sideOf(index) * 58 : 0) },
           blade,
@@ -58,8 +58,8 @@ export function arching(sitter: Sitter): Portrait {
   const sitesAt = (...shares: number[]) =>
     canes.flatMap((cane) => shares.map((share) => along(cane)(share + random.jitter(0.07)).at));
   const radius = Math.sqrt(width * height) * byDensity(sitter, 0.04, 0.056, 0.07);
-  const depths = sitesAt(0.45, 0.62).map((at) => ({ at, radius, layer: REAR }));
-  const wood = [lines(canes, darker(twigColor(sitter), 0.12), { weight: WEIGHT.bold + 2 })];
+  const depths = sitesAt(0.36, 0.58).map((at) => ({ at, radius, layer: REAR }));
+  const wood = [lines(canes, darker(twigColor(sitter), 0.25), { weight: WEIGHT.bold + 2 })];
   return {
     part: [...paintDepths(sitter, depths, wood), ...paintLeaves(sitter, leaves)],
     flowerSites: sitesAt(0.6, 0.78, 0.9),

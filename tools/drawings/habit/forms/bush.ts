@@ -19,7 +19,7 @@ const bushOf =
     const clumps = fillEnvelope(sitter, {
       ...shape,
       foot: shape.foot * sitter.height,
-      clumps: showsLeaves(sitter) ? Math.round(0.72 * shape.clumps) : shape.clumps,
+      clumps: showsLeaves(sitter) ? Math.round(0.62 * shape.clumps) : shape.clumps,
       cover: shape.cover * byDensity(sitter, 0.68, 1, 1.25),
     });
     const stems = Math.max(FEWEST_STEMS, sitter.plant.stems ?? shape.stems);
@@ -37,8 +37,8 @@ const bushOf =
 /** Rounded, and leafy almost to the ground. */
 export const bushy = bushOf({
   profile: [0.72, 0.95, 1, 0.98, 0.88, 0.7, 0.4],
-  foot: 0.09,
-  clumps: 50,
+  foot: 0.07,
+  clumps: 46,
   cover: 1.25,
   unevenness: 0.08,
   window: 0.36,
@@ -50,22 +50,10 @@ export const bushy = bushOf({
 export const mound = bushOf({
   profile: [1, 1, 0.96, 0.88, 0.76, 0.58, 0.3],
   foot: 0.01,
-  clumps: 54,
+  clumps: 48,
   cover: 1.6,
   unevenness: 0.02,
   window: 0.22,
   stems: 9,
   footprint: 0.18,
-});
-
-/** A fan of bare stems with tufts at their ends and sky between. */
-export const open = bushOf({
-  profile: [0.55, 0.8, 0.96, 1, 0.96, 0.8, 0.5],
-  foot: 0.22,
-  clumps: 52,
-  cover: 0.42,
-  unevenness: 0.14,
-  window: 0.2,
-  stems: 7,
-  footprint: 0.09,
 });

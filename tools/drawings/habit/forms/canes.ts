@@ -22,11 +22,11 @@ interface Cane {
   bare: number;
 }
 
-const STOUTEST = 32;
+const STOUTEST = 27;
 
 function growCane(sitter: Sitter, { root, tip, bare }: Cane, shoots: number, radius: number) {
   const { random, height } = sitter;
-  const wander = tip.y * (grows(sitter, 'crooked') ? 0.11 : 0.035);
+  const wander = tip.y * (grows(sitter, 'crooked') ? 0.12 : 0.06);
   const knee = point(lerp(root.x, tip.x, 0.3) + random.jitter(wander), 0.3 * tip.y);
   const shoulder = point(lerp(root.x, tip.x, 0.8) + random.jitter(wander), 0.62 * tip.y);
   const stationAt = along(bezier(root, knee, shoulder, tip, 6));
@@ -35,11 +35,11 @@ function growCane(sitter: Sitter, { root, tip, bare }: Cane, shoots: number, rad
     { spine: [root, knee, shoulder, tip], baseWidth: STOUTEST * stature, tipWidth: 6 },
   ];
   const clumps = series(Math.max(2, Math.round(shoots * stature)), (share, index): Clump => {
-    const { at, heading } = stationAt(lerp(1, bare, share));
+    const { at, heading } = stationAt(lerp(1, bare, share * random.between(0.8, 1.1)));
     const size = radius * lerp(0.6, 1, stature) * random.between(0.8, 1.25);
     if (index === 0) return { at, radius: 0.75 * size, layer: anyFrontLayer(random) };
     const side = sideOf(index + Math.round(tip.y));
-    const end = step(at, heading + side * random.between(30, 55), size * random.between(1, 1.7));
+    const end = step(at, heading + side * random.between(30, 55), size * random.between(0.8, 1.4));
     limbs.push({
       spine: [at, step(between(at, end), side * 120, 12), end],
       baseWidth: 10,
@@ -48,15 +48,17 @@ function growCane(sitter: Sitter, { root, tip, bare }: Cane, shoots: number, rad
     return {
       at: end,
       radius: size,
-      layer: random.chance(lerp(0.15, 0.7, share)) ? REAR : anyFrontLayer(random),
+      layer: random.chance(lerp(0.45, 1, share) - (1.8 * Math.abs(end.x)) / sitter.width)
+        ? REAR
+        : anyFrontLayer(random),
     };
   });
   return { limbs, clumps };
 }
 
 function clotheCanes(sitter: Sitter, canes: Cane[], cover: number): Portrait {
-  const clumps = showsLeaves(sitter) ? 46 : 60;
-  const area = sitter.width * sitter.height * cover * byDensity(sitter, 0.65, 1, 1.35);
+  const clumps = showsLeaves(sitter) ? 44 : 52;
+  const area = sitter.width * sitter.height * cover * byDensity(sitter, 0.65, 1, 1.25);
   const radius = Math.sqrt(area / clumps / Math.PI);
   const grown = canes.map((cane) => growCane(sitter, cane, clumps / canes.length, radius));
   return clothe(
@@ -69,19 +71,21 @@ function clotheCanes(sitter: Sitter, canes: Cane[], cover: number): Portrait {
 /** A sheaf of stems that rise from one stool, bare at the knees and uneven at the top. */
 export function upright(sitter: Sitter): Portrait {
   const { width, height, plant, random } = sitter;
-  const stems = Math.min(9, Math.max(5, plant.stems ?? Math.round(random.between(6, 8))));
-  const canes = series(stems, (share): Cane => {
+  const stems = Math.min(9, Math.max(5, plant.stems ?? Math.round(random.between(7, 9))));
+  const canes = series(stems, (share, index): Cane => {
     const across = 2 * share - 1;
     return {
       root: point(0.07 * width * across, -8),
       tip: point(
         0.4 * width * (across + random.jitter(0.1)),
-        height * (0.96 - 0.26 * across ** 2) * random.between(0.86, 1.02),
+        height *
+          (0.96 - 0.26 * across ** 2) *
+          (index % 2 ? random.between(0.92, 1.02) : random.between(0.7, 0.92)),
       ),
-      bare: random.between(0.26, 0.42),
+      bare: random.between(0.16, 0.36),
     };
   });
-  return clotheCanes(sitter, canes, 0.82);
+  return clotheCanes(sitter, canes, 1.08);
 }
 
 /** A colony: separate stems all along the ground, the youngest at the edges. */
@@ -91,13 +95,13 @@ export function thicket(sitter: Sitter): Portrait {
     const across = 2 * share - 1 + random.jitter(0.05);
     const age = index % 2 ? random.between(0.88, 1) : random.between(0.5, 0.78);
     return {
-      root: point(0.4 * width * across, random.jitter(12)),
+      root: point(0.37 * width * across, random.jitter(12)),
       tip: point(
-        width * (0.46 * across + random.jitter(0.03)),
+        width * (0.43 * across + random.jitter(0.05)),
         height * age * (0.98 - 0.36 * Math.abs(across) ** 3),
       ),
-      bare: random.between(0.35, 0.5),
+      bare: random.between(0.15, 0.42),
     };
   });
-  return clotheCanes(sitter, canes, 1.1);
+  return clotheCanes(sitter, canes, 1.3);
 }

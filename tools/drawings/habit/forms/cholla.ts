@@ -36,12 +36,12 @@ function growJoints(
   const nodes = [...starts];
   const joints: Joint[] = [];
   for (let tries = 0; tries < TRIES && joints.length < MOST_JOINTS; tries++) {
-    const { x, y } = step(point(0, 0), random.jitter(85), random.between(0.45, 1));
+    const { x, y } = step(point(0, 0), random.jitter(85), random.between(0.25, 1));
     const goal = point((x * width) / 2, lerp(foot, height, y));
     const base =
       least(nodes, (node) => distance(node, goal) + Math.max(0, node.y - goal.y) * 2) ?? goal;
-    const tip = step(base, headingOf(base, goal), length * random.between(0.8, 1.15));
-    if (nodes.some((node) => distance(node, tip) < 0.55 * length)) continue;
+    const tip = step(base, 0.72 * headingOf(base, goal), length * random.between(0.8, 1.15));
+    if (nodes.some((node) => distance(node, tip) < 0.6 * length)) continue;
     nodes.push(tip);
     joints.push([base, tip]);
   }
@@ -69,8 +69,8 @@ function paintJoints({ random }: Sitter, joints: Joint[], girth: number, color: 
 export function cholla(sitter: Sitter): Portrait {
   const { width, height, plant, green, wood, random } = sitter;
   const foot = height * Math.max(0.08, plant.bare_trunk ?? 0.2);
-  const girth = byDensity(sitter, 42, 50, 68);
-  const length = byDensity(sitter, 190, 160, 125);
+  const girth = byDensity(sitter, 46, 58, 80);
+  const length = byDensity(sitter, 200, 175, 140);
   const starts = series(Math.min(6, plant.stems ?? 1), (share) =>
     point((share - 0.5) * 0.2 * width, foot),
   );

@@ -82,10 +82,10 @@ function organPipes({ width, height, green, random }: Sitter, stems: number): Pa
     const across = 2 * share - 1;
     const isBehind = index % 2 === 0;
     const top = point(
-      0.47 * width * across,
+      0.47 * width * (across + random.jitter(0.06)),
       height *
         (1 - 0.25 * across ** 2) *
-        (isBehind ? random.between(0.85, 1) : random.between(0.45, 0.75)),
+        (isBehind ? random.between(0.72, 1.02) : random.between(0.3, 0.78)),
     );
     const spine = bezier(
       point(0.2 * top.x, 10),
@@ -94,7 +94,7 @@ function organPipes({ width, height, green, random }: Sitter, stems: number): Pa
       top,
       9,
     );
-    return { isBehind, part: column(spine, 0.056 * height, lit(green, isBehind ? -0.2 : 0.04)) };
+    return { isBehind, part: column(spine, 0.05 * height, lit(green, isBehind ? -0.2 : 0.04)) };
   });
   return [true, false].flatMap((rank) =>
     pipes.flatMap(({ isBehind, part }) => (isBehind === rank ? part : [])),

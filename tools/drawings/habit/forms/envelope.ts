@@ -46,7 +46,7 @@ export function fillEnvelope(sitter: Sitter, envelope: Envelope): Clump[] {
       1 - unevenness * (1 + Math.sin(11 * level + (across < 0 ? leftPhase : rightPhase)));
     const reach = Math.max(
       0,
-      (breadthAt(level) * bays * (1 + unevenness / 2) * width) / 2 - 0.7 * halfWide,
+      (breadthAt(level) * bays * (1 + 0.8 * unevenness) * width) / 2 - 0.55 * halfWide,
     );
     return point(across * reach, lerp(foot + 0.8 * halfTall, height - 0.8 * halfTall, level));
   };
@@ -62,7 +62,7 @@ export function fillEnvelope(sitter: Sitter, envelope: Envelope): Clump[] {
   return places.map((at) => {
     const level = (at.y - foot) / (height - foot);
     const inWindow = ((at.x - windowMiddle) / (0.22 * width)) ** 2 + (level / window) ** 4 < 1;
-    const isRear = inWindow || random.chance(lerp(0.3, 0.05, level));
+    const isRear = random.chance(inWindow ? 1.15 - level : lerp(0.3, 0.05, level));
     const size = lerp(0.7, 1.05, breadthAt(level)) * random.between(0.75, 1.25);
     return { at, radius: radius * size, layer: isRear ? REAR : anyFrontLayer(random) };
   });

@@ -1,4 +1,4 @@
-import { bowKnots, ellipse, lerp, point, radians, series, wash, type Point } from '../../canvas';
+import { bowKnots, lerp, point, radians, series, step, wash, type Point } from '../../canvas';
 import { clothe, paintDepths, showsLeaves, type Portrait } from '../foliage';
 import { FRONT, REAR } from '../foliage/clump';
 import { paintLeaves, sprigs } from '../foliage/sprigs';
@@ -8,7 +8,7 @@ import { paintWood } from '../wood/paint-wood';
 const SOIL = '#e2d8b4';
 const GOLDEN_ANGLE = 137.5;
 /** A mat is seen from a standing height, so its round patch looks this much less deep than wide. */
-const FORESHORTENING = 0.36;
+const FORESHORTENING = 0.52;
 const CUSHIONS = 60;
 const RUNNERS = 11;
 
@@ -32,19 +32,20 @@ export function mat(sitter: Sitter): Portrait {
     return {
       spine: bowKnots(
         onPatch(heading - 12, 0.5),
-        onPatch(heading, random.between(0.98, 1.12)),
+        onPatch(heading, random.between(0.95, 1.08)),
         random.jitter(0.25),
       ),
       baseWidth: 14,
       tipWidth: 8,
     };
   });
-  const cushions = spiral(CUSHIONS).map((at) => ({
+  const cushions = spiral(showsLeaves(sitter) ? 0.7 * CUSHIONS : CUSHIONS).map((at) => ({
     at: point(at.x, at.y + 0.02 * width),
-    radius: width * byDensity(sitter, 0.036, 0.044, 0.05) * random.between(0.8, 1.2),
+    radius: width * byDensity(sitter, 0.044, 0.052, 0.058) * random.between(0.8, 1.2),
     layer: Math.round(lerp(FRONT, REAR, 0.42 + (at.y - middle.y) / depth)),
   }));
-  const soil = wash([ellipse(point(0, 0.08 * depth), 0.58 * width, 0.6 * depth, 12)], SOIL, {
+  const patch = series(18, (share) => onPatch(340 * share, random.between(1, 1.18)));
+  const soil = wash([patch.map((at) => step(at, 180, 0.06 * depth))], SOIL, {
     rounded: true,
     opacity: 0.7,
   });
@@ -52,10 +53,10 @@ export function mat(sitter: Sitter): Portrait {
     const { part, flowerSites } = clothe(sitter, cushions, runners);
     return { part: [soil, ...part], flowerSites };
   }
-  let turn = 0;
-  const leaves = sprigs(sitter, byDensity(sitter, 220, 300, 360), (share) => {
-    const { x, y } = onPatch((turn += GOLDEN_ANGLE), 0.92 * Math.sqrt(share));
-    return { at: point(x, y + 0.025 * width), heading: (140 * x) / width + random.jitter(40) };
+
+  const leaves = sprigs(sitter, byDensity(sitter, 220, 280, 320), (share, index) => {
+    const { x, y } = onPatch(index * GOLDEN_ANGLE, 0.94 * Math.sqrt(share));
+    return { at: point(x, y), heading: (140 * x) / width + random.jitter(40) };
   });
   const depths = paintDepths(
     sitter,

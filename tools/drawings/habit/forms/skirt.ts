@@ -24,7 +24,7 @@ export function skirt(stem: Path, length: number, width: number, random: Random)
   const lowest = Math.max(0.25, 1 - length / lengthOf(stem));
   return series(Math.ceil(((1 - lowest) * lengthOf(stem)) / COURSE_GAP), (share) => {
     const { at, heading } = stationAt(lerp(lowest, 1, share));
-    const half = (width / 2) * lerp(0.78, 1, share);
+    const half = (width / 2) * lerp(0.72, 1.15, share ** 2) * random.between(0.92, 1.08);
     const hem = series(STRAWS, (across, index) =>
       step(
         step(at, heading + 90, lerp(-half, half, across)),

@@ -1,4 +1,5 @@
 import {
+  clamp,
   lerp,
   point,
   reversed,
@@ -26,7 +27,8 @@ interface Bough {
   fringe: number;
 }
 
-const TOOTH_GAP = 14;
+const MOST_TEETH = 20;
+const TOOTH_GAP = 16;
 
 /** A bough sags and turns up at its tip. `depth` is the share of its fringe to draw. */
 function boughOutline({ from, reach, drop, fringe }: Bough, depth: number, sitter: Sitter): Path {
@@ -37,7 +39,7 @@ function boughOutline({ from, reach, drop, fringe }: Bough, depth: number, sitte
       from.x + reach * share + slant,
       from.y - drop * share - upturn * Math.sin(Math.PI * share) - hang,
     );
-  const teeth = Math.max(4, Math.round(Math.abs(reach) / TOOTH_GAP));
+  const teeth = clamp(Math.round(Math.abs(reach) / TOOTH_GAP), 4, MOST_TEETH);
   const back = series(Math.ceil(teeth / 2.5) + 1, (share) =>
     spineAt(share, -random.between(0, 14)),
   );
@@ -69,15 +71,15 @@ function paintBoughs(
 /** A fir, spruce, hemlock or cedar: tier upon tier of fringed boughs. */
 export function spire(sitter: Sitter): Portrait {
   const { height, width, form, plant, random } = sitter;
-  const tiers = byDensity(sitter, 17, 20, 23);
+  const tiers = byDensity(sitter, 19, 19, 22);
   const sag = grows(sitter, 'layered') || bears(sitter, 'tuft') ? 0.14 : 0.36;
-  const foot = height * Math.min(0.8, plant.bare_trunk ?? 0.1) + (sag * width) / 2;
+  const foot = height * clamp(plant.bare_trunk ?? 0.1, 0.07, 0.8) + (sag * width) / 2;
   const top = 0.955 * height;
   const gap = (top - foot) / tiers;
   const fringe =
     Math.max(gap, 60) * byDensity(sitter, 0.65, 0.95, 1.1) * (grows(sitter, 'drooping') ? 1.25 : 1);
   const [fullness, shortest] =
-    form === 'spire' ? [0.85, 0.82] : [form === 'columnar' ? 0.45 : 0.72, 0.68];
+    form === 'spire' ? [0.85, 0.82] : [form === 'columnar' ? 0.45 : 0.72, 0.58];
   const reachAt = (level: number) =>
     20 + (width / 2) * (1 - level) ** fullness * Math.min(1, 0.8 + 2.5 * level);
   const heightAt = (level: number) => lerp(foot, top, level);
@@ -89,12 +91,12 @@ export function spire(sitter: Sitter): Portrait {
         const level = share ** 0.88;
         const radius = reachAt(level);
         const from = point(
-          side * radius * inner * random.between(-0.6, 1.6),
+          side * radius * inner * random.between(-2, 1.2),
           heightAt(level) + random.jitter(0.4 * gap),
         );
         return {
           from,
-          reach: side * radius * outer * random.between(shortest, 1.06),
+          reach: side * radius * outer * random.between(shortest, 1.12),
           drop: radius * lerp(sag, -0.45, level ** 2.5),
           fringe: fringe * lerp(1.15, 0.5, level),
         };
@@ -108,8 +110,8 @@ export function spire(sitter: Sitter): Portrait {
     ),
     point(0, height),
   ]);
-  const facing = whorls(tiers - 3, 0.14, 0.58).filter(() =>
-    random.chance(byDensity(sitter, 0.4, 0.7, 1)),
+  const facing = whorls(tiers - 3, 0.14, 0.7).filter(() =>
+    random.chance(byDensity(sitter, 0.7, 0.85, 1)),
   );
   return {
     part: [
@@ -119,7 +121,13 @@ export function spire(sitter: Sitter): Portrait {
         [0.45, -0.06],
       ]),
       ...paintWood(
-        [trunk(sitter, byDensity(sitter, 0.9 * height, 0.8 * height, lerp(foot, top, 0.3)), 0.1)],
+        [
+          trunk(
+            sitter,
+            byDensity(sitter, 0.9 * height, lerp(foot, top, 0.55), lerp(foot, top, 0.12)),
+            0.1,
+          ),
+        ],
         sitter.wood,
       ),
       ...paintBoughs(sitter, facing, [

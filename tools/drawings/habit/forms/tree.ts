@@ -1,10 +1,10 @@
+import type { Point } from '../../canvas';
 import { clothe, type Portrait } from '../foliage';
 import { tipsOf } from '../foliage/clump';
-import { bears, byDensity, grows, isConifer, type Form, type Sitter } from '../sitter';
+import { bears, byDensity, grows, isConifer, isLeafless, type Form, type Sitter } from '../sitter';
 import type { Limb } from '../wood/paint-wood';
 import { forkedTrunk, girthOf, groundStems, leaderTrunk, stiltRoots } from '../wood/trunks';
 import { fillEnvelope } from './envelope';
-import type { Point } from '../../canvas';
 
 interface Crown {
   profile: number[];
@@ -56,14 +56,15 @@ export function tree(sitter: Sitter): Portrait {
   const leastBare = grows(sitter, 'stilt-roots') ? 0.3 : 0.03;
   const foot =
     sitter.height * Math.min(0.85, Math.max(leastBare, sitter.plant.bare_trunk ?? bareTrunk));
-  const airiness = bears(sitter, 'bundle', 'leafless') ? 0.62 : 1;
+  const isNeedled = bears(sitter, 'bundle');
+  const airiness = isNeedled || isLeafless(sitter) ? 0.66 : 1;
   const clumps = fillEnvelope(sitter, {
     profile,
     foot,
-    unevenness,
-    clumps: byDensity(sitter, 46, 50, 54),
+    unevenness: isNeedled ? Math.max(0.14, unevenness) : unevenness,
+    clumps: isConifer(sitter) && sitter.width > 0.55 * sitter.height ? 68 : 45,
     cover: byDensity(sitter, 0.85, 1.35, 1.8) * airiness,
-    window: byDensity(sitter, 0.65, 0.52, 0.26),
+    window: byDensity(sitter, 0.6, 0.46, 0.22),
   });
   return clothe(sitter, clumps, woodFor(sitter, tipsOf(clumps), foot));
 }

@@ -56,7 +56,7 @@ function branched(sitter: Sitter, radius: number): { limbs: Limb[]; heads: Point
     );
     return point(x * (width / 2 - 0.5 * radius), foot + y * (height - foot - radius));
   });
-  const stout = (girth: number) => lerp(girth, 90, 0.4);
+  const stout = (girth: number) => 1.1 * girth + 36;
   const limbs = forkedTrunk(sitter, heads, 0.85 * foot).map((limb) => ({
     ...limb,
     baseWidth: stout(limb.baseWidth),
@@ -67,11 +67,11 @@ function branched(sitter: Sitter, radius: number): { limbs: Limb[]; heads: Point
 
 function clustered({ width, height, plant, random }: Sitter, radius: number) {
   const stems = Math.min(MOST_STEMS, plant.stems ?? 1);
-  const reach = Math.max(0.7 * radius, width / 2 - radius);
+  const reach = Math.max(1.1 * radius, width / 2 - radius);
   const heads = series(stems, (share, index) =>
     index === 0
       ? point(stems === 2 ? -0.5 * reach : random.jitter(40), height - radius)
-      : point((index % 2 ? 1 : -1) * reach, (height - radius) * lerp(0.9, 0.5, share)),
+      : point((index % 2 ? 1 : -1) * reach, (height - radius) * lerp(0.85, 0.45, share)),
   );
   const girth = clamp(0.32 * radius, 60, 150);
   const limbs = heads.map((top) => ({
@@ -91,7 +91,11 @@ function clustered({ width, height, plant, random }: Sitter, radius: number) {
 
 /** Rosettes of swords on stout stems. */
 export function yucca(sitter: Sitter): Portrait {
-  const radius = clamp(1.35 * leafLength(sitter), 150, 0.36 * sitter.height);
+  const radius = clamp(
+    1.3 * leafLength(sitter),
+    160,
+    (0.32 * sitter.height) / (sitter.plant.stems ?? 1) ** 0.3,
+  );
   const { limbs, heads } = (grows(sitter, 'crooked') ? branched : clustered)(sitter, radius);
   const crowns = heads.flatMap((center) => {
     const stem = limbs.find(({ spine }) => spine.at(-1)?.x === center.x);

@@ -25,14 +25,14 @@ const PERSON: Figure = {
   outlines: [
     symmetric(
       outline(
-        '0,50 2,36 2.6,8 2,0 9.5,0 6.4,4 8.6,26 9.8,48 8,62 9.4,74 11.4,60',
-        '11.6,44 15,44 15,62 13.4,81 3,84 2.4,89',
+        '0,50 2,36 2.6,8 2,0 9.5,0 6.4,4 8,26 9.2,48 7.4,62 8.6,74 10,60',
+        '10.2,44 13.4,44 13.6,62 12.4,82 3,84.5 2.4,89',
       ),
     ),
-    ellipse(point(0, 93.4), 5.4, 7, 8),
+    ellipse(point(0, 93.4), 5, 6.8, 8),
   ],
   feet: 6,
-  clearance: 0.26,
+  clearance: 0.2,
   note: 'The figure is 6 ft tall.',
 };
 
@@ -44,7 +44,7 @@ const BOOT: Figure = {
     ),
   ],
   feet: 1,
-  clearance: 0.7,
+  clearance: 0.65,
   note: 'The boot is 1 ft tall.',
 };
 
@@ -61,9 +61,10 @@ const HAND: Figure = {
 };
 
 /** Beside a person, a plant below this height would be too small to see. */
-const WAIST_HIGH_FT = 3.2;
+const CHEST_HIGH_FT = 4.2;
+const KNEE_HIGH_FT = 1.5;
 
 export function figureFor(plantFeet: number): Figure {
-  if (plantFeet >= WAIST_HIGH_FT) return PERSON;
-  return plantFeet >= BOOT.feet ? BOOT : HAND;
+  if (plantFeet >= CHEST_HIGH_FT) return PERSON;
+  return plantFeet >= KNEE_HIGH_FT ? BOOT : HAND;
 }

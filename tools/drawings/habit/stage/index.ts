@@ -4,8 +4,8 @@ import { FIGURE_UNITS } from './figures';
 import { ground } from './ground';
 
 /** A small figure must be found, and a large one must not outshine the plant. */
-const FIGURE_COLORS = { small: '#8e4630', large: '#cfc1a0' };
-const LARGE_FIGURE = 0.17 * FRAME;
+const FIGURE_COLORS = { small: '#8e4630', large: '#d9cdae' };
+const LARGE_FIGURE = 0.2 * FRAME;
 const ELBOW_ROOM = 50;
 const LEAST_GROUND = 0.24 * FRAME;
 const FRAMING = { margin: 0.04, foot: 0.045 };
@@ -22,7 +22,7 @@ function leftEdgeBelow(plant: Part, height: number): number {
 /** Frames a plant on its ground. The figure is at the left, clear of the gallery's leaf inset. */
 export function stage(plant: Part, { figure, feet, height, width, form, random }: Sitter): string {
   const stature = (figure.feet / feet) * height;
-  const isLarge = stature > LARGE_FIGURE || form === 'mat';
+  const isLarge = stature > LARGE_FIGURE || figure.feet <= 1;
   const breadth = stature * figure.clearance;
   const beside = leftEdgeBelow(plant, stature) - (isLarge ? 0.4 * breadth : breadth + ELBOW_ROOM);
   const at = point(Math.min(beside, -0.3 * width), 0);

@@ -42,7 +42,7 @@ export function branch(from: Station, tips: Point[], growth: Growth): Limb[] {
   const { twigWidth, crook, run, random } = growth;
   const goal = centroid(tips);
   const heading = headingOf(from.at, goal);
-  const setOff = from.heading + turnBetween(from.heading, heading) * 0.45;
+  const setOff = from.heading + turnBetween(from.heading, heading) * (tips.length > 2 ? 0.35 : 0.7);
   const baseWidth = twigWidth * Math.sqrt(tips.length);
   const span = distance(from.at, goal);
   if (tips.length === 1) {
@@ -59,14 +59,9 @@ export function branch(from: Station, tips: Point[], growth: Growth): Limb[] {
   const end = step(from.at, heading + random.jitter(50 * crook), length);
   const elbow = step(between(from.at, end, 0.66), heading + 90, random.jitter(crook * length));
   const onward = headingOf(elbow, end);
-  const spine = [
-    from.at,
-    step(from.at, setOff, length / 3),
-    elbow,
-    step(end, onward, baseWidth / 3),
-  ];
+  const spine = [from.at, step(from.at, setOff, length / 3), elbow, end];
   return [
-    { spine, baseWidth, tipWidth: 0.8 * baseWidth },
-    ...fork({ at: end, heading: onward }, tips, growth),
+    { spine, baseWidth, tipWidth: 0.74 * baseWidth },
+    ...fork({ at: step(end, onward, -baseWidth / 3), heading: onward }, tips, growth),
   ];
 }

@@ -8,7 +8,7 @@ const WHORLS = 9;
 
 export function girthOf(sitter: Sitter): number {
   const girth = 0.016 * sitter.height + 0.042 * sitter.width;
-  return grows(sitter, 'massive') ? 1.55 * girth : girth;
+  return grows(sitter, 'massive') ? girth + 0.025 * sitter.height : girth;
 }
 
 function growthOf(sitter: Sitter, girth: number, tips: Point[]): Growth {
@@ -25,8 +25,8 @@ export function trunk(sitter: Sitter, top: number, tipShare: number): Limb {
   const sway = top * (grows(sitter, 'crooked') ? 0.045 : 0.007);
   const baseWidth = girthOf(sitter);
   return {
-    spine: series(7, (share, index) =>
-      point(index < 3 ? 0 : sitter.random.jitter(sway), top * share ** 1.5),
+    spine: series(top > 4 * baseWidth ? 7 : 4, (share, index) =>
+      point(index < 3 ? 0 : sitter.random.jitter(sway), top * share ** 1.3),
     ),
     baseWidth,
     tipWidth: baseWidth * tipShare,
@@ -36,9 +36,9 @@ export function trunk(sitter: Sitter, top: number, tipShare: number): Limb {
 
 /** A trunk that dissolves into limbs, as an oak's or an elm's does. */
 export function forkedTrunk(sitter: Sitter, tips: Point[], forkHeight: number): Limb[] {
-  const bole = trunk(sitter, forkHeight, 0.88);
-  const crotch = along(bole.spine)(1 - (0.45 * bole.baseWidth) / forkHeight);
-  return [bole, ...fork(crotch, tips, growthOf(sitter, 0.95 * bole.baseWidth, tips))];
+  const bole = trunk(sitter, forkHeight, 0.8);
+  const crotch = along(bole.spine)(1 - (0.3 * bole.baseWidth) / forkHeight);
+  return [bole, ...fork(crotch, tips, growthOf(sitter, 1.02 * bole.baseWidth, tips))];
 }
 
 /** A trunk that runs to the top of the tree, with side limbs all the way up. */
@@ -89,13 +89,17 @@ export function groundStems(
 
 /** A mangrove's roots, which arch from the trunk to the mud. */
 export function stiltRoots({ width, random }: Sitter, top: number): Limb[] {
-  return series(16, (share, index) => {
-    const start = top * lerp(0.35, 1, share);
-    const reach = sideOf(index) * width * lerp(0.04, 0.36, share) * random.between(0.85, 1.15);
-    return {
-      spine: [point(0, start), point(0.8 * reach, 0.9 * start), point(reach, random.jitter(14))],
-      baseWidth: 26,
-      tipWidth: 14,
-    };
-  });
+  return series(14, (share, index) => {
+    const start = top * random.between(0.3, 1);
+    const reach = sideOf(index) * width * lerp(0.04, 0.27, share);
+    const arch = (from: Point, to: number, baseWidth: number): Limb => ({
+      spine: [from, point(lerp(from.x, to, 0.8), 0.85 * from.y), point(to, random.jitter(16))],
+      baseWidth,
+      tipWidth: 10,
+    });
+    return [
+      arch(point(0, start), reach, 24),
+      arch(point(0.8 * reach, 0.5 * start), reach * random.between(1.2, 1.5), 14),
+    ];
+  }).flat();
 }

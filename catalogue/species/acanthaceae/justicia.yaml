@@ -8,7 +8,7 @@ species:
     frequency: common
     plant: {habit: shrub, form: arching, height_ft: [2, 6], spread: 1.5, density: sparse}
     leaf: {type: [simple, leafless], arrangement: opposite, persistence: deciduous, length_in: [0.5, 2.5], outline: [ovate, round, triangle], ratio: 1.4, margin: entire, tip: [acute, round], base: round, stalk: 0.3, color: gray-green, underside: hairy}
-    flower: {color: [red, orange], type: tube, size_in: 1.3, cluster: raceme, count: 6}
+    flower: {color: [red, orange, yellow], type: tube, size_in: 1.3, cluster: raceme, count: 6}
     fruit: {type: capsule, color: [tan, green], size_in: 0.7, ratio: 3, parts: 2, details: [pear, hairy]}
     bark: {color: gray, twig: green}
     account:

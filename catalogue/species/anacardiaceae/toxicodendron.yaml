@@ -109,7 +109,7 @@ species:
       fruit: Yellowish white, ¼ in wide and grooved like a tiny pumpkin, in tight upright bunches.
       bark: Gray and smooth, free of rootlets.
       twigs: Straight and tan, ending in a woolly brown bud.
-      habitat: Canyon bottoms, talus, river banks, lakeshores, dunes and roadsides, to about 8,500 ft.
+      habitat: Canyon bottoms, talus, riverbanks, lakeshores, dunes and roadsides, to about 8,500 ft.
     similar:
       Toxicodendron radicans: Also causes a rash; it climbs by hairy roots, and its smaller berries hang in loose sprays.
       Rhus trilobata: A twiggy bush with inch-long, round-lobed leaflets and red fruit.

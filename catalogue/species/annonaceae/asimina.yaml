@@ -8,6 +8,8 @@ species:
     other_names: [Dwarf pawpaw, Small-fruited pawpaw]
     states: AL AR FL GA LA MS NC SC TX VA
     frequency: occasional
+    caution:
+      poison: As in the common pawpaw, the seeds and bark are poisonous.
     plant: {habit: [shrub, tree], form: upright, height_ft: [3, 18], spread: 0.7, stems: 2, density: sparse}
     leaf: {length_in: [2.5, 7], outline: [obovate, oblanceolate], ratio: 2.1, tip: [acute, taper], color: green, underside: [rusty, hairy, green], autumn: yellow, scent: strong}
     flower: {color: [wine, brown, purple], type: bell, size_in: 0.5, cluster: axil, petals: 6, details: bare-twig}
@@ -33,6 +35,8 @@ species:
     synonyms: [Pityothamnus reticulatus]
     states: FL GA
     frequency: common
+    caution:
+      poison: The seeds and foliage are toxic, like those of other pawpaws.
     plant: {habit: shrub, form: upright, height_ft: [1.5, 5], spread: 0.9, density: sparse}
     leaf: {length_in: [2, 3.5], outline: [oblong, elliptic, oblanceolate], ratio: 3, tip: [round, acute], color: blue-green, underside: [pale, rusty], scent: faint, details: rolled}
     flower: {color: [white, cream], type: bell, size_in: 2, cluster: axil, petals: 6, eye: wine, posture: hanging, details: bare-twig}

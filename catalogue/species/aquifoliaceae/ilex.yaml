@@ -116,6 +116,8 @@ species:
     other_names: [Big gallberry, Baygall holly]
     states: AL FL GA LA MS NC SC TX VA
     frequency: common
+    caution:
+      poison: Holly berries can cause vomiting, and these should be treated as no exception.
     plant: {habit: [shrub, tree], form: upright, height_ft: [5, 16], spread: 0.7, stems: 5, density: dense}
     leaf: {persistence: evergreen, length_in: [1.5, 3.5], outline: [elliptic, obovate], ratio: 2, margin: [entire, fine, spiny], tip: [acute, bristle], veins: faint, stalk: 0.12, color: dark, underside: green, details: glossy}
     flower: {color: white}

@@ -116,7 +116,7 @@ species:
       look_for: Mounded rosettes of bluish, slightly pliable sword leaves with smooth brown edges, on seaside sand.
       description: A short-trunked yucca of the Sea Islands and other southeastern shores, better known in gardens around the world than in the wild. Plants along the Gulf tend to have limper leaves that bend over at the middle.
       size: Mostly 3 to 8 ft tall, and exceptionally 15 ft.
-      leaves: From 16 to 36 in long and about 2 in wide, waxy when young and sharp at the tip. The margins rarely shed a thread.
+      leaves: From 16 to 36 in long and about 2 in wide, waxy when young and sharp at the tip. The margins may fray into a few straight fibers.
       flowers: Nodding white bells 2 in long, often flushed with red or purple outside. The cluster is lifted clear of the foliage, in spring or quite often in fall.
       fruit: Leathery, six-ribbed and 2 to 3 in long. It stays closed and is seldom produced.
       bark: Gray-brown, mostly hidden by living and withered leaves.
@@ -168,7 +168,7 @@ species:
       fruit: Fleshy and sausage-shaped, 3 to 4 in long, darkening as it hangs.
       bark: Red-brown and fissured under a ragged coat of dry leaves.
       twigs: Stems of uneven height carry one head or a few.
-      habitat: Thornscrub, coastal clay dunes, limestone hills and desert grassland, up to about 5,000 ft.
+      habitat: Thorn scrub, coastal clay dunes, limestone hills and desert grassland, up to about 5,000 ft.
     similar:
       Yucca faxoniana: Stouter, with a symmetrical head and petals joined in a tube at the base.
       Yucca elata: Leaves are grasslike and flexible, and the dry capsules stand upright.

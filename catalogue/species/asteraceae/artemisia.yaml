@@ -91,7 +91,7 @@ species:
       leaves: Alternate, ¾ to 3 in long and silky on both sides, with a turpentine scent. An odd leaf has a lobe or two, and many drop in a cold winter.
       flowers: Small yellowish heads tucked among the leaves of a narrow plume in August and September.
       fruit: Tiny, resinous, light brown seeds without down, shed in late fall.
-      bark: Tan to gray-brown, fibrous with age.
+      bark: Tan to gray-brown, turning dark and fibrous with age.
       twigs: Pliable and coated in white or yellowish felt.
       habitat: Stream terraces, swales, meadow edges and basins where snow lingers or water stands in spring.
     similar:
@@ -160,7 +160,7 @@ species:
       look_for: A low, gnarled sagebrush on bare basalt, with leaves cleft like a bird's foot that drop in winter.
       description: This shrub roots in cracks on the flood-scoured scablands of the Columbia Plateau, where there is too little soil for other sagebrushes. Bitterroot and hedgehog cactus bloom between the widely spaced plants. Fallen leaves lie in a ring beneath each one.
       size: Mostly 8 to 16 in tall, seldom 2 ft, and broadly spreading.
-      leaves: Silvery, pungent and ½ to 1½ in long, cut about halfway into three, sometimes five, narrow lobes.
+      leaves: Silvery, pungent and ½ to 1½ in long, cut halfway or more into three, sometimes five, narrow lobes.
       flowers: Yellowish heads seated singly or in small groups at the bases of longer leaves, in September and October.
       fruit: Small ribbed seeds that mature as the foliage browns.
       bark: Dark gray to blackish, coarsely shredded.

@@ -17,7 +17,7 @@ species:
       leaves: Opposite, thick and 1 to 3½ in long, widest above the middle and silky on both sides. Some have small teeth near the base.
       flowers: Single heads about 1 in wide, with short rays around a brownish yellow center, from May to October or all year in southern Florida.
       fruit: A hard, burlike head about ½ in across, with angular seeds among spine-tipped scales.
-      bark: Pale gray and nearly smooth.
+      bark: Nearly smooth and pale gray on the woody lower stems.
       twigs: Stiffly erect and gray-downy.
       habitat: High salt marsh, tidal flats and mangrove margins. It often grows beside saltgrass and black needlerush.
     similar:

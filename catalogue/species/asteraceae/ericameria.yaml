@@ -27,7 +27,7 @@ species:
       twigs: Erect, slightly downy and densely leafy.
       habitat: Coastal dunes and sandy hills a short way inland.
     similar:
-      Adenostoma fasciculatum: Taller, with shredding reddish bark and white flowers in late spring.
+      Adenostoma fasciculatum: Taller, with shredding gray-brown bark and white flowers in late spring.
       Eriogonum fasciculatum: Leaves are white beneath, and the flower clusters are pinkish white, aging to rust.
   - id: 100
     latin: Ericameria laricifolia

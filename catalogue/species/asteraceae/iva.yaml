@@ -17,7 +17,7 @@ species:
       leaves: Opposite except among the flowers, 1½ to 4½ in long, dull, slightly fleshy and three-veined, with fine flat hairs.
       flowers: Greenish white buttons about ⅕ in wide, each below a narrow leaflike bract, from August to October.
       fruit: Dark, resin-dotted seeds with no down, in brown heads that hang on into winter.
-      bark: Gray-brown and fairly smooth.
+      bark: The woody lower stems are gray-brown and fairly smooth.
       twigs: Green to purplish, lined and pithy, dying back in northern winters.
       habitat: Upper margins of salt and brackish marshes, causeways and muddy shores.
     similar:

@@ -29,7 +29,7 @@ species:
       habitat: Open woods, rocky slopes, forest edges and fencerows, from sea level to about 7,000 ft.
     similar:
       Berberis nervosa: Knee-high, with 9 to 21 leaflets that each have several veins from the base.
-      Berberis repens: Creeps under 1 ft tall, with dull, rounder leaflets.
+      Berberis repens: Creeps, usually under 1 ft tall, with dull, rounder leaflets.
   - id: 116
     latin: Berberis canadensis
     name: American barberry
@@ -158,7 +158,7 @@ species:
     synonyms: [Mahonia repens, Berberis aquifolium var. repens]
     states: AZ CA CO ID MN MT ND NE NM NV OR SD TX UT WA WY
     frequency: common
-    plant: {form: mat, height_ft: [0.3, 1.5], spread: 3}
+    plant: {form: mat, height_ft: [0.3, 2], spread: 3}
     leaf: {type: [pinnate, trifoliate], length_in: [4, 10], outline: [ovate, elliptic, round], ratio: 1.45, tip: [acute, round, bristle], base: round, veins: looping, stalk: 0.35, leaflets: [3, 7], leaflet_in: 2, color: blue-green, underside: pale, autumn: red}
     flower: {count: 25, posture: erect}
     fruit: {color: [blue, purple], size_in: 0.33, ratio: 1.15, details: bloom}
@@ -166,7 +166,7 @@ species:
     account:
       look_for: Ankle-high sprigs of dull, hollylike leaflets that turn red or purple in cold weather.
       description: The most widespread Oregon grape is a ground cover in forests throughout the Rocky Mountains. What look like separate little plants are shoots from one network of buried stems, which resprouts readily after fire.
-      size: Usually 4 to 12 in tall, rarely 18 in.
+      size: Usually 4 to 12 in tall, rarely 2 ft.
       leaves: Alternate and evergreen, 4 to 10 in long, with three to seven broad leaflets. They are matte bluish green above, paler below, and edged with many weak spines.
       flowers: Yellow, scented and ⅓ in wide, in short, dense clusters from April to June, soon after the snow goes.
       fruit: Small bunches of frosted blue berries, each ⅓ in long, taken by grouse and bears in late summer.

@@ -24,7 +24,7 @@ species:
       fruit: Egg-shaped cones about ⅝ in long, in loose clusters, shedding tiny nutlets with two broad, filmy wings.
       bark: Thin, smooth and gray, dotted with warty pale pores.
       twigs: Red-brown and slightly zigzag, with sharp, nearly stalkless buds.
-      habitat: Slide paths, cold streambanks and rocky shores up to timberline; in the South, the high balds of Roan Mountain.
+      habitat: Slide paths, cold stream banks and rocky shores up to timberline; in the South, the high balds of Roan Mountain.
     similar:
       Alnus incana: Leaves are dull and coarsely double-toothed, and the buds are blunt and stalked.
       Alnus rubra: A tall tree whose leaf edges are tightly rolled under.
@@ -156,7 +156,7 @@ species:
     other_names: [Hazel alder, Tag alder, Common alder, Brookside alder]
     states: AL AR CT DC DE FL GA IL IN KS KY LA MA MD ME MO MS NC NH NJ NY OH OK PA RI SC TN TX VA VT WV
     frequency: common
-    plant: {habit: [shrub, tree], form: thicket, height_ft: [6, 25], spread: 1, stems: 8}
+    plant: {habit: [shrub, tree], form: thicket, height_ft: [6, 30], spread: 1, stems: 8}
     leaf: {length_in: [2, 5], outline: [obovate, elliptic], ratio: 1.5, margin: fine, tip: [round, acute], base: wedge, stalk: 0.14, color: green, underside: [green, hairy]}
     flower: {color: [yellow, brown, red], size_in: 2.5}
     fruit: {size_in: 0.55, ratio: 1.6, count: 4, posture: erect}
@@ -164,13 +164,13 @@ species:
     account:
       look_for: A waterside shrub with upright little cones and blunt, finely toothed leaves that are widest beyond the middle.
       description: The only alder across most of the Southeast, growing in crooked clumps that lean over creeks and bind their banks. In winter it carries last year's cones and next spring's tight catkins on the same branch.
-      size: Generally 6 to 15 ft tall, now and then a small tree of 25 ft.
+      size: Generally 6 to 15 ft tall, now and then a small tree of 30 ft.
       leaves: Alternate and 2 to 5 in long, narrowing to a wedge at the base, with tiny teeth along a slightly rippled edge. Both sides are green.
       flowers: Yellow-brown male catkins 2 to 3 in long loosen from February to April, beside tiny crimson female ones.
       fruit: Hard, dark brown cones about ½ in long, held erect in groups of three to five.
       bark: Gray-brown and smooth, a little fluted, with few and inconspicuous pores.
       twigs: Rusty-downy when new, with plump, two-scaled buds on stalks.
-      habitat: Streambanks, pond margins, ditches and open swamps.
+      habitat: Stream banks, pond margins, ditches and open swamps.
     similar:
       Alnus incana: Leaves are double-toothed and widest low down, and the bark has bold white speckles.
       Hamamelis virginiana: Leaves are lopsided at the base and wavy-toothed, and there are no cones.

@@ -19,7 +19,7 @@ species:
       fruit: Small ribbed nutlets, each at the base of a three-lobed leafy wing about 1 in long, hanging in loose chains of 2 to 4 in.
       bark: Thin, tight and slate gray at every age, stretched over sinewy ridges.
       twigs: Thread-thin, zigzag and shiny red-brown, with small four-angled buds.
-      habitat: Streambanks, bottomlands and moist lower slopes beneath taller hardwoods.
+      habitat: Stream banks, bottomlands and moist lower slopes beneath taller hardwoods.
     similar:
       Ostrya virginiana: Bark is brown and shreds in narrow strips, and the nutlets are enclosed in papery sacs.
       Fagus grandifolia: The smooth trunk is round, the buds are long, and each leaf vein ends in a single tooth.

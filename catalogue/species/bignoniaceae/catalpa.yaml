@@ -23,7 +23,7 @@ species:
       fruit: A thin-walled capsule 6 to 15 in long and about ⅓ in thick, with seeds that end in narrow, pointed tufts.
       bark: Light brown to gray, flaking in thin plates.
       twigs: Stout and brittle, with round, sunken leaf scars and no end bud.
-      habitat: River banks and floodplains; naturalized on roadsides and vacant land.
+      habitat: Riverbanks and floodplains; naturalized on roadsides and vacant land.
     similar:
       Cercis canadensis: Its smaller heart-shaped leaves are alternate, and its pods are short and flat.
       Tilia americana: Leaves are alternate, toothed and lopsided at the base.

@@ -15,7 +15,7 @@ species:
       look_for: A cluster of slim, finely ribbed columns curving up from the ground, with no central trunk.
       description: Widespread in northwestern Mexico, this cactus enters the United States mainly in the national monument named for it. Frost sets its limit, and pinched rings on the stems record hard freezes of past winters. Lesser long-nosed bats pollinate it and scatter its seeds.
       size: Usually 8 to 16 ft tall, at times 23 ft, with each stem 5 to 8 in thick.
-      leaves: The stems are leafless. Thin brown to gray spines, mostly about ½ in long, stand in close-set clusters on 12 to 19 low ribs.
+      leaves: The stems are leafless. Thin brown to gray spines, from ½ to about 2 in long, stand in close-set clusters on 12 to 19 low ribs.
       flowers: White to pale pink funnels about 3 in long, opening after dark near the stem tips from May to July.
       fruit: A red ball about 2 in across, which sheds its spines as it ripens in midsummer.
       bark: Olive or yellowish green skin, woody only at the very bottom.

@@ -93,7 +93,7 @@ species:
     plant: {habit: shrub, form: thicket, height_ft: [1.5, 4], spread: 1.8, density: dense}
     leaf: {type: [simple, pinnate-lobed], length_in: [1, 3], outline: [ovate, elliptic], ratio: 1.5, margin: [entire, wavy, scalloped], base: round, stalk: 0.13, lobes: [3, 7], lobe_tip: round, sinus: 0.25, color: gray-green, underside: [pale, hairy]}
     flower: {size_in: 0.33, details: long-stamens}
-    fruit: {color: [white, green, black], size_in: 0.33, ratio: 1, cluster: spike, count: 9}
+    fruit: {color: [white, green, black, brown], size_in: 0.33, ratio: 1, cluster: spike, count: 9}
     bark: {color: gray-brown, twig: red-brown}
     caution:
       poison: The berries can sicken people, particularly in quantity.

@@ -11,7 +11,7 @@ species:
     frequency: common
     caution:
       poison: The fruit, seeds and bark are poisonous, causing severe stomach upset.
-    plant: {habit: shrub, form: open, height_ft: [2, 7], spread: 0.9, density: sparse}
+    plant: {habit: shrub, form: open, height_ft: [2, 10], spread: 0.9, density: sparse}
     leaf: {length_in: [1.5, 3.5], outline: [lance, elliptic, ovate], ratio: 2.5, margin: [fine, scalloped], stalk: 0.03, underside: green, autumn: pink}
     flower: {color: [yellow-green, green, purple], type: open, size_in: 0.4, cluster: axil, petals: 5}
     fruit: {color: [red, pink], size_in: 0.7, parts: 5, seed_color: orange, details: [warty, stalked]}
@@ -19,7 +19,7 @@ species:
     account:
       look_for: Thin, four-sided green stems and warty crimson capsules that burst to dangle orange-red seeds.
       description: A sparse, leaning shrub that goes unnoticed until September. Deer seek it out so eagerly that in many woods it survives only as ankle-high sprouts, and tall fruiting plants are a sign of light browsing.
-      size: From 2 to 7 ft tall, rooting where the stems touch the ground.
+      size: Usually 2 to 6 ft tall, rarely 10 ft, rooting where the stems touch the ground.
       leaves: Opposite and almost stalkless, 1½ to 3½ in long, with fine, low teeth. They fade to translucent white or pink late in fall.
       flowers: Flat, five-petaled and under ½ in wide, pale green tinged with purple, lying on top of the leaves in May and June.
       fruit: A knobby capsule about ¾ in across that opens into three to five lobes.

@@ -9,7 +9,7 @@ species:
     plant: {habit: shrub, form: mound, height_ft: [0.7, 3], spread: 1.8, density: dense}
     leaf: {type: simple, arrangement: opposite, persistence: evergreen, length_in: [0.4, 1.3], outline: [elliptic, oblanceolate, ovate], ratio: 2.1, margin: [fine, toothed], tip: [round, acute], base: wedge, veins: faint, stalk: 0.06, color: dark, underside: [green, pale], details: glossy}
     flower: {color: [wine, red, green]}
-    fruit: {type: capsule, color: [green, brown], size_in: 0.22, ratio: 1.6, cluster: axil, parts: 2}
+    fruit: {type: capsule, color: [green, brown, white], size_in: 0.22, ratio: 1.6, cluster: axil, parts: 2}
     bark: {color: red-brown, twig: red-brown}
     account:
       look_for: A low evergreen with small, glossy, toothed leaves in neat pairs on the floor of a mountain forest.

@@ -90,7 +90,7 @@ species:
     account:
       look_for: Paired, curve-veined leaves that are scratchy on top and woolly beneath, with white berries on reddish stalks.
       description: The common dogwood where forest gives way to prairie. It spreads by root sprouts into dome-shaped thickets, tallest in the middle, that quickly take over grassland left unburned. Quail and Bell's vireos shelter in them. In southern bottomland it can become a small tree.
-      size: Usually 6 to 15 ft tall, occasionally 25 ft.
+      size: Thickets stand 6 to 15 ft tall, and an occasional tree reaches 25 ft.
       leaves: Opposite, 2 to 5 in long, untoothed and drawn to a slender point, with most side veins starting in the lower half. They turn purplish red.
       flowers: Creamy white four-pointed stars, in flattish clusters 2 to 3 in wide from April in Texas to June in the North.
       fruit: Chalk white, round and ¼ in wide, from August to October.

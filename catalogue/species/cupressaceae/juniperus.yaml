@@ -80,6 +80,8 @@ species:
     synonyms: [Juniperus sibirica]
     states: AL AZ CA CO CT DE GA IA ID IL IN KY MA MD ME MI MN MT NC ND NE NH NJ NM NV NY OH OR PA RI SC SD UT VA VT WA WI WV WY
     frequency: common
+    caution:
+      poison: The foliage is toxic to livestock and can make cows miscarry.
     plant: {habit: [shrub, tree], form: mound, height_ft: [1, 15], spread: 2.6}
     leaf: {type: flat, arrangement: whorled, length_in: [0.25, 0.7], ratio: 9, tip: [bristle, acute], color: green, underside: [green, pale], scent: faint, details: banded}
     fruit: {color: [blue, black, green], size_in: 0.33, cluster: axil}
@@ -88,7 +90,7 @@ species:
       look_for: A low, prickly evergreen with sharp needles in threes, each marked by one white stripe.
       description: The most widely distributed conifer on earth circles the northern continents. In this country it usually makes a broad, nest-shaped patch, with branches that lie along the ground and curve up at the ends. It is the only native juniper that never develops scale leaves.
       size: Typically 1 to 4 ft tall and up to 12 ft or more across. In the Northeast it is rarely a small tree of 15 ft or so.
-      leaves: Stiff needles ¼ to ⅔ in long, jointed at the base, whitened on the hollow upper face and glossy green below. They often bronze in winter.
+      leaves: Stiff needles ¼ to ⅔ in long, jointed at the base, whitened on the hollow upper face and glossy green below. Winter cold often bronzes the needles.
       flowers: Small yellowish pollen cones sit among the needles of male plants from April to June.
       fruit: Round, berrylike cones about ⅓ in wide, green the first year and waxy blue-black in the second or third.
       bark: Thin and reddish brown, flaking in papery strips.
@@ -129,14 +131,14 @@ species:
     states: TX
     frequency: scarce
     rare: true
-    plant: {habit: [tree, shrub], form: weeping, height_ft: [15, 40], spread: 0.8, density: medium, details: drooping}
+    plant: {habit: [tree, shrub], form: weeping, height_ft: [15, 55], spread: 0.8, density: medium, details: drooping}
     leaf: {arrangement: opposite, color: yellow-green, details: drooping}
     fruit: {color: [red-brown, tan, purple], size_in: 0.5}
     bark: {color: red-brown, inner: cinnamon}
     account:
       look_for: A juniper that seems to be wilting, with long, limp branchlets hanging from every limb.
       description: Though widespread in the highlands of Mexico, this tree grows wild in the United States only in the Chisos Mountains of Big Bend National Park. Hikers on the trails above the Basin often assume it is dying of thirst, but the droop is natural in any weather.
-      size: Generally 15 to 30 ft tall, sometimes 40 ft, on a single trunk that forks low.
+      size: Generally 15 to 30 ft tall, exceptionally 55 ft, on a single trunk that forks low.
       leaves: Narrow, paired green scales under ⅛ in long, with sharp tips that stand slightly away from the twig.
       flowers: Inconspicuous pollen cones shed from late winter into spring.
       fruit: Firm, round cones about ½ in wide, tan to purplish brown beneath their wax, holding 4 to 12 seeds.
@@ -197,14 +199,14 @@ species:
     other_names: [Oneseed juniper, Cherrystone juniper]
     states: AZ CO KS NM OK TX UT
     frequency: common
-    plant: {form: round, height_ft: [8, 35], spread: 1.15, bare_trunk: 0.03, stems: 5}
+    plant: {form: round, height_ft: [8, 40], spread: 1.15, bare_trunk: 0.03, stems: 5}
     leaf: {color: yellow-green}
     fruit: {color: [blue, purple, red-brown], size_in: 0.25}
     bark: {color: gray}
     account:
       look_for: A bushy juniper with several stems curving up from ground level, and small, juicy blue cones.
       description: The evenly spaced dark dots on New Mexico's hills are mostly this tree. Very deep roots carry it through droughts that kill the pinyons beside it, and it extends farther down into the grassland than they do. Bluebirds, robins and solitaires depend on it in winter.
-      size: Mostly 8 to 20 ft tall and as broad, rarely 35 ft.
+      size: Mostly 8 to 20 ft tall and as broad, rarely 40 ft.
       leaves: Olive or yellowish green scales up to ⅛ in long, in twos or threes, their tips slightly spreading.
       flowers: Male trees turn orange-brown with pollen cones from February to April.
       fruit: Soft, dark blue to coppery purple cones about ¼ in wide, nearly always with a single seed, on female trees only.
@@ -244,14 +246,14 @@ species:
     synonyms: [Juniperus utahensis]
     states: AZ CA CO ID MT NM NV UT WY
     frequency: common
-    plant: {form: round, height_ft: [10, 30], spread: 1, bare_trunk: 0.12, stems: 1, density: medium, details: crooked}
+    plant: {form: round, height_ft: [10, 40], spread: 1, bare_trunk: 0.12, stems: 1, density: medium, details: crooked}
     leaf: {color: yellow-green}
     fruit: {color: [blue, red-brown, tan], size_in: 0.42}
     bark: {type: shaggy, color: gray}
     account:
       look_for: A short, twisted, yellow-green juniper with shredding gray bark and hard, frosted, marble-like cones.
       description: The most abundant tree of the Great Basin and the canyon country, where it shares vast woodlands with pinyon pines. In drought it lets whole limbs die, so old trees become sculptures of bare, spiraled wood. Dense yellowish clumps in the crown are juniper mistletoe. Settlers called it cedar and named many places for it. Jackrabbits and coyotes spread its seeds.
-      size: Usually 10 to 20 ft tall, seldom 30 ft, most often with one trunk 1 to 2 ft thick that forks low.
+      size: Usually 10 to 20 ft tall, seldom 40 ft, most often with one trunk 1 to 2 ft thick that forks low.
       leaves: Tight scales about 1/16 in long, mostly in pairs, without visible glands or resin dots. Seedlings have sharp bluish needles.
       flowers: Tan pollen cones open in March and April, normally on the same tree as the seed cones.
       fruit: Berrylike, ⅓ to ½ in wide, pale blue with wax but red-brown beneath it, dry and fibrous around one large seed.

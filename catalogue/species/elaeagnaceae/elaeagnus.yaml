@@ -20,7 +20,7 @@ species:
       fruit: Egg-shaped, silvery and nearly ½ in long, with dry, mealy flesh around one striped stone.
       bark: Thin and fairly smooth, darkening to gray-brown on old stems.
       twigs: Covered with rust-colored scales when young, and never spine-tipped.
-      habitat: Prairie coulees, gravel bars, streambanks and open slopes of the northern plains and Rockies.
+      habitat: Prairie coulees, gravel bars, stream banks and open slopes of the northern plains and Rockies.
     similar:
       Shepherdia argentea: Silvery leaves are opposite, twigs end in thorns, and the berries are red.
       Salix exigua: Leaves are long, very narrow and silky-haired instead of scaly, and the flowers are catkins.

@@ -23,7 +23,7 @@ species:
       fruit: Scarlet or rarely yellow, about ¼ in wide and one-seeded, packed tightly along the branches from July on.
       bark: Dull gray-brown, loosening into long thin strips on the oldest trunks.
       twigs: Silvery white, branching in pairs at nearly right angles.
-      habitat: Streambanks, floodplains, prairie draws and moist alkaline flats, up to about 7,500 ft.
+      habitat: Stream banks, floodplains, prairie draws and moist alkaline flats, up to about 7,500 ft.
     similar:
       Elaeagnus commutata: Thornless, with broader alternate leaves and dry silver fruit.
       Shepherdia canadensis: Thornless, with leaves green above and rusty-dotted beneath.

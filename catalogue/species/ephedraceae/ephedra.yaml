@@ -107,6 +107,7 @@ species:
     frequency: common
     plant: {height_ft: [2, 15], spread: 1.1, thorns: sometimes}
     leaf: {arrangement: whorled, length_in: [0.2, 0.6], color: yellow-green}
+    flower: {color: [yellow, red-brown]}
     fruit: {color: [tan, red-brown], size_in: 0.5, ratio: 1.5, count: 3}
     bark: {twig: green}
     account:

@@ -58,14 +58,14 @@ species:
     other_names: [Eastwood manzanita]
     states: CA OR
     frequency: common
-    plant: {habit: shrub, form: mound, height_ft: [3, 8], spread: 1.5, stems: 9, density: dense, details: crooked}
+    plant: {habit: shrub, form: mound, height_ft: [3, 10], spread: 1.5, stems: 9, density: dense, details: crooked}
     leaf: {length_in: [0.8, 1.8], outline: [elliptic, ovate], ratio: 1.8, margin: [entire, fine], tip: acute, base: round, stalk: 0.2, color: gray-green, underside: [hairy, green, pale]}
     fruit: {color: [red-brown, red], size_in: 0.32}
     bark: {twig: gray-brown}
     account:
       look_for: Many crooked red stems rising from a broad, knobby burl, with dull leaves and hairy, often sticky twigs.
       description: The most widespread of the manzanitas that resprout after fire. The woody platform at ground level outlives burn after burn and may grow several feet across. Leaf color and hairiness vary greatly, even on one hillside.
-      size: A dense, rounded bush 3 to 8 ft tall.
+      size: A dense, rounded bush 3 to 10 ft tall.
       leaves: Alternate, stiff and about ¾ to 1¾ in long, green to grayish, alike on both faces and often slightly raspy. Sprout leaves may be toothed.
       flowers: Waxy white urns about ¼ in long, in branched, nodding clusters between January and April.
       fruit: Reddish brown, somewhat flattened and about ⅓ in wide, tacky on some plants.
@@ -225,7 +225,7 @@ species:
     other_names: [Mexican manzanita, Pingüica]
     states: AZ CA NM NV TX UT
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [3, 10], spread: 1.4, density: dense, details: crooked}
+    plant: {habit: shrub, form: bushy, height_ft: [3, 12], spread: 1.4, density: dense, details: crooked}
     leaf: {length_in: [0.6, 1.5], outline: [elliptic, lance, oblanceolate], ratio: 2.2, tip: [acute, bristle], base: wedge, stalk: 0.2, color: green, underside: [green, hairy]}
     flower: {cluster: raceme, size_in: 0.25}
     fruit: {color: [red-brown, orange, red], size_in: 0.27}
@@ -233,7 +233,7 @@ species:
     account:
       look_for: Small, upright green leaves tapering to a sharp point, on crooked mahogany stems in southwestern chaparral.
       description: The manzanita that hikers meet around Sedona, Zion and the Arizona sky islands, often in thickets with scrub oak. Low limbs root where they touch the ground, and an old plant may die in the middle while spreading outward.
-      size: Most are 3 to 6 ft tall; a few reach 10 ft.
+      size: Most are 3 to 6 ft tall; a few reach 12 ft.
       leaves: Alternate, leathery and narrowly elliptic, up to 1½ in long, untoothed, faintly downy when new and later shiny.
       flowers: White or pink-tinged urns ¼ in long, in short, ball-like clusters from February to April.
       fruit: Smooth and about ¼ in wide, passing from orange to brownish red by early summer.

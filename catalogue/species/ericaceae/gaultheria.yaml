@@ -31,7 +31,7 @@ species:
     name: Salal
     states: CA OR WA
     frequency: common
-    plant: {habit: shrub, form: thicket, height_ft: [1.5, 10], spread: 1.6, density: dense}
+    plant: {habit: shrub, form: thicket, height_ft: [1.5, 16], spread: 1.6, density: dense}
     leaf: {arrangement: alternate, length_in: [2, 4], outline: [ovate, elliptic], ratio: 1.5, margin: fine, tip: [acute, taper], base: round, stalk: 0.05, details: glossy}
     flower: {size_in: 0.38, cluster: raceme, count: 9}
     fruit: {type: berry, color: [purple, black, blue], size_in: 0.38, cluster: raceme, count: 7, stalk_color: red, details: hairy}
@@ -39,7 +39,7 @@ species:
     account:
       look_for: Broad, tough, finely toothed evergreen leaves on zigzag reddish stems, with one-sided rows of sticky bells.
       description: The dominant undergrowth of much Northwest coastal forest. It stays knee high in dry Douglas-fir woods, but near the ocean builds walls of foliage through which trails must be tunneled. Florists use the long-lasting branches as greenery.
-      size: Usually 1½ to 5 ft tall, reaching 10 ft in the fog belt.
+      size: Usually 1½ to 5 ft tall, reaching 10 ft or rarely 16 ft in the fog belt.
       leaves: Alternate, egg-shaped and 2 to 4 in long, shiny and plainly veined, with a short stalk and an abrupt point.
       flowers: White or pink urns about ⅜ in long, covered in gummy hairs, 5 to 15 along a red stalk from May to July.
       fruit: Purple-black, hairy and roughly ⅜ in wide, formed from swollen sepals that leave a star-shaped crease at the tip.

@@ -12,15 +12,15 @@ species:
     frequency: common
     caution:
       poison: Every part is poisonous if swallowed, and the leaves have often killed livestock.
-    plant: {habit: shrub, form: thicket, height_ft: [1, 4], spread: 1.4}
+    plant: {habit: shrub, form: thicket, height_ft: [1, 5.5], spread: 1.4}
     leaf: {arrangement: [whorled, opposite], length_in: [1, 2.5], outline: [oblong, elliptic], ratio: 3, tip: [round, acute], stalk: 0.16, color: blue-green, underside: [pale, green, hairy], details: drooping}
-    flower: {color: [magenta, pink], size_in: 0.4, cluster: axil, count: 10}
+    flower: {color: [magenta, pink, red], size_in: 0.4, cluster: axil, count: 10}
     fruit: {size_in: 0.15, ratio: 0.8, cluster: axil, posture: hanging}
     bark: {color: gray-brown, twig: tan}
     account:
       look_for: Narrow leaves in threes, with a collar of small deep pink saucers partway down the stem, below the new growth.
       description: A slender, colony-forming evergreen that is equally at home in soggy peat and dry sand, so long as the ground is acid. The fresh leaves stand up in a pale tuft while the older ones hang down, especially in winter.
-      size: Usually 1 to 3 ft tall, occasionally 4 ft.
+      size: Usually 1 to 3 ft tall, and only rarely more than 5 ft.
       leaves: Whorled or sometimes paired, oblong, flat and untoothed, 1 to 2½ in long, dull above and lighter below. Southern plants are finely velvety underneath.
       flowers: Rose to crimson and under ½ in wide, with ten stamens tucked into pockets, mainly in June and July.
       fruit: A small, flattened capsule about ⅛ in wide on a down-curved stalk. Bunches from several years remain along the stem.
@@ -91,7 +91,7 @@ species:
     frequency: common
     caution:
       poison: All parts, including the nectar, contain grayanotoxins that can be fatal to people, pets and livestock.
-    plant: {habit: [shrub, tree], form: bushy, height_ft: [5, 30], spread: 1.1, density: dense, details: crooked}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [5, 40], spread: 1.1, density: dense, details: crooked}
     leaf: {arrangement: [alternate, whorled], length_in: [2, 4.5], outline: [elliptic, lance], ratio: 2.6, tip: acute, stalk: 0.2, color: dark, underside: green, details: [glossy, clustered]}
     flower: {color: [white, pink], size_in: 0.9, cluster: flat, count: 20, eye: wine}
     fruit: {size_in: 0.22, ratio: 0.8, cluster: flat, posture: erect}
@@ -99,7 +99,7 @@ species:
     account:
       look_for: Twisted, shreddy reddish trunks, glossy pointed leaves, and clusters of five-sided pink and white cups.
       description: This evergreen forms dense, crooked thickets on dry slopes from New England to the Gulf. Each flower holds its ten stamens bent back in little pockets until a bee trips them and is showered with pollen.
-      size: Usually 5 to 15 ft tall, becoming a 30 ft tree in the southern Appalachians.
+      size: Usually 5 to 15 ft tall, rarely becoming a tree of 30 to 40 ft in the southern Appalachians.
       leaves: Alternate but crowded at the twig ends, leathery, flat and untoothed, 2 to 4½ in long and yellow-green beneath. They are often marked with brown spots.
       flowers: Nearly 1 in wide and flecked with purple, opening from fluted buds on sticky stalks, from April in the South to early July in the North.
       fruit: A round, five-parted capsule just under ¼ in wide that lasts through winter.
@@ -108,7 +108,7 @@ species:
       habitat: Rocky or sandy acid woods, ridges and stream bluffs, typically under oaks.
     similar:
       Rhododendron maximum: Leaves are about twice as long and surround a big, conelike bud.
-      Kalmia angustifolia: Stays below waist height, with small blunt leaves in threes.
+      Kalmia angustifolia: Is seldom above waist height, with small blunt leaves in threes.
       Symplocos tinctoria: Has smooth gray bark and thinner leaves that are finely hairy beneath.
   - id: 294
     latin: Kalmia microphylla

@@ -11,13 +11,13 @@ species:
     frequency: occasional
     caution:
       poison: The leaves and nectar can cause severe poisoning if swallowed.
-    plant: {habit: shrub, form: arching, height_ft: [2, 5], spread: 1.5}
+    plant: {habit: shrub, form: arching, height_ft: [2, 6.5], spread: 1.5}
     leaf: {length_in: [2, 5], outline: [elliptic, oblong, lance], ratio: 2.5, margin: [fine, entire], tip: [acute, taper], base: wedge, stalk: 0.08}
     bark: {color: brown, twig: green}
     account:
       look_for: Low, arching stems with two rows of leathery, short-pointed leaves and stubby white flower clusters at their bases.
       description: The lowland counterpart of mountain doghobble makes loose evergreen patches on shaded swamp floors. New growth comes out bronze, and foliage exposed to winter sun takes on a purple tone.
-      size: About 2 to 5 ft tall and wider than high.
+      size: Usually 2 to 4 ft tall and wider than high, at times a little over 6 ft.
       leaves: Alternate, glossy and 2 to 5 in long, narrowing abruptly at the tip. Small teeth are scattered mainly along the outer half and may be almost absent.
       flowers: Narrow white urns ¼ in long, packed in clusters 1 to 2 in long from March to May.
       fruit: A squat, five-lobed brown capsule less than ¼ in wide, opening in fall.

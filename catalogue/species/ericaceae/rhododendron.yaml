@@ -93,18 +93,18 @@ species:
     rare: true
     caution:
       poison: Every part is toxic, including the nectar of the honeysuckle-like flowers.
-    plant: {habit: shrub, form: upright, height_ft: [6, 15], spread: 0.7, density: sparse}
+    plant: {habit: shrub, form: upright, height_ft: [6, 10], spread: 0.7, density: sparse}
     leaf: {length_in: [1.5, 4], outline: [elliptic, obovate], ratio: 2.3, tip: [acute, round], color: green, underside: hairy}
     flower: {color: [yellow, orange], size_in: 1.5, count: 12, details: [long-stamens, bare-twig]}
-    fruit: {size_in: 0.8, ratio: 3.8, details: hairy}
+    fruit: {size_in: 0.6, ratio: 3.8, details: hairy}
     bark: {color: gray-brown, twig: red-brown}
     account:
       look_for: Fragrant golden to orange trumpets, often red in the tube, on nearly bare branches in early spring.
       description: The only yellow azalea of the Gulf lowlands grows wild in the Florida Panhandle and nearby parts of neighboring states. Digging for gardens has thinned it, and Florida lists it as endangered.
-      size: An open shrub 6 to 10 ft tall, sometimes 15 ft.
+      size: An open shrub, usually 6 to 10 ft tall.
       leaves: Alternate, clustered and 1½ to 4 in long, softly downy on both sides, with tiny hairs along the untoothed edge.
       flowers: About 1½ in long, with far-reaching stamens, in rounded heads of 10 or more in March and April.
-      fruit: A slim capsule up to 1 in long, bearing both soft and gland-tipped hairs.
+      fruit: A slim capsule ½ in long or more, bearing both soft and gland-tipped hairs.
       bark: Gray-brown and lightly shredding low on the stems.
       twigs: Red-brown, downy and somewhat glandular, ending in a gray-felted bud.
       habitat: Wooded ravines, bluffs and sandy stream terraces.
@@ -443,7 +443,7 @@ species:
       poison: The foliage is presumed poisonous, like that of its close relatives.
     plant: {habit: shrub, form: bushy, height_ft: [2, 6], spread: 1}
     leaf: {length_in: [0.75, 2.25], outline: [elliptic, obovate], ratio: 2, tip: [round, acute, bristle], color: green, underside: [pale, hairy], autumn: red}
-    flower: {color: [cream, pink, orange], type: urn, size_in: 0.27, petals: 4, count: 4, posture: hanging, details: null}
+    flower: {color: [cream, pink, orange, green], type: urn, size_in: 0.27, petals: 4, count: 4, posture: hanging, details: null}
     fruit: {size_in: 0.22, ratio: 1.5, parts: 4, details: [stalked, hairy]}
     bark: {type: shaggy, color: red-brown, twig: tan}
     account:
@@ -503,7 +503,7 @@ species:
       look_for: Flat-faced, freckled pink flowers with almost no tube, on bare branches high in the North Carolina mountains.
       description: This azalea is wild in only a handful of counties, yet is easy to see in May along the Blue Ridge Parkway near Mount Pisgah and Grandfather Mountain. It does not cross with the other native azaleas.
       size: An irregular shrub 5 to 15 ft tall.
-      leaves: Alternate, 2 to 5 in long and tapered at both ends, nearly hairless, with smooth or gently rippled edges. They turn deep red in fall.
+      leaves: Alternate, 2 to 5 in long and tapered at both ends, nearly hairless, with smooth or gently rippled edges. Autumn colors them a deep red.
       flowers: Unscented, butterfly-shaped and about 1¾ in wide, spotted with orange-red on the upper lobes and usually having 7 stamens.
       fruit: A narrow capsule ½ in long, bald except for a few glands.
       bark: Gray-brown, flaking lightly on old wood.

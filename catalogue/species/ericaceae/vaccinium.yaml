@@ -112,18 +112,18 @@ species:
     other_names: [Glaucous blueberry, Scrub blueberry]
     states: AL FL GA LA MS
     frequency: common
-    plant: {habit: shrub, form: mound, height_ft: [1, 4], spread: 1.3, density: dense}
+    plant: {habit: shrub, form: mound, height_ft: [1, 5], spread: 1.3, density: dense}
     leaf: {persistence: evergreen, length_in: [0.3, 0.6], outline: [elliptic, oblanceolate], ratio: 2.2, margin: [entire, fine], tip: [acute, round], veins: faint, color: blue-green, underside: pale}
     flower: {size_in: 0.22, count: 5}
-    fruit: {color: blue, size_in: 0.25, count: 4}
+    fruit: {color: blue, size_in: 0.32, count: 4}
     bark: {color: gray-brown, twig: green}
     account:
       look_for: A low evergreen with tiny blue-gray leaves, pink-tinted new growth and powdery blue berries.
       description: A fine-textured, colony-forming blueberry of Florida and the Gulf Coast, coated almost everywhere with a pale wax. It is named for George Darrow, a government plant breeder, and often grows within a few steps of shiny blueberry.
-      size: Commonly 1 to 2 ft tall, up to 4 ft where unburned.
+      size: Commonly 1 to 2 ft tall, up to 5 ft where unburned.
       leaves: Alternate, leathery and about ½ in long, with slightly turned-under edges that are smooth or obscurely toothed. A lens shows no glands on the underside.
       flowers: Plump white or pinkish urns a little under ¼ in long, in tight clusters from February to April.
-      fruit: About ¼ in wide with a heavy bloom, ripe in May and June.
+      fruit: From ¼ to ⅜ in wide with a heavy bloom, ripe in May and June.
       bark: Gray-brown on the short woody base.
       twigs: Very slender, pale green and densely branched.
       habitat: Sandy pine flatwoods, sandhills and oak scrub.
@@ -210,7 +210,7 @@ species:
     states: AL AR CT DC DE FL GA IN KY LA MA MD ME MS NC NH NJ NY OH OK PA RI SC TN TX VA VT
     frequency: common
     plant: {habit: shrub, form: upright, height_ft: [5, 12], spread: 0.75, stems: 4}
-    leaf: {length_in: [1.5, 3], outline: [elliptic, ovate], ratio: 2.2, margin: entire, tip: acute, color: dark, underside: hairy, autumn: wine}
+    leaf: {length_in: [1.5, 3], outline: [elliptic, ovate], ratio: 2.2, margin: entire, tip: acute, color: dark, underside: hairy, autumn: wine, persistence: [deciduous, evergreen]}
     flower: {size_in: 0.28, count: 6, details: bare-twig}
     fruit: {color: black, size_in: 0.3, count: 5, details: crown}
     bark: {type: fibrous, color: gray-brown, twig: red-brown}
@@ -481,18 +481,18 @@ species:
     other_names: [Grouseberry, Littleleaf huckleberry]
     states: CA CO ID MT NM NV OR SD UT WA WY
     frequency: common
-    plant: {habit: shrub, form: broom, height_ft: [0.3, 1.2], spread: 1.8, density: dense}
+    plant: {habit: shrub, form: broom, height_ft: [0.3, 1.7], spread: 1.8, density: dense}
     leaf: {length_in: [0.25, 0.6], outline: [ovate, lance, elliptic], ratio: 2, margin: [fine, entire], tip: acute, veins: faint, color: light, underside: green, autumn: yellow}
     flower: {color: [pink, white], size_in: 0.14, cluster: axil, count: 2}
-    fruit: {color: red, size_in: 0.18, cluster: single, details: null}
+    fruit: {color: [red, purple], size_in: 0.18, cluster: single, details: null}
     bark: {color: brown, twig: green}
     account:
       look_for: Ankle-high brooms of thin, angled green twigs with tiny leaves and even tinier red berries.
       description: This dwarf spreads an even, lime green lawn under the lodgepole pines of Yellowstone and much of the high Rockies. The stems carry on the work of leaves during the short season, and grouse feed on every part.
-      size: Mostly 4 to 10 in tall, seldom over 1 ft.
+      size: Mostly 4 to 10 in tall, rarely as much as 20 in.
       leaves: Alternate, pointed and minutely toothed, about ¼ to ½ in long, fading to gold or rust in September.
       flowers: Pale pink urns about ⅛ in long, solitary and easily missed, in June and July.
-      fruit: Bright red and less than ¼ in wide, half hidden in the foliage in late summer.
+      fruit: Bright red, occasionally bluish purple, and less than ¼ in wide, half hidden in the foliage in late summer.
       bark: Brownish where the stems leave the ground.
       twigs: Very numerous, hairless, erect and almost parallel.
       habitat: Dry, cold subalpine forest of pine, spruce and fir, up to timberline.
@@ -506,7 +506,7 @@ species:
     synonyms: [Polycodium stamineum, Vaccinium caesium, Vaccinium neglectum]
     states: AL AR CT DC DE FL GA IL IN KS KY LA MA MD MO MS NC NJ NY OH OK PA RI SC TN TX VA VT WV
     frequency: common
-    plant: {habit: shrub, form: open, height_ft: [2, 12], spread: 1.1}
+    plant: {habit: shrub, form: open, height_ft: [2, 16], spread: 1.1}
     leaf: {length_in: [1, 3.25], outline: [elliptic, ovate, oblong], ratio: 2.2, margin: entire, tip: acute, color: green, underside: [pale, hairy, green], autumn: wine}
     flower: {color: [white, green], type: bell, size_in: 0.3, count: 7, details: [long-stamens, loose]}
     fruit: {color: [green, purple, yellow-green], size_in: 0.45, count: 4, posture: hanging, details: [crown, stalked, bloom]}
@@ -514,7 +514,7 @@ species:
     account:
       look_for: Flaring white bells with a protruding tuft of yellow stamens, then greenish berries dangling among miniature leaves.
       description: A loosely branched, highly variable relative of the blueberries, found in dry woods through most of the East. Its flowers are open even as buds, and each hangs from a bract that looks like a scaled-down leaf.
-      size: Usually 2 to 6 ft tall, though southern plants can reach 12 ft.
+      size: Usually 2 to 6 ft tall, though southern plants can reach 16 ft.
       leaves: Alternate, thin and untoothed, 1 to 3¼ in long, commonly whitened beneath and often downy too.
       flowers: Five-lobed and about ⅓ in wide, on long, thin stalks in leafy sprays from April to June.
       fruit: Tough-skinned and up to ½ in or so across, green, yellowish or dull purple, dropping as soon as it ripens in late summer.
@@ -580,7 +580,7 @@ species:
     other_names: [Lingonberry, Northern mountain cranberry, Cowberry, Rock cranberry]
     states: CT MA ME MI MN NH VT WI
     frequency: occasional
-    plant: {habit: shrub, form: mat, height_ft: [0.15, 0.6], spread: 3.5, density: dense}
+    plant: {habit: shrub, form: mat, height_ft: [0.15, 1.1], spread: 3.5, density: dense}
     leaf: {persistence: evergreen, length_in: [0.25, 0.75], outline: [obovate, elliptic], ratio: 1.8, margin: entire, tip: [round, notched], veins: faint, color: dark, underside: [pale, green], details: [glossy, rolled]}
     flower: {color: [pink, white], type: bell, size_in: 0.23, petals: 4, count: 4}
     fruit: {color: red, size_in: 0.33, count: 3, details: crown}
@@ -588,9 +588,9 @@ species:
     account:
       look_for: A tight, low mat of small, lacquered oval leaves, dotted with black beneath, and bunches of dark red berries.
       description: Hikers in the White Mountains and along the Maine coast find it wedged into cracks in the granite. It is a dwarf race of the Old World lingonberry, and becomes very rare south and west of northern New England.
-      size: Just 2 to 7 in tall, creeping by buried stems.
+      size: Usually just 2 to 8 in tall, seldom over 1 ft, creeping by buried stems.
       leaves: Alternate, thick and ¼ to ¾ in long, with a deeply creased midrib, turned-under edges and often a slight notch at the tip.
-      flowers: Open, four-lobed, pink or white bells nearly ¼ in long, a few at the shoot tip in June and July.
+      flowers: Open, four-lobed, pink or white bells nearly ¼ in long, a few at the shoot tip from May to July.
       fruit: Shiny and about ⅓ in wide, coloring in late August and keeping through winter.
       bark: Dark brown on the wiry older growth.
       twigs: Short, upright and finely downy when young.

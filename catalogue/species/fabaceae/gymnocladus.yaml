@@ -15,7 +15,7 @@ species:
     account:
       look_for: Enormous twice-divided leaves in summer, and thick, blunt twigs hung with heavy dark pods in winter.
       description: Among the last trees to leaf out and the first to go bare, it looks dead for half the year. No living native animal spreads its seeds well, so it occurs in small, scattered groves that arise from root sprouts. It is increasingly planted along streets.
-      size: Usually 50 to 80 ft tall, sometimes 100 ft, with a trunk 2 to 3 ft thick.
+      size: Most grown trees stand 50 to 80 ft tall, and a few 100 ft, on a trunk 2 to 3 ft thick.
       leaves: Alternate, 1 to 3 ft long and up to 2 ft wide, with dozens of pointed, untoothed leaflets about 2 in long. They open pinkish bronze. In fall the leaflets drop first, leaving the long bare stalks behind.
       flowers: Greenish white and starry, in loose clusters in May or June, usually with the sexes on different trees.
       fruit: A leathery pod 4 to 10 in long, holding a few stone-hard seeds in sticky green pulp.

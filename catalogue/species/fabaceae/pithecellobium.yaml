@@ -42,7 +42,7 @@ species:
     account:
       look_for: A tangled, spiny coastal shrub with leaves like two small butterflies on a forked stalk.
       description: This West Indian plant reaches the Keys and runs up Florida's southwest coast, where it is typical of ancient shell mounds. Its many slender trunks lean and interlace into thickets that protect nesting birds.
-      size: Generally 6 to 15 ft tall, rarely 25 ft.
+      size: A shrub of 6 to 15 ft, or rarely a tree of 25 ft.
       leaves: Alternate and evergreen, with four thin, rounded leaflets ½ to 2 in long. The main stalk is longer than its two forks.
       flowers: Greenish yellow to creamy balls of stamens, sometimes pink-tinged, in spring and summer.
       fruit: A narrow, reddish, contorted pod 2 to 5 in long, opening on glossy black seeds partly wrapped in red or whitish flesh.

@@ -61,7 +61,7 @@ species:
     frequency: occasional
     plant: {habit: [tree, shrub], form: irregular, height_ft: [6, 26], spread: 0.9, bare_trunk: 0.12, thorns: always, details: crooked}
     leaf: {type: [leafless, simple], length_in: [0.2, 0.9], outline: [oblanceolate, oblong, wedge], ratio: 3.5, margin: [entire, wavy, toothed], tip: round, base: wedge, stalk: 0.05, color: silver, scent: faint}
-    flower: {color: [purple, blue], size_in: 0.4}
+    flower: {color: [purple, blue], size_in: 0.3}
     fruit: {size_in: 0.22, ratio: 1.5, cluster: raceme, details: [plump, beaked, warty]}
     bark: {type: scaly, color: gray-brown, twig: light-gray}
     account:
@@ -69,7 +69,7 @@ species:
       description: Smoke trees grow almost only in the beds of washes, where floods scour their hard seeds and soak the sand. The felted twigs do the work of leaves. They cannot stand much frost.
       size: Usually 6 to 20 ft tall, rarely 26 ft, with a short, crooked trunk.
       leaves: Undivided, gland-dotted and under 1 in long, lasting only a few weeks. Seedlings have larger, toothed leaves.
-      flowers: Deep violet-blue, fragrant and pealike, nearly ½ in long, covering the crown in June.
+      flowers: Deep violet-blue, fragrant and pealike, about ⅓ in long, covering the crown in June.
       fruit: An egg-shaped pod about ¼ in long, spotted with amber glands and usually one-seeded.
       bark: Gray-brown, furrowed and scaly on old trunks.
       twigs: Slender and silvery, with brown dots, each ending in a needle point.

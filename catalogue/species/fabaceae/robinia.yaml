@@ -20,7 +20,7 @@ species:
     account:
       look_for: A low locust with stems furred in stiff red bristles and large rose-pink pea flowers.
       description: This southern Appalachian shrub spreads by root suckers into open colonies, many of which never set seed. It has been planted on road banks and mine spoil far outside its home range. Some dwarf wild forms are nearly free of bristles.
-      size: Usually 2 to 6 ft tall, occasionally 10 ft.
+      size: Most stems are 2 to 6 ft tall, and a few reach 10 ft.
       leaves: Alternate and 4 to 9 in long, with 7 to 13 broadly oval leaflets, each tipped by a tiny point.
       flowers: About 1 in long and scentless, in short hanging clusters from April to June.
       fruit: A densely bristly pod 2 to 3 in long, seldom formed.

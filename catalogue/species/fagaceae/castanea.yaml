@@ -60,7 +60,7 @@ species:
     synonyms: [Castanea alnifolia, Castanea ashei, Castanea floridana]
     states: AL AR DC DE FL GA IN KY LA MD MO MS NC NJ NY OH OK PA SC TN TX VA WV
     frequency: occasional
-    plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 30], spread: 1, stems: 5}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 50], spread: 1, stems: 5}
     leaf: {length_in: [3, 6], outline: [elliptic, oblong, obovate], ratio: 2.4, tip: [acute, round], base: round, color: yellow-green, underside: [white-felt, hairy]}
     flower: {size_in: 5, posture: erect}
     fruit: {size_in: 1.1, cluster: spike, count: 4}
@@ -68,7 +68,7 @@ species:
     account:
       look_for: Bristle-toothed leaves that are white and velvety beneath, with clusters of inch-wide prickly burs.
       description: A small cousin of the chestnut, growing as a spreading shrub or a short, several-trunked tree. Chestnut blight injures it less severely, so it still fruits in the wild. In often-burned pinelands it runs underground and makes waist-high patches.
-      size: From 3 to 15 ft tall as a rule, occasionally 30 ft.
+      size: From 3 to 15 ft tall as a rule, and rarely a tree of up to 50 ft.
       leaves: Alternate, oblong and 3 to 6 in long, short-pointed or blunt, with a parallel vein running to each shallow tooth.
       flowers: Upright or spreading creamy spikes 4 to 6 in long, with a musky odor, from May to July.
       fruit: A bur ¾ to 1½ in across that gapes like a clam in early fall, showing one glossy, pointed, dark brown nut.

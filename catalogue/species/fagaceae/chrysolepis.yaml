@@ -36,7 +36,7 @@ species:
     synonyms: [Castanopsis sempervirens]
     states: CA NV OR
     frequency: common
-    plant: {habit: shrub, form: mound, height_ft: [1.5, 8], spread: 1.9, density: dense}
+    plant: {habit: shrub, form: mound, height_ft: [1.5, 10], spread: 1.9, density: dense}
     leaf: {length_in: [1, 3], outline: [oblong, elliptic, oblanceolate], ratio: 2.8, tip: round, base: wedge, stalk: 0.15, color: yellow-green}
     flower: {size_in: 1.6}
     fruit: {size_in: 1.1, count: 3}
@@ -44,7 +44,7 @@ species:
     account:
       look_for: A low mountain shrub with blunt leaves, rusty gold beneath, and clusters of fiercely spiny burs.
       description: It spreads in broad, rounded patches among granite boulders and under open fir forest, often with manzanita and huckleberry oak. Winter snow presses the stems to the ground, where they take root. Flowers and year-old burs are commonly seen together.
-      size: Mostly 1½ to 5 ft tall, at most 8 ft, and much wider than high.
+      size: Mostly 1½ to 5 ft tall, at most 10 ft, and much wider than high.
       leaves: Alternate, evergreen, oblong and 1 to 3 in long, untoothed and dull yellowish or grayish green above.
       flowers: Stiff, off-white spikes 1 to 2 in long, whose rank smell carries along the trail in July and August.
       fruit: Golden brown burs about 1 in across, each with one to three shiny nuts that chipmunks harvest.

@@ -144,7 +144,7 @@ species:
       look_for: The pale, shaggy trunk of a white oak, but with smaller, unevenly lobed leaves that are green on both sides.
       description: A little-known tree of the Deep South, found singly or in small groups where rivers cut through limy ground. No two of its leaves seem to match, and the two halves of one leaf often differ. It has long been confused with Durand oak.
       size: About 40 to 70 ft tall, sometimes 85 ft, with a trunk 2 to 3 ft thick.
-      leaves: Alternate, shiny and 3 to 6 in long, tapering to a very short stalk, with 3 to 7 low, rounded, forward-pointing lobes. They are hairless when mature.
+      leaves: Alternate, shiny and mostly 3 to 4 in long, tapering to a very short stalk, with 3 to 7 low, rounded, forward-pointing lobes. They are hairless when mature.
       flowers: Sparse yellow-green catkins open with the leaves in March or April.
       fruit: An egg-shaped acorn about ⅝ in long, a third to half covered by a goblet of thin gray scales.
       bark: Whitish gray and flaky, forming broad ridges in old age.
@@ -555,6 +555,8 @@ species:
     synonyms: [Quercus utahensis]
     states: AZ CO NM NV OK TX UT WY
     frequency: common
+    caution:
+      poison: Cattle are poisoned when they feed heavily on the buds and new leaves.
     plant: {habit: [tree, shrub], form: irregular, height_ft: [6, 60], spread: 0.85, stems: 4, details: crooked}
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [2.5, 6], outline: [obovate, elliptic], ratio: 1.65, margin: entire, base: wedge, stalk: 0.14, lobes: [5, 11], lobe_tip: round, sinus: 0.65, color: green, underside: [hairy, pale], autumn: orange, details: glossy}
     flower: {size_in: 1.3}
@@ -765,7 +767,7 @@ species:
     bark: {type: scaly, color: gray, twig: brown}
     account:
       look_for: A knee-high desert thicket of tiny, blue-gray, holly-like leaves, each smaller than a fingernail.
-      description: Ancient packrat middens show that this dwarf oak was common in the Big Bend region at the end of the last ice age. As the climate dried it shrank to a few patches in Presidio County, which spread mainly by underground stems. It is federally listed as threatened.
+      description: Ancient pack rat middens show that this dwarf oak was common in the Big Bend region at the end of the last ice age. As the climate dried it shrank to a few patches in Presidio County, which spread mainly by underground stems. It is federally listed as threatened.
       size: Usually 1½ to 3 ft tall, never much over 4 ft.
       leaves: Alternate, evergreen, hairless and waxy, about ½ in long and wide, with two or three long spines on each wavy side.
       flowers: Very short, few-flowered catkins, easily missed, in spring.
@@ -1082,7 +1084,7 @@ species:
     synonyms: [Quercus margarettae, Quercus margarettiae, Quercus stellata var. margaretta]
     states: AL AR FL GA LA MO MS NC OK SC TN TX VA
     frequency: common
-    plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 40], spread: 0.8, details: crooked}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 50], spread: 0.8, details: crooked}
     leaf: {type: [pinnate-lobed, tip-lobed], persistence: deciduous, length_in: [1.5, 4.5], outline: obovate, ratio: 1.6, margin: entire, base: wedge, stalk: 0.08, lobes: [3, 5], lobe_tip: round, sinus: 0.5, color: green, underside: [hairy, pale], autumn: brown, details: glossy}
     flower: {size_in: 2.5}
     fruit: {size_in: 0.7, ratio: 1.4, cup: 0.45}
@@ -1090,7 +1092,7 @@ species:
     account:
       look_for: A scrubby sandhill oak with small, bluntly lobed leaves, velvety beneath, on thin, hairless twigs.
       description: This looks like a half-sized post oak whose leaves never quite form a cross. It sends up stems from underground runners, making little groves among longleaf pine, turkey oak and bluejack oak. Of the common deciduous scrub oaks on southern sand it is the only one with pale bark and no bristles on the leaves. Its dead foliage often hangs on into winter.
-      size: Usually 10 to 30 ft tall, at most about 40 ft, with a trunk under 1 ft thick.
+      size: Usually 10 to 30 ft tall, at most about 50 ft, with a trunk under 1 ft thick.
       leaves: Alternate and 1½ to 4½ in long, with 3 to 5 rounded lobes set mostly beyond the middle and angled forward.
       flowers: Yellowish catkins 2 to 3 in long, from late March through April.
       fruit: A light brown, egg-shaped acorn about ¾ in long, nearly half covered by a gray cup and ripe in its first fall.
@@ -1359,7 +1361,7 @@ species:
     frequency: common
     rare: true
     plant: {habit: [shrub, tree], form: bushy, height_ft: [6, 17], spread: 1.25, details: crooked}
-    leaf: {type: simple, persistence: evergreen, length_in: [0.6, 1.7], outline: [obovate, oblong], ratio: 2.1, margin: [entire, toothed, wavy], tip: round, base: wedge, stalk: 0.11, color: green, underside: [pale, hairy], details: glossy}
+    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [0.6, 1.7], outline: [obovate, oblong], ratio: 2.1, margin: [entire, toothed, wavy], tip: round, base: wedge, stalk: 0.11, color: green, underside: [pale, hairy], details: glossy}
     flower: {size_in: 1.3}
     fruit: {size_in: 1, ratio: 2, cup: 0.3, details: warty}
     bark: {type: scaly, color: gray, twig: red-brown}

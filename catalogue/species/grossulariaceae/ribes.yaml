@@ -25,7 +25,7 @@ species:
       fruit: Smooth black berries ⅓ in wide that dangle in short chains in July and August.
       bark: Dark reddish brown to blackish, dotted with pale pores.
       twigs: Gray and finely downy, with low ridges running down from the leaf scars.
-      habitat: Floodplain woods, streambanks, fens, wet meadows and shaded prairie ravines.
+      habitat: Floodplain woods, stream banks, fens, wet meadows and shaded prairie ravines.
     similar:
       Ribes hudsonianum: White flowers stand in upright spikes, and resin dots are mainly on the leaf underside.
       Ribes triste: A sprawling shrub with undotted leaves and red berries.
@@ -252,7 +252,7 @@ species:
       fruit: Dull black and about ⅓ in across, without bristles but often with a few resin specks.
       bark: Smooth, aging to dark gray or purplish black.
       twigs: Straw-colored, with scattered shining yellow glands on new growth.
-      habitat: Mossy swamps, springs and shaded streambanks in conifer country.
+      habitat: Mossy swamps, springs and shaded stream banks in conifer country.
     similar:
       Ribes americanum: Yellowish flowers droop, and resin dots cover both sides of the leaf.
       Ribes bracteosum: Larger leaves have 5 to 7 deep lobes, and the berries are chalky blue.
@@ -266,7 +266,7 @@ species:
     plant: {form: arching, height_ft: [3, 8], spread: 1.1, thorns: sometimes}
     leaf: {length_in: [0.8, 2.5], margin: [scalloped, coarse, toothed], base: flat, lobe_tip: [round, pointed], sinus: 0.45, underside: [green, hairy], autumn: orange}
     flower: {color: [green, white, pink], type: bell, size_in: 0.33, cluster: axil, count: 3}
-    fruit: {color: [wine, purple, black], size_in: 0.35, cluster: axil, count: 2}
+    fruit: {color: [wine, purple, black, green], size_in: 0.35, cluster: axil, count: 2}
     bark: {type: peeling, color: light-gray, inner: red-brown, twig: white}
     account:
       look_for: Pale, sparsely spined stems carrying smooth wine-colored berries beside a mountain stream.
@@ -462,7 +462,7 @@ species:
     synonyms: [Grossularia roezlii, Ribes cruentum]
     states: CA NV OR
     frequency: common
-    plant: {form: arching, height_ft: [1.5, 4], spread: 1.6, thorns: always}
+    plant: {form: arching, height_ft: [1.5, 5], spread: 1.6, thorns: always}
     leaf: {length_in: [0.5, 1.1], margin: [scalloped, toothed], lobe_tip: round, sinus: 0.42, color: dark, underside: [hairy, green], autumn: yellow, details: clustered}
     flower: {color: [wine, red, white], type: bell, size_in: 0.7, cluster: axil, count: 2, eye: white, details: long-stamens}
     fruit: {color: [red, wine], size_in: 0.6, cluster: axil, details: [spiny, crown]}
@@ -470,7 +470,7 @@ species:
     account:
       look_for: Big red berries bristling with long spines, slung beneath low, arching branches.
       description: The gooseberry most often seen along Sierra Nevada trails. Its seeds wait in the soil for decades and sprout in crowds after fire or logging. Crews once grubbed it out by the millions because it hosts white pine blister rust.
-      size: About 1½ to 4 ft tall and widely spreading.
+      size: About 1½ to 5 ft tall and widely spreading.
       leaves: Small and round, ½ to about 1 in long, cleft into 3 or 5 lobes with blunt teeth.
       flowers: Burgundy sepals curl back from rolled white petals on pendants nearly ¾ in long, in May and June.
       fruit: Over ½ in wide not counting the spines, reddening in late summer, when chipmunks and bears take it.
@@ -576,7 +576,7 @@ species:
       fruit: Shiny, hairless and about ⅓ in across, coloring in July.
       bark: Reddish to purplish brown, loosening in thin strips.
       twigs: Limber and gray-brown, slightly hairy in their first season.
-      habitat: Cedar and tamarack swamps, springy woods and shaded streambanks.
+      habitat: Cedar and tamarack swamps, springy woods and shaded stream banks.
     similar:
       Ribes glandulosum: Leaves smell skunky, and bristly berries are held upright.
       Ribes americanum: Leaves carry golden resin dots, and the berries are black.
@@ -611,7 +611,7 @@ species:
     name: Sticky currant
     states: AZ CA CO ID MT NV OR UT WA WY
     frequency: common
-    plant: {form: bushy, height_ft: [2, 6], spread: 1.1}
+    plant: {form: bushy, height_ft: [3, 6.5], spread: 1.1}
     leaf: {length_in: [1.25, 3.25], ratio: 0.85, margin: [scalloped, double, toothed], lobe_tip: round, sinus: 0.27, underside: hairy, autumn: yellow, scent: strong}
     flower: {color: [white, green, pink], type: bell, size_in: 0.6, cluster: raceme, count: 7, posture: null}
     fruit: {color: [black, blue], size_in: 0.42, ratio: 1.25, cluster: raceme, count: 4, details: [hairy, crown]}
@@ -619,7 +619,7 @@ species:
     account:
       look_for: Soft, round-lobed leaves so gummy that they cling to the fingers, on a shrub without spines.
       description: Gland-tipped hairs cover this mountain currant from shoot to berry, catching dust and small insects and giving off a resinous smell. It is most plentiful in the first decades after a forest fire, rising from long-buried seed.
-      size: Loosely branched and 2 to 4 ft tall, exceptionally 6 ft.
+      size: Loosely branched and mostly 3 to 6½ ft tall.
       leaves: Alternate, 1¼ to 3¼ in long and heart-based, with 3 or 5 shallow lobes, scalloped edges and sunken veins.
       flowers: Broad tubular bells over ½ in long, greenish white or flushed pink, in short clusters from May to July.
       fruit: Oval, bluish black and nearly ½ in long, seedy and usually sticky, maturing in August.

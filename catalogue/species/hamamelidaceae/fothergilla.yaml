@@ -9,7 +9,7 @@ species:
     states: AL FL GA NC SC
     frequency: scarce
     rare: true
-    plant: {habit: shrub, form: thicket, height_ft: [1, 3], spread: 1.3}
+    plant: {habit: shrub, form: thicket, height_ft: [1, 4], spread: 1.3}
     leaf: {length_in: [1, 2.5], outline: [obovate, elliptic, oblong], ratio: 1.8, base: round, color: blue-green, underside: [hairy, pale], autumn: red}
     flower: {color: [white, cream], type: brush, size_in: 1.3, posture: erect, details: bare-twig}
     fruit: {size_in: 0.35}
@@ -17,7 +17,7 @@ species:
     account:
       look_for: Little white bottlebrushes on bare, knee-high twigs at the edge of a pine savanna.
       description: A low, suckering relative of witch-hazel that depends on fire to keep taller shrubs from shading it out. It is now far easier to find in gardens than in the wild, where the Carolinas hold most of it.
-      size: Only 1 to 3 ft tall, in small colonies.
+      size: Only 1 to 3 ft tall, rarely 4 ft, in small colonies.
       leaves: Alternate, 1 to 2½ in long and hairy on both sides, with a few blunt teeth near the tip. They turn orange and scarlet late in fall.
       flowers: Honey-scented and without petals, the white stamens massed in spikes 1 to 1½ in long from March to early May.
       fruit: A downy, two-beaked capsule about ⅓ in long that flings out two shiny seeds.
@@ -49,7 +49,7 @@ species:
       fruit: Woody, felted capsules ½ in long, each with two sharp horns, grouped at the twig end.
       bark: Thin, gray and unbroken.
       twigs: Brown and fuzzy, with short-stalked buds.
-      habitat: Dry rocky ridges, bluffs and bouldery river banks on acid soil.
+      habitat: Dry rocky ridges, bluffs and bouldery riverbanks on acid soil.
     similar:
       Hamamelis virginiana: Has yellow ribbonlike flowers in fall, and its capsules sit along the twigs.
       Fothergilla gardenii: A knee-high plant of coastal bogs, with leaves half the size.

@@ -18,7 +18,7 @@ species:
       look_for: Smooth-edged leaves with a lemony, spicy smell, on speckled stems with yellow spring tufts or glossy red berries.
       description: A broad, graceful shrub that fills damp woods with a yellow haze before anything else has leafed out. Deer avoid it, so it may form the entire understory. A leaf folded over lengthwise often hides an eye-spotted spicebush swallowtail caterpillar.
       size: From 5 to 15 ft tall, with several spreading stems.
-      leaves: Alternate, thin and 2½ to 6 in long, widest above the middle, with much smaller, rounder ones at the base of each shoot. They turn clear yellow.
+      leaves: Alternate, thin and 2½ to 6 in long, widest above the middle, with much smaller, rounder ones at the base of each shoot. In fall the whole bush is clear yellow.
       flowers: Tiny and greenish yellow, in stalkless bunches along bare twigs in March and April.
       fruit: Oval, scarlet and nearly ½ in long, on female plants from late August, soon taken by thrushes.
       bark: Brownish gray, roughened by pale corky dots.

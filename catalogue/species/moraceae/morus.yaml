@@ -16,7 +16,7 @@ species:
     account:
       look_for: Small, toothed, often lobed leaves that are sandpapery on both sides, on a scraggly canyon shrub.
       description: A mulberry scaled down for dry country, more often a leaning bush than a tree. Lobed and unlobed leaves grow together, with the most deeply cut on young shoots. Birds clear the small crop almost as soon as it colors.
-      size: Usually 6 to 15 ft tall, rarely 25 ft.
+      size: Small for a mulberry, at 6 to 15 ft and rarely 25 ft.
       leaves: Alternate, egg-shaped and 1 to 2¾ in long, dull green, with three veins from the base and a short tail at the tip.
       flowers: Green to reddish, in catkins about ½ in long in March and April, male and female on separate plants.
       fruit: A short, beady cluster ½ in long, going from red to black in late spring.

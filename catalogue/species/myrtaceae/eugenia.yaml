@@ -36,7 +36,7 @@ species:
     plant: {habit: [tree, shrub], form: columnar, height_ft: [8, 20], spread: 0.45, density: dense}
     leaf: {length_in: [0.75, 2], outline: [obovate, oblanceolate, elliptic], ratio: 2.1, tip: round, veins: faint, stalk: 0.06, color: green, scent: faint}
     flower: {size_in: 0.22}
-    fruit: {size_in: 0.25}
+    fruit: {size_in: 0.25, color: [black, red, orange]}
     bark: {type: smooth, color: gray-brown, twig: gray}
     account:
       look_for: Small, paired, round-tipped leaves, with tiny flowers or berries pressed close along the bare twigs.

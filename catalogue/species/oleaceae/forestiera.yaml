@@ -90,7 +90,7 @@ species:
       look_for: Pale twigs that branch in pairs at right angles, with small bright leaves and bunches of dusty blue fruit.
       description: Among the first shrubs to bloom each year in the Southwest. In Texas, where it is called elbowbush, it is a low, arching tangle with downy leaves. From New Mexico to California it is hairless and upright, forming tall thickets under the cottonwoods.
       size: Usually 4 to 10 ft tall, sometimes treelike and 15 ft.
-      leaves: Opposite or tufted on spurs, about ½ to 1¾ in long, blunt and minutely toothed or nearly smooth-edged. They turn bright yellow.
+      leaves: Opposite or tufted on spurs, about ½ to 1¾ in long, blunt and minutely toothed or nearly smooth-edged. They go bright yellow before dropping.
       flowers: Small yellow-green bursts of stamens with no petals, on bare wood from February to April.
       fruit: Oval, about ¼ in long and blue-black under a waxy film, on female plants from June to September.
       bark: Smooth and light gray to tan.

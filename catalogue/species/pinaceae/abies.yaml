@@ -169,7 +169,7 @@ species:
       fruit: Dark purple cones 2½ to 4 in long stand in clusters near the tip, glistening with pitch. Only their central spikes remain by winter.
       bark: Silvery gray and smooth, with resin blisters. In Arizona and New Mexico it is often creamy, soft and corky.
       twigs: Stout and slightly hairy, bearing flat, circular needle scars.
-      habitat: Cold, snowy forest up to tree line, from about 4,000 ft in Washington to 12,000 ft in Colorado.
+      habitat: Cold, snowy forest up to treeline, from about 4,000 ft in Washington to 12,000 ft in Colorado.
     similar:
       Picea engelmannii: Has sharp, square needles, flaky bark and hanging cones.
       Abies concolor: Needles are about twice as long and more widely spaced.

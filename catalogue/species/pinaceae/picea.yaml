@@ -40,7 +40,7 @@ species:
     bark: {color: red-brown, inner: cinnamon, twig: tan}
     account:
       look_for: A dark, narrow high-country spruce with thin, flaky reddish bark and papery cones about 2 in long.
-      description: With subalpine fir, this tree makes up the highest forests of the Rocky Mountains, and it is the larger and longer-lived of the pair. At tree line it creeps in wind-flagged thickets. Spruce beetles have killed mature stands across whole ranges. Its even-grained wood is prized for guitar tops.
+      description: With subalpine fir, this tree makes up the highest forests of the Rocky Mountains, and it is the larger and longer-lived of the pair. At treeline it creeps in wind-flagged thickets. Spruce beetles have killed mature stands across whole ranges. Its even-grained wood is prized for guitar tops.
       size: Commonly 50 to 120 ft tall, sometimes 160 ft, with a trunk 1½ to 3 ft thick.
       leaves: Square blue-green needles about 1 in long that roll between the fingers. They are pointed but fairly flexible, lean toward the twig tip, and smell rank when crushed.
       flowers: Purplish pollen cones turn yellow as they shed in June and July.

@@ -244,14 +244,14 @@ species:
     synonyms: [Pinus cembroides var. bicolor]
     states: AZ NM
     frequency: common
-    plant: {habit: [tree, shrub], form: oval, height_ft: [12, 40], spread: 0.72, bare_trunk: 0.15}
+    plant: {habit: [tree, shrub], form: oval, height_ft: [12, 50], spread: 0.72, bare_trunk: 0.15}
     leaf: {bundle: [3, 4], length_in: [1.1, 2.4], color: dark, underside: pale, details: banded}
     fruit: {color: [red-brown, tan], size_in: 1.2, ratio: 0.95, scales: thick}
     bark: {type: scaly, color: gray, inner: orange, twig: gray}
     account:
       look_for: Short, two-toned needles in threes, dark green on the outside and chalky white on the inner faces.
-      description: The pinyon of the Chiricahua, Huachuca and Santa Rita mountains grows scattered among evergreen oaks rather than in pure woodland. It is unusual among pines in that most trees are either male or female. Older guides include it in Mexican pinyon.
-      size: Mostly 12 to 30 ft tall, rarely 40 ft, with a short trunk.
+      description: The pinyon of the Chiricahua, Huachuca and Santa Rita mountains grows scattered among evergreen oaks rather than in pure woodland. Mexican jays carry off its seeds and hide them, and the forgotten ones sprout. Older guides include it in Mexican pinyon.
+      size: Mostly 12 to 30 ft tall, rarely 50 ft, with a short trunk.
       leaves: Fine, pliable needles about 1¼ to 2¼ in long, now and then in fours.
       flowers: Small yellowish pollen cones shed in late spring or early summer.
       fruit: Rounded, orange-brown cones little more than 1 in long, with a few thick-shelled, wingless seeds.
@@ -410,7 +410,7 @@ species:
     frequency: common
     plant: {form: oval, height_ft: [60, 180], spread: 0.38, bare_trunk: 0.33}
     leaf: {bundle: 3, length_in: [5, 10], color: blue-green, scent: strong}
-    fruit: {color: [red-brown, brown], size_in: 7.5, ratio: 1.4, scales: prickle}
+    fruit: {color: [red-brown, brown, purple], size_in: 7.5, ratio: 1.4, scales: prickle}
     bark: {type: plated, color: red-brown, inner: dark-brown, twig: purple, relief: coarse}
     account:
       look_for: Big beehive-shaped cones with prickles that turn inward, and bark that smells of vanilla or butterscotch.
@@ -596,6 +596,8 @@ species:
     synonyms: [Pinus scopulorum, Pinus brachyptera, Pinus washoensis]
     states: AZ CA CO ID MT ND NE NM NV OK OR SD TX UT WA WY
     frequency: common
+    caution:
+      poison: The needles, green or fallen, are poisonous to cattle and make cows lose their calves.
     plant: {form: oval, height_ft: [50, 220], spread: 0.34, bare_trunk: 0.38}
     leaf: {bundle: [3, 2], length_in: [4, 10], color: yellow-green, details: clustered}
     fruit: {color: [red-brown, brown], size_in: 4, ratio: 1.4, scales: prickle}

@@ -237,7 +237,7 @@ species:
       leaves: Alternate, evergreen and ½ to about 1½ in long, dark above and paler beneath, with tiny gland-tipped teeth.
       flowers: Blue to violet, fading paler, in short, rather loose clusters up to 2 in long from February to May.
       fruit: A sticky capsule about ⅕ in wide, often with a ridge on each of its three lobes.
-      bark: Gray-brown and fairly smooth.
+      bark: Fairly smooth and gray-brown on the trunk and larger limbs.
       twigs: Reddish, sometimes warty, and shaggy with short hair in the typical form.
       habitat: North-facing chaparral and wooded canyons of the coastal mountains, below about 4,500 ft.
     similar:

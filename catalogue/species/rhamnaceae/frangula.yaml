@@ -99,7 +99,7 @@ species:
     bark: {type: smooth, color: gray, inner: yellow, twig: red-brown}
     account:
       look_for: Oblong leaves ribbed like a washboard, gathered near twig tips that end in naked, rusty buds.
-      description: A small, thornless tree of northwestern woods, easily mistaken for a young alder. Generations of commercial bark stripping made large trunks uncommon, but stumps sprout readily. Seedlings often hold their leaves through a mild winter.
+      description: A small, thornless tree of northwestern woods, easily mistaken for a young alder. Generations of cutting made large trunks uncommon, but stumps sprout readily. Seedlings often hold their leaves through a mild winter.
       size: Usually 15 to 30 ft tall, up to 40 ft, and shrubby on dry sites.
       leaves: Alternate, though sometimes nearly paired, 2½ to 6 in long, with 10 to 15 pairs of sunken parallel veins and very fine teeth.
       flowers: Tiny greenish cups in stalked clusters among the leaves from April to June.

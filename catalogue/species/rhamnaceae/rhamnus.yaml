@@ -20,7 +20,7 @@ species:
     account:
       look_for: A knee-high, thornless wetland shrub with toothed, deeply veined leaves and black berries at their bases.
       description: This small native should not be confused with the tall, invasive European buckthorns. Its sparsely forked stems lean over and root, forming low patches. In the East it is a dependable sign of lime-rich groundwater, and often of rare orchids nearby.
-      size: Usually 1½ to 3 ft tall, seldom 5 ft.
+      size: Low for a buckthorn, at 1½ to 3 ft and seldom 5 ft.
       leaves: Alternate and 2 to 4½ in long, with small blunt teeth and 5 to 8 pairs of veins curving toward the tip. The upper surface looks slightly quilted.
       flowers: Yellowish green, ⅛ in wide and without petals, one to three together as the leaves expand in May or June.
       fruit: About ¼ in across with three stones, ripening in late summer on female plants.

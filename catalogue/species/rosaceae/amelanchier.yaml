@@ -24,7 +24,7 @@ species:
       fruit: Blue-purple, waxy and nearly ½ in across, with a small crown, ripe in midsummer.
       bark: Thin and gray, often with a reddish cast.
       twigs: Red-brown and soon hairless, with pointed, fringed buds.
-      habitat: Open woods, canyons, prairie draws and streambanks, from sea level to near timberline.
+      habitat: Open woods, canyons, prairie draws and stream banks, from sea level to near timberline.
     similar:
       Amelanchier utahensis: Leaves are smaller and grayer, and both they and the twigs stay finely hairy.
       Cercocarpus montanus: Leaves are wedge-based and deeply veined, and the fruit is a feathery tail.
@@ -34,7 +34,7 @@ species:
     other_names: [Common serviceberry, Shadbush, Juneberry, Sarvis]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC NE NH NJ NY OH OK PA RI SC TN TX VA VT WI WV
     frequency: common
-    plant: {habit: [tree, shrub], form: oval, height_ft: [15, 50], spread: 0.6}
+    plant: {habit: [tree, shrub], form: oval, height_ft: [15, 65], spread: 0.6}
     leaf: {length_in: [2, 4], outline: [ovate, obovate, elliptic], ratio: 1.75, margin: fine, tip: [acute, taper], base: heart, underside: [hairy, pale, green], autumn: orange}
     flower: {size_in: 1, count: 8, posture: hanging, details: bare-twig}
     fruit: {color: [wine, red, purple], size_in: 0.3, count: 5, posture: hanging, details: crown}
@@ -42,7 +42,7 @@ species:
     account:
       look_for: Smooth gray bark with dark, twisting vertical stripes, and finely toothed leaves with a heart-shaped base.
       description: A slender understory tree that shows as a puff of white on bare hillsides, ahead of the dogwoods. Its flowering coincides with the spring run of shad up eastern rivers, which gave it the name shadbush. For the rest of the year the bark is the best clue.
-      size: Usually 15 to 30 ft tall, sometimes 50 ft, with one or a few trunks up to 1 ft thick.
+      size: Usually 15 to 30 ft tall, rarely 65 ft, with one or a few trunks up to 1 ft thick.
       leaves: Alternate, oval, pointed and 2 to 4 in long. They emerge folded and silvery with down, keep a little hair beneath, and turn gold to rusty orange.
       flowers: White and about 1 in wide, with five narrow petals, in nodding, silky clusters from March to May.
       fruit: Reddish purple, rather dry and about ⅓ in wide, tipped with five bent-back sepals. Birds strip it in June.

@@ -11,18 +11,18 @@ species:
     other_names: [May hawthorn, Mayhaw, Apple haw]
     states: AL FL GA MS NC SC VA
     frequency: occasional
-    plant: {form: round, height_ft: [10, 30], spread: 0.85, thorns: sometimes}
+    plant: {form: round, height_ft: [10, 40], spread: 0.85, thorns: sometimes}
     leaf: {type: [simple, tip-lobed], length_in: [1, 2], outline: [obovate, oblanceolate, elliptic], ratio: 2.1, margin: [scalloped, fine, toothed], tip: [acute, round], veins: looping, stalk: 0.12, lobes: [3, 3], lobe_tip: [round, pointed], sinus: 0.15, color: dark, underside: [green, hairy], details: glossy}
     flower: {size_in: 0.9, cluster: umbel, count: 3, eye: pink, details: bare-twig}
-    fruit: {color: red, size_in: 0.4, cluster: umbel, count: 2}
+    fruit: {color: [red, yellow], size_in: 0.5, cluster: umbel, count: 2}
     bark: {color: gray, inner: red-brown}
     account:
       look_for: A hawthorn standing in shallow water, in flower by late winter and in red fruit by May.
       description: Mayhaws run months ahead of other hawthorns. This one rings the seasonal ponds of the southeastern coastal plain, where its fallen fruit floats and collects along the shore for raccoons, deer and wood ducks.
-      size: A round-topped tree or large shrub of 10 to 30 ft.
+      size: A round-topped tree or large shrub of 10 to 30 ft, now and then 40 ft.
       leaves: Glossy, 1 to 2 in long and wedge-based, with small blunt teeth beyond the middle. The underside is smooth except for tufts in the vein angles.
       flowers: White and nearly 1 in wide with pink anthers, two to four together on bare twigs in February and March.
-      fruit: Juicy, shiny red and about ⅜ in across.
+      fruit: Juicy, shiny and ⅓ to ¾ in across, red or now and then yellow.
       bark: Gray, flaking in thin scales over reddish brown.
       twigs: Bear scattered straight thorns about 1 in long, or almost none.
       habitat: Sinkhole ponds, wet flatwoods and river swamps that flood in winter.
@@ -124,7 +124,7 @@ species:
       fruit: Round and about ⅜ in across, passing through golden orange to deep red by September.
       bark: Gray-brown to dark reddish, in small scales.
       twigs: Set with many shiny, blackish, nearly straight thorns 1 to 2½ in long.
-      habitat: Rocky pastures, streambanks, coulees and the edges of aspen groves.
+      habitat: Rocky pastures, stream banks, coulees and the edges of aspen groves.
     similar:
       Crataegus succulenta: Leaves are less lobed, with deeply sunken veins and no glands on the stalk.
       Crataegus douglasii: Thorns are 1 in long or less, and the fruit is black.
@@ -149,7 +149,7 @@ species:
       fruit: Glossy scarlet and about ½ in long, topped by jagged sepals and holding four or five stones.
       bark: Grayish brown, separating into narrow, flaky plates.
       twigs: Shiny brown and somewhat zigzag, with stout thorns 1 to 2 in long and round red buds.
-      habitat: Abandoned farmland, hedgerows, streambanks and young woods, favoring limy soil.
+      habitat: Abandoned farmland, hedgerows, stream banks and young woods, favoring limy soil.
     similar:
       Crataegus mollis: Leaves and their stalks are densely downy, and the anthers are cream.
       Crataegus macrosperma: Smaller in leaf and flower, with hairless flower stalks and smooth-edged sepals.
@@ -198,7 +198,7 @@ species:
       fruit: About ⅜ in across, wine red in July and purple-black by August, soon withering on the stalk.
       bark: Gray-brown, smooth on young stems and rough and scaly on old ones.
       twigs: Polished red-brown, with straight or slightly bent thorns ½ to 1 in long.
-      habitat: Streambanks, meadow edges, canyon bottoms and rocky lakeshores, up to about 6,500 ft.
+      habitat: Stream banks, meadow edges, canyon bottoms and rocky lakeshores, up to about 6,500 ft.
     similar:
       Crataegus rivularis: Leaves are unlobed and twice as long as wide, and the thorns are thinner.
       Crataegus chrysocarpa: Fruit is red, and the thorns are up to 2½ in long.
@@ -245,7 +245,7 @@ species:
       size: From 10 to 25 ft tall, with trunks seldom more than 6 in thick.
       leaves: Alternate, slender-stalked and 1¼ to 3 in long, rounded or squared at the base. They unfold bronze, with short flat hairs on top, and become smooth and green.
       flowers: White and a little over ½ in wide, with only 5 to 10 red-purple anthers, on hairless stalks in late April or May.
-      fruit: Bright red and about ½ in long, with mellow flesh around three to five stones, dropping in September and October.
+      fruit: Bright red and about ½ in long, with soft flesh around three to five stones, dropping in September and October.
       bark: Pale gray-brown, lifting in narrow, loose strips.
       twigs: Hairless and chestnut brown, with stout, slightly curved thorns 1 to 2½ in long.
       habitat: Stony pastures, thickets, ridgetops and open woods, climbing to about 6,000 ft in the South.
@@ -347,7 +347,7 @@ species:
       fruit: Round, lacquer red and about ¼ in wide, coloring in October and staying bright for months.
       bark: Light gray-brown and thin, in narrow scales, sometimes bearing branched thorns.
       twigs: Fine, shiny brown and zigzag, with needle-sharp thorns 1 to 2 in long.
-      habitat: Low woods, streambanks, thickets and old fields.
+      habitat: Low woods, stream banks, thickets and old fields.
     similar:
       Acer rubrum: Leaves are opposite, and the twigs have no thorns.
       Crataegus marshallii: Smaller leaves are cut almost to the midrib, and the fruit is oblong.

@@ -81,7 +81,7 @@ species:
       fruit: Egg-shaped, about ½ in long and yellow to purplish red, on long stalks, with no sepals left at the tip.
       bark: Gray-brown, deeply cracked and scaly with age.
       twigs: Reddish, with many pointed, thorn-like spurs.
-      habitat: Swamps, estuary edges and streambanks west of the Cascades, below about 2,500 ft.
+      habitat: Swamps, estuary edges and stream banks west of the Cascades, below about 2,500 ft.
     similar:
       Crataegus douglasii: Has true thorns, leaves widest toward the tip, and black fruit.
       Prunus emarginata: Leaves are blunt and never lobed, and the bark is smooth and banded.

@@ -22,7 +22,7 @@ species:
       fruit: Like tiny plums under ½ in long, changing from peach to blue-black on red stalks.
       bark: Smooth and purplish gray-brown, with scattered pores.
       twigs: Slender, with orange dots and pith divided into small chambers.
-      habitat: Moist open woods, streambanks and canyons west of the Cascade and Sierra crests.
+      habitat: Moist open woods, stream banks and canyons west of the Cascade and Sierra crests.
     similar:
       Prunus emarginata: Leaves are finely toothed, and the cherries are bright red.
       Frangula purshiana: Broader leaves are ribbed with many straight, parallel veins.

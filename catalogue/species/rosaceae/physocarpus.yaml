@@ -18,7 +18,7 @@ species:
     bark: {color: cinnamon, inner: tan, twig: red-brown}
     account:
       look_for: Snowballs of small white flowers and maple-like leaves on tall stems with bark peeling in many layers.
-      description: A big, arching shrub of Pacific slope streambanks, where its fibrous roots hold the soil through winter floods. It commonly grows with red-osier dogwood and is much used in creek restoration.
+      description: A big, arching shrub of Pacific slope stream banks, where its fibrous roots hold the soil through winter floods. It commonly grows with red-osier dogwood and is much used in creek restoration.
       size: Generally 5 to 12 ft tall, reaching 15 ft.
       leaves: Alternate and 1½ to 3½ in long, with 3 or 5 pointed, doubly toothed lobes. They are shiny and deeply veined above, paler and finely hairy below.
       flowers: About ⅜ in wide with red-tipped stamens, packed in domes 2 to 3 in across from April to July.

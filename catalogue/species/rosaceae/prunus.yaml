@@ -52,7 +52,7 @@ species:
       fruit: A round plum about 1 in across, yellow turning red under a light wax, with a flattened stone, from July to September.
       bark: Smooth, reddish gray and cross-lined at first, later breaking into curling plates.
       twigs: Slender and red-brown, with no true end bud; many stubby branchlets finish in a point.
-      habitat: Fencerows, prairie ravines, streambanks, old fields and woodland edges.
+      habitat: Fencerows, prairie ravines, stream banks, old fields and woodland edges.
     similar:
       Prunus nigra: Broader leaves have blunt, gland-tipped teeth, and the flowers age to pink.
       Prunus mexicana: A single-trunked tree with leaves velvety beneath and purplish fruit.
@@ -181,7 +181,7 @@ species:
     bark: {type: smooth, color: gray, twig: light-gray}
     account:
       look_for: Bundles of tiny, narrow leaves on stiff gray branches, with fuzzy fruits like miniature almonds.
-      description: A tangled shrub of Mojave Desert washes, common among the boulders of Joshua Tree National Park. In spring it is often most easily picked out by the silken webs of tent caterpillars. Only female plants set fruit.
+      description: A tangled shrub of Mojave Desert washes, common among the boulders of Joshua Tree National Park. In spring it is often most easily picked out by the silken webs of tent caterpillars. The male bushes never bear fruit.
       size: From 3 to 8 ft tall and usually wider.
       leaves: About ¼ to ¾ in long, stalkless, untoothed and slightly broadened toward the tip, generally with a minute down.
       flowers: Off-white and just ¼ in wide, seated in the leaf tufts from March to May.
@@ -309,7 +309,7 @@ species:
     plant: {habit: tree, form: spreading, height_ft: [15, 35], spread: 0.95, thorns: sometimes}
     leaf: {length_in: [2, 4.5], outline: [ovate, elliptic, obovate], ratio: 1.75, margin: [double, fine, toothed], tip: [taper, acute], base: round, color: yellow-green, underside: hairy, autumn: yellow, details: drooping}
     flower: {size_in: 0.85, count: 3, details: bare-twig}
-    fruit: {color: [purple, wine, red], size_in: 1.1, details: bloom}
+    fruit: {color: [purple, wine, red, yellow], size_in: 1.1, details: bloom}
     bark: {type: scaly, color: dark-gray, twig: gray-brown, relief: coarse, details: curls}
     account:
       look_for: A solitary plum tree with dark, curling bark and drooping, wrinkled leaves that are velvety beneath.
@@ -346,7 +346,7 @@ species:
       fruit: Thinly waxy and ¾ to 1 in long, ripening from June to August.
       bark: Smooth and chestnut brown, graying and scaling with age.
       twigs: Glossy red-brown with pale dots, seldom armed.
-      habitat: Streambanks, rich floodplains, prairie edges and fencerows.
+      habitat: Stream banks, rich floodplains, prairie edges and fencerows.
     similar:
       Prunus angustifolia: Lower and spinier, with leaves mostly under 2½ in.
       Prunus hortulana: Grows as a lone tree with flat leaves, blooming after they appear.
@@ -534,7 +534,7 @@ species:
       fruit: Shiny and ⅓ in across, dark red in the East and nearly black in the West, in July and August. No sepals remain at the base.
       bark: Gray-brown and fairly smooth, with dot-like pores that do not stretch into bands.
       twigs: Rank-smelling where broken, with pointed buds whose brown scales are pale-edged.
-      habitat: Fencerows, streambanks, prairie draws, forest edges and mountain slopes, up to about 10,000 ft.
+      habitat: Fencerows, stream banks, prairie draws, forest edges and mountain slopes, up to about 10,000 ft.
     similar:
       Prunus serotina: Narrower, glossy leaves have blunt teeth and fuzz along the midrib beneath.
       Prunus emarginata: Leaves are small and blunt, and the flowers are in short, flat clusters.

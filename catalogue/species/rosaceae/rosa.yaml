@@ -111,7 +111,7 @@ species:
     synonyms: [Rosa humilis]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC NE NH NJ NY OH OK PA RI SC TN TX VA VT WI WV
     frequency: common
-    plant: {form: open, height_ft: [1, 4], spread: 1.3, density: sparse}
+    plant: {form: open, height_ft: [1, 5], spread: 1.3, density: sparse}
     leaf: {length_in: [2, 4], outline: [elliptic, ovate, lance], ratio: 2, margin: [toothed, coarse], base: wedge, leaflets: [3, 7], leaflet_in: 1.1, underside: [green, pale, hairy], autumn: red}
     flower: {size_in: 2.1}
     fruit: {size_in: 0.4, details: hairy}
@@ -119,7 +119,7 @@ species:
     account:
       look_for: A low, slender rose of dry ground, with a pair of straight, needle-like prickles below each leaf.
       description: The most widespread native rose in the East sends up scattered, little-branched stems from creeping roots and rarely makes a real bush. The invasive multiflora rose is far larger, with arching canes, hooked prickles and a comb-like fringe at the base of each leafstalk.
-      size: Mostly 1 to 3 ft tall, rarely 4 ft.
+      size: Mostly 1 to 3 ft tall, rarely 5 ft.
       leaves: Alternate and 2 to 4 in long, with 3 to 7 coarsely toothed, scarcely shiny leaflets and narrow wings at the foot of the stalk.
       flowers: Clear pink, about 2 in wide and usually solitary, from May to July.
       fruit: A round red hip about ⅜ in wide, sprinkled with gland-tipped hairs. The sepals drop as it ripens.
@@ -174,7 +174,7 @@ species:
       fruit: A purplish red globe about ¾ in across, topped all winter by long sepals.
       bark: Dark brown to blackish on old canes.
       twigs: Reddish, mostly smooth between the flattened, nearly straight prickles.
-      habitat: Coastal bluffs, meadows, streambanks and forest openings, up to about 10,000 ft in the Rockies.
+      habitat: Coastal bluffs, meadows, stream banks and forest openings, up to about 10,000 ft in the Rockies.
     similar:
       Rosa woodsii: Flowers and hips are smaller and come several to a cluster.
       Rosa gymnocarpa: Finely bristly, with 1 in flowers and small hips lacking sepals.
@@ -247,7 +247,7 @@ species:
       fruit: Smooth, shiny and roughly ⅜ in across, with narrow sepals that stay attached.
       bark: Red-brown, weathering gray low down.
       twigs: Armed with straight or slightly curved prickles, and often bristly on new suckers.
-      habitat: Streambanks, prairie draws, desert springs and open forest, up to about 11,000 ft.
+      habitat: Stream banks, prairie draws, desert springs and open forest, up to about 11,000 ft.
     similar:
       Rosa nutkana: Flowers are usually solitary and 2 to 3 in wide, and the hips are much larger.
       Rosa acicularis: Stems are evenly bristly throughout, and the hips are elongated.

@@ -227,7 +227,7 @@ species:
       fruit: A matte scarlet dome of many tiny beads, over ½ in across, that collapses soon after ripening in late summer.
       bark: Gray-brown, shedding in thin lengthwise flakes.
       twigs: Green, slightly zigzag and tacky with short glandular hairs.
-      habitat: Moist forest openings, streambanks and road edges, from sea level to about 10,000 ft.
+      habitat: Moist forest openings, stream banks and road edges, from sea level to about 10,000 ft.
     similar:
       Oplopanax horridus: Even larger leaves and the stems are covered with vicious spines.
       Rubus odoratus: Flowers are rose-purple, on stalks with long red hairs.
@@ -251,7 +251,7 @@ species:
       fruit: A shiny raspberry about ¾ in long, golden orange on some bushes and ruby red on others, from May to July.
       bark: Orange-brown, coming away in thin shreds.
       twigs: Set with short, weak prickles that are often lost with age.
-      habitat: Streambanks, swampy woods, ravines and clearings, mostly west of the Cascade crest.
+      habitat: Stream banks, swampy woods, ravines and clearings, mostly west of the Cascade crest.
     similar:
       Rubus parviflorus: Leaves are undivided and maple-like, and the flowers are white.
       Rubus leucodermis: Canes and leaf undersides are white, and the prickles are hooked.

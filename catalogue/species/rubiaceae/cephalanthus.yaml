@@ -21,7 +21,7 @@ species:
       fruit: A hard, rough ball about ¾ in across, reddish and then brown, that crumbles into wedge-shaped nutlets in winter.
       bark: Gray-brown, becoming ridged and flaky on old stems.
       twigs: Reddish brown with long pale pores, the buds sunk almost out of sight.
-      habitat: Pond margins, swamps, sloughs, marshes and river banks.
+      habitat: Pond margins, swamps, sloughs, marshes and riverbanks.
     similar:
       Cornus amomum: Has flat flower clusters, blue berries and leaves that are never in threes.
       Viburnum nudum: Has long, rusty end buds and clusters of pink to blue berries.

@@ -52,7 +52,7 @@ species:
       fruit: A flat, veiny disk ¾ to 1 in across, drying tan and rattling on the twigs into winter.
       bark: Gray-brown and fairly smooth, with warty pores.
       twigs: Brown, with tiny silky buds sunk in horseshoe-shaped leaf scars.
-      habitat: Limestone bluffs, glades, river banks, Great Lakes dunes and western canyons.
+      habitat: Limestone bluffs, glades, riverbanks, Great Lakes dunes and western canyons.
     similar:
       Toxicodendron radicans: Poison ivy has a long stalk on the middle leaflet, and berries instead of wafers.
       Staphylea trifolia: Leaves are opposite and finely toothed, and the fruit is a papery bladder.

@@ -33,7 +33,7 @@ species:
     states: AL AR FL GA LA MS NC OK SC TX VA
     frequency: occasional
     plant: {habit: [tree, shrub], form: round, height_ft: [12, 45], spread: 0.9, thorns: always}
-    leaf: {length_in: [5, 12], leaflets: [7, 19], leaflet_in: 2, outline: [lance, ovate], ratio: 2.5, margin: [scalloped, toothed], tip: [taper, acute], base: oblique, color: green, underside: [green, pale], autumn: yellow, details: [glossy, spiny-stalk]}
+    leaf: {length_in: [5, 12], leaflets: [7, 19], leaflet_in: 2, outline: [lance, ovate], ratio: 2.5, margin: [scalloped, toothed], tip: [taper, acute], base: oblique, color: green, underside: [green, pale], autumn: yellow, details: [glossy, spiny-stalk], persistence: [deciduous, evergreen]}
     flower: {type: star, size_in: 0.2, cluster: panicle, petals: 5}
     fruit: {color: [brown, red-brown, green], size_in: 0.22, cluster: panicle}
     bark: {type: warty, color: light-gray, twig: gray-brown, relief: coarse, details: thorns}
@@ -82,7 +82,7 @@ species:
     states: AR OK TX
     frequency: occasional
     plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 15], spread: 1, thorns: always}
-    leaf: {type: [pinnate, trifoliate], length_in: [1.5, 4.5], leaflets: [3, 7], leaflet_in: 1, outline: [elliptic, ovate, oblong], ratio: 1.8, margin: [scalloped, wavy], tip: [round, acute], base: wedge, color: dark, underside: green, details: [glossy, spiny-stalk, red-stalk]}
+    leaf: {type: [pinnate, trifoliate], length_in: [1.5, 4.5], leaflets: [3, 7], leaflet_in: 1, outline: [elliptic, ovate, oblong], ratio: 1.8, margin: [scalloped, wavy], tip: [round, acute], base: wedge, color: dark, underside: green, details: [glossy, spiny-stalk, red-stalk], persistence: [deciduous, evergreen]}
     fruit: {color: [red-brown, red, green], size_in: 0.22, cluster: panicle}
     bark: {type: smooth, color: gray, twig: gray-brown, details: thorns}
     account:

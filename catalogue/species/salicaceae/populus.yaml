@@ -159,7 +159,7 @@ species:
     other_names: [Trembling aspen, Aspen, Popple, Quakie]
     states: AZ CA CO CT DE IA ID IL IN KY MA MD ME MI MN MO MT NC ND NE NH NJ NM NV NY OH OR PA RI SD TX UT VA VT WA WI WV WY
     frequency: common
-    plant: {habit: tree, form: columnar, height_ft: [20, 80], spread: 0.38, bare_trunk: 0.45}
+    plant: {habit: tree, form: columnar, height_ft: [20, 115], spread: 0.38, bare_trunk: 0.45}
     leaf: {length_in: [1, 3], outline: [round, ovate, heart], ratio: 1.05, margin: [fine, scalloped], tip: [acute, taper], base: round, stalk: 0.9, color: green, underside: [pale, green]}
     flower: {color: [gray, red, yellow-green], size_in: 2}
     fruit: {size_in: 3.5}
@@ -167,7 +167,7 @@ species:
     account:
       look_for: Small round leaves that shiver in the least breeze, on smooth white trunks marked with black scars.
       description: The most widely distributed tree in North America. A grove is usually one plant, its trunks rising from shared roots, so that each patch on a mountainside turns gold on its own schedule. One such clone in Utah covers more than 100 acres. It sprouts thickly after fire and is a favorite of beaver and elk.
-      size: Usually 20 to 60 ft tall, sometimes 80 ft, with a trunk up to 2 ft thick.
+      size: Usually 20 to 60 ft tall, exceptionally 115 ft, with a trunk up to 2 or 3 ft thick.
       leaves: Alternate, 1 to 3 in long and as wide, with a short point and many small, rounded teeth. The long stalk is flattened at right angles to the blade, which makes it tremble.
       flowers: Furry gray catkins 1 to 3 in long, from March to May, well before the leaves.
       fruit: Narrow green capsules on strings up to 4 in long, shedding tiny cottony seeds in late spring.

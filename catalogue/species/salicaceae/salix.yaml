@@ -136,7 +136,7 @@ species:
     other_names: [Hoary willow, Sage willow]
     states: CO CT IA ID IL IN MA ME MI MN MT ND NJ NY OH PA SD VT WA WI WY
     frequency: scarce
-    plant: {habit: shrub, form: open, height_ft: [1, 5], spread: 1, density: sparse}
+    plant: {habit: shrub, form: open, height_ft: [1, 6], spread: 1, density: sparse}
     leaf: {length_in: [1.5, 4], outline: [oblong, linear, lance, oblanceolate], ratio: 5.5, margin: [entire, wavy], tip: acute, stalk: 0.08, color: gray-green, underside: white-felt, details: rolled}
     flower: {color: [red, yellow, gray], size_in: 0.9}
     fruit: {size_in: 1.6, details: hairy}
@@ -144,7 +144,7 @@ species:
     account:
       look_for: A small, frosty-looking fen shrub with narrow leaves rolled at the edges and thickly white-felted beneath.
       description: One of the few willows that can be named at a glance, standing out pale among green sedges. It grows almost only where cold, lime-rich groundwater seeps through peat, and botanists take it as a sign that orchids and other uncommon plants are near. It is rare along the southern edge of its range.
-      size: Usually 1 to 3 ft tall, seldom 5 ft, with few branches.
+      size: Usually 1 to 3 ft tall, seldom 6 ft, with few branches.
       leaves: Alternate, firm, untoothed and 1½ to 4 in long. The upper side is dull, with sunken veins and wisps of cobwebby wool.
       flowers: Catkins about 1 in long, opening with the leaves from April to June, the male with reddish purple anthers.
       fruit: White-woolly capsules tipped with red styles, in spikes 1 to 2 in long.
@@ -390,7 +390,7 @@ species:
     synonyms: [Salix nigra var. vallicola]
     states: AZ CA CO NM NV TX UT
     frequency: common
-    plant: {habit: [tree, shrub], form: spreading, height_ft: [20, 70], spread: 0.9, details: crooked}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [20, 100], spread: 0.9, details: crooked}
     leaf: {length_in: [2.5, 5], outline: [lance, linear], ratio: 7.5, margin: fine, tip: taper, stalk: 0.06, color: light, underside: green}
     flower: {size_in: 2.2}
     fruit: {size_in: 2.3}
@@ -398,7 +398,7 @@ species:
     account:
       look_for: A rough-barked desert river tree with pale yellowish twigs and narrow leaves of the same green on both sides.
       description: The largest willow of the Southwest and the western counterpart of black willow. It grows with Fremont cottonwood but stands closer to the water, and survives months of flooding at the edges of reservoirs. Yellow-billed cuckoos and endangered southwestern willow flycatchers nest in its groves.
-      size: Usually 20 to 45 ft tall, occasionally 70 ft, with a trunk up to 3 ft thick.
+      size: Usually 20 to 45 ft tall, exceptionally near 100 ft, with a trunk up to 3 ft thick.
       leaves: Alternate, 2½ to 5 in long and about ½ in wide, finely toothed and often slightly curved toward the long tip.
       flowers: Yellow catkins 1½ to 3 in long on leafy shoots, from March to May.
       fruit: Small capsules, smooth or downy, that release clouds of cotton in late spring.
@@ -468,7 +468,7 @@ species:
     synonyms: [Salix exigua subsp. interior, Salix longifolia]
     states: AR CO CT DC DE IA IL IN KS KY LA MA MD ME MI MN MO MS MT ND NE NH NJ NY OH OK PA SD TN TX VA VT WI WV WY
     frequency: common
-    plant: {habit: [shrub, tree], form: thicket, height_ft: [5, 25], spread: 1.1, stems: 14}
+    plant: {habit: [shrub, tree], form: thicket, height_ft: [5, 30], spread: 1.1, stems: 14}
     leaf: {length_in: [2, 6], outline: [linear, lance], ratio: 12, margin: [fine, toothed], tip: [acute, taper], veins: faint, stalk: 0.03, color: yellow-green, underside: [green, hairy]}
     flower: {size_in: 1.6}
     fruit: {size_in: 2.2}
@@ -476,7 +476,7 @@ species:
     account:
       look_for: Ribbon-narrow green leaves with tiny, widely spaced teeth, on a dense stand of thin stems by a river.
       description: The first woody plant to claim a new sandbar, spreading from its roots into colonies of hundreds of stems. They bend flat under floods and ice and then spring back, trapping silt until cottonwoods can move in and shade them out. It is often treated as the eastern race of coyote willow.
-      size: Usually 5 to 15 ft tall, occasionally 25 ft.
+      size: Usually 5 to 15 ft tall, occasionally 30 ft.
       leaves: Alternate, 2 to 6 in long and under ½ in wide, with parallel sides and hardly any stalk. Young leaves and regrowth may be silvery with silk.
       flowers: Yellowish catkins 1 to 2½ in long on leafy shoots in May and June, with stragglers through summer.
       fruit: Slim, tapering capsules about ⅓ in long, loosely set along the catkin.
@@ -701,7 +701,7 @@ species:
     account:
       look_for: A knee-high, entirely hairless willow on a bog mat, with small, blunt, smooth-edged blue-green leaves.
       description: This sparse little shrub looks more like a member of the heath family than a willow until its catkins show. Its stems creep through the moss, rooting as they go, and send up a few thin shoots among the sedges. It disappears when peatlands are drained or shaded over.
-      size: Usually 1 to 3 ft tall, rarely 5 ft.
+      size: A low willow of 1 to 3 ft, rarely reaching 5 ft.
       leaves: Alternate, slightly leathery and ¾ to 2½ in long, with a fine net of veins, narrowly rolled edges and a waxy white underside.
       flowers: Loose catkins ½ to 1 in long at the ends of leafy shoots, in May and June.
       fruit: Smooth capsules, often red or purplish before they turn tan, each on a distinct stalk.
@@ -782,7 +782,7 @@ species:
       leaves: Alternate, hairless and about 1¼ to 4 in long, with small, blunt teeth. By summer they are firm and dark, with a fine net of veins on the whitish underside.
       flowers: Catkins 1 to 2 in long with tawny scales, on short leafy shoots in May and early June.
       fruit: Smooth, long-stalked capsules, often tinged orange or purple, in loose spikes up to 3½ in long.
-      bark: Thin, gray and smooth.
+      bark: Smooth, thin and gray on the older stems.
       twigs: Glossy and bright red in winter, as are the buds.
       habitat: Margins of bogs, spruce and tamarack swamps, wet ditches and damp mountain thickets.
     similar:
@@ -829,7 +829,7 @@ species:
     account:
       look_for: Narrow, finely toothed dark leaves whose undersides shimmer like silk when tilted in the light.
       description: The common shrub willow of Appalachian creeks and seeps, found from New England to the Ozarks and usually near moving water. Its branches are tough along their length yet snap off at the base, then float away and root. It is often planted as live stakes to mend eroding banks.
-      size: Usually 5 to 10 ft tall, sometimes 13 ft.
+      size: Clumps are 5 to 10 ft tall, sometimes 13 ft.
       leaves: Alternate, 2 to 4½ in long, tapered at both ends and toothed along the whole edge. Short, straight silver hairs lie flat beneath, all pointing one way.
       flowers: Small, dark-scaled catkins about 1 in long, just before the leaves from March to May.
       fruit: Short, blunt, silvery capsules in tight spikes up to 1½ in long.

@@ -265,6 +265,8 @@ species:
     synonyms: [Acer dasycarpum]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NE NH NJ NY OH OK PA RI SC SD TN TX VA VT WI WV
     frequency: common
+    caution:
+      poison: Leaves that wilt on fallen limbs may poison horses.
     plant: {habit: tree, form: vase, height_ft: [50, 100], spread: 0.8, bare_trunk: 0.18, details: [drooping, massive]}
     leaf: {length_in: [3, 7], ratio: 1.05, margin: [coarse, double, toothed], base: flat, stalk: 0.75, lobes: [5, 5], sinus: 0.72, color: light, underside: [pale, white-felt], autumn: yellow}
     flower: {color: [red, yellow-green, yellow], type: brush, size_in: 0.5, cluster: axil, details: bare-twig}
@@ -289,6 +291,8 @@ species:
     other_names: [Hard maple, Rock maple]
     states: AL AR CT DC DE GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NH NJ NY OH OK PA RI SC SD TN VA VT WI WV
     frequency: common
+    caution:
+      poison: Horses have been poisoned by the wilted leaves.
     plant: {habit: tree, form: oval, height_ft: [60, 115], spread: 0.7, density: dense}
     leaf: {length_in: [3, 6], ratio: 0.97, margin: [coarse, entire], stalk: 0.7, lobes: [5, 5], sinus: 0.45, color: green, underside: [green, pale], autumn: orange}
     flower: {color: [yellow-green, yellow, green]}

@@ -49,7 +49,7 @@ species:
       leaves: Alternate, smooth and a little rubbery, 2 to 5 in long, paler beneath and crowded toward the shoot tips.
       flowers: Nodding, greenish yellow cups under ½ in wide, easily missed beneath the foliage in May and June.
       fruit: A ring of 10 to 13 pointed pods, under 1 in across, drying from green to brown.
-      bark: Smooth and grayish brown.
+      bark: The main stems are grayish brown and smooth.
       twigs: Green and hairless in their first year.
       habitat: Wet hammocks and bay swamps beside spring-fed streams.
     similar:

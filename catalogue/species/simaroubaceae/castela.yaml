@@ -44,7 +44,7 @@ species:
       leaves: Alternate or bunched, stiff and ¼ to 1 in long, with the edges rolled under.
       flowers: Salmon pink to red, four-petaled and under ¼ in long, scattered along the twigs from March to May.
       fruit: Glossy and about ⅓ in long, one to four from each flower, in summer.
-      bark: Smooth and light gray.
+      bark: Light gray and smooth on the rigid main stems.
       twigs: Grayish white and rigid, with side thorns as well as sharp ends.
       habitat: Gravelly hills, clay bluffs and mesquite scrub, north to the edge of the Edwards Plateau.
     similar:

@@ -84,7 +84,7 @@ species:
     plant: {form: thicket, height_ft: [3, 8], spread: 1.3}
     leaf: {length_in: [0.5, 2], outline: [oblanceolate, elliptic, obovate], ratio: 3.3, tip: [round, acute], color: blue-green, underside: pale, details: clustered}
     flower: {color: [yellow-green, cream, green, lavender], type: funnel, size_in: 0.8, petals: 5, cluster: axil, posture: hanging, details: long-stamens}
-    fruit: {size_in: 0.38, ratio: 1.05, details: [calyx, bloom]}
+    fruit: {size_in: 0.38, ratio: 1.05, details: [calyx, bloom], color: [red, orange, purple, green]}
     bark: {color: red-brown, twig: tan}
     account:
       look_for: Tufts of waxy, pale blue-green leaves on dark, thorny branches, with hanging greenish trumpets.

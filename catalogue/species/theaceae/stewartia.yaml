@@ -42,7 +42,7 @@ species:
       look_for: Frilled white camellia flowers in midsummer, on a small streamside tree whose leafstalks wrap around the buds.
       description: An elusive understory tree of the southern Appalachians and Cumberland Plateau, with a few outposts to the east. It favors gaps among rhododendrons in river gorges, where fallen blossoms on the path may be the first sign of it.
       size: About 10 to 15 ft tall, now and then over 20 ft.
-      leaves: Alternate, broadly oval and 2½ to 6 in long, with a rounded base, tiny fringed teeth and sparse hair below. They turn orange and scarlet.
+      leaves: Alternate, broadly oval and 2½ to 6 in long, with a rounded base, tiny fringed teeth and sparse hair below. Fall brings out orange and scarlet.
       flowers: Roughly 3 in wide, with 5 or 6 ragged-edged petals and white, yellow or sometimes purple stamens, in June and July.
       fruit: A hairy, beaked, five-angled capsule ¾ in long, with flat, narrowly winged seeds.
       bark: Gray-brown, in fine, shallow ridges.

@@ -85,7 +85,7 @@ species:
     synonyms: [Ulmus fulva]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NE NH NJ NY OH OK PA RI SC SD TN TX VA VT WI WV
     frequency: common
-    plant: {form: vase, height_ft: [40, 85], spread: 0.7, bare_trunk: 0.38}
+    plant: {form: vase, height_ft: [40, 100], spread: 0.7, bare_trunk: 0.38}
     leaf: {length_in: [4, 7], outline: [obovate, ovate, oblong], ratio: 1.85, margin: [double, coarse], tip: taper, underside: hairy}
     flower: {color: [red-brown, red, green]}
     fruit: {size_in: 0.65, ratio: 1.1, cluster: head, count: 6}
@@ -93,7 +93,7 @@ species:
     account:
       look_for: Big, lopsided leaves as harsh as coarse sandpaper, and dark buds tipped with rusty hair.
       description: A coarser, stiffer tree than American elm, with a longer trunk and branches that ascend without weeping at the ends. It is named for its slick, gummy inner bark; lumbermen call it red elm for the heartwood. It is usually scattered singly through the woods, and suffers from Dutch elm disease.
-      size: Typically 40 to 65 ft tall, sometimes 85 ft, with a trunk 1 to 2½ ft thick.
+      size: Typically 40 to 65 ft tall, rarely 100 ft, with a trunk 1 to 2½ ft thick.
       leaves: Alternate, 4 to 7 in long and double-toothed, narrowing abruptly to a long tip and often creased along the midrib. They are hairy beneath, and several side veins fork before reaching the edge.
       flowers: Dense, nearly stalkless reddish balls on bare twigs from February to April.
       fruit: A nearly round wafer ½ to ¾ in across, with a hairless rim and a patch of down over the seed.

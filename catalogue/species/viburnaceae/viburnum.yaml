@@ -115,7 +115,7 @@ species:
       look_for: Paired oval leaves with 3 to 5 main veins from the base and big blunt teeth around the outer half.
       description: A loosely branched shrub of oak country west of the Cascades, most often seen in the Willamette Valley and the Columbia River Gorge. It is rare and scattered in northern California. It commonly grows intermixed with poison oak, so look before reaching in.
       size: Usually 3 to 8 ft tall, sometimes 12 ft, spreading slowly by suckers.
-      leaves: Opposite, firm and 1 to 3 in long, dark above and paler beneath, with hairy veins and stalks. They redden in fall.
+      leaves: Opposite, firm and 1 to 3 in long, dark above and paler beneath, with hairy veins and stalks. Their fall color is red.
       flowers: White and about ⅓ in wide, with long stamens, in stalked clusters 1 to 2 in across in May and June.
       fruit: Oval and nearly ½ in long, turning red and then shiny black, with a grooved stone.
       bark: Gray-brown and fairly smooth.
@@ -159,7 +159,7 @@ species:
     frequency: common
     plant: {habit: [shrub, tree], form: upright, height_ft: [10, 30], spread: 0.7, stems: 4}
     leaf: {length_in: [2, 4], outline: [ovate, elliptic], ratio: 1.9, margin: fine, tip: [taper, acute], base: round, veins: looping, stalk: 0.24, color: green, underside: green, autumn: wine, details: [glossy, winged-stalk]}
-    fruit: {color: [blue, black, red], size_in: 0.5, ratio: 1.35, count: 12, posture: hanging, stalk_color: red, details: bloom}
+    fruit: {color: [blue, black, red, yellow], size_in: 0.5, ratio: 1.35, count: 12, posture: hanging, stalk_color: red, details: bloom}
     bark: {type: scaly, color: dark-gray, twig: gray-brown}
     account:
       look_for: Paired, long-tipped leaves on stalks with ruffled edges, and long gray buds shaped like a crane's head and bill.

@@ -33,5 +33,10 @@ export function leafShapes(leaf: LeafTraits): LeafShape[] {
   const unlobed = leaf.margin.map((margin) =>
     margin === 'entire' || margin === 'wavy' ? 'simple_entire' : 'simple_toothed',
   );
-  return [...new Set(leaf.type.flatMap((type) => (type === 'simple' ? unlobed : SHAPES[type])))];
+  // A heath whose leaves lie flat is drawn as a heath, but is seen first as scaly.
+  const types =
+    leaf.type.includes('heath') && leaf.type.includes('scale')
+      ? (['scale', ...leaf.type] as const)
+      : leaf.type;
+  return [...new Set(types.flatMap((type) => (type === 'simple' ? unlobed : SHAPES[type])))];
 }

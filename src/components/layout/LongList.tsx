@@ -1,36 +1,51 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
-import { Keyboard } from 'react-native';
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
+import { useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { Platform, View } from 'react-native';
 import { useColumn } from './measures';
 
-export interface LongListProps<Row> extends FlashListProps<Row> {
-  ref?: Ref<FlashListRef<Row> | null>;
+export interface LongListProps<Row> extends Omit<
+  LegendListProps<Row>,
+  'data' | 'renderItem' | 'children'
+> {
+  data: Row[];
+  renderItem: (info: { item: Row; index: number }) => ReactNode;
+  listRef?: RefObject<LegendListRef | null>;
   /** The list returns to its top when this changes. */
   subject?: string;
   /** The space at each side, where not that of the reading column. */
   margin?: number;
 }
 
-// Holding a row in place would keep a newly added first row out of sight.
-const FREE_POSITION = { disabled: true };
+// By index, so that new data changes the rows on screen in place.
+const byIndex = (_: unknown, index: number) => String(index);
 
-/** A virtualized list. */
-export function LongList<Row>({ ref, subject, margin, ...rest }: LongListProps<Row>) {
-  const list = useRef<FlashListRef<Row>>(null);
+const KEYBOARD_MANNERS = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
+});
+
+/** A virtualized list. Legend List lands a far jump among rows of uneven height; FlashList does not. */
+export function LongList<Row>({ listRef, subject, margin, testID, ...rest }: LongListProps<Row>) {
+  const ownRef = useRef<LegendListRef>(null);
+  const list = listRef ?? ownRef;
   const column = useColumn();
-  useImperativeHandle<FlashListRef<Row> | null, FlashListRef<Row> | null>(ref, () => list.current);
   useLayoutEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [subject]);
+    if (list.current?.getState().scroll)
+      void list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [list, subject]);
 
   return (
-    <FlashList
-      ref={list}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-      maintainVisibleContentPosition={FREE_POSITION}
-      contentContainerStyle={{ paddingHorizontal: margin ?? column.margin, paddingBottom: 8 }}
-      {...rest}
-    />
+    <View testID={testID} className="flex-1">
+      <LegendList
+        ref={list}
+        recycleItems
+        keyExtractor={byIndex}
+        // A row is otherwise drawn again only when its own item changes.
+        extraData={rest.renderItem}
+        {...KEYBOARD_MANNERS}
+        style={{ flex: 1 }}
+        contentContainerStyle={{ paddingHorizontal: margin ?? column.margin, paddingBottom: 8 }}
+        {...rest}
+      />
+    </View>
   );
 }

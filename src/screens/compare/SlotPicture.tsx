@@ -11,6 +11,8 @@ import { removeFromCompare } from '~/stores/compare';
 import type { Slot } from './use-slots';
 
 const HOLD_MS = 500;
+/** A little taller than wide, so that a square drawing clears its label. */
+const SHAPE = 0.88;
 
 interface Props {
   slot: Slot;
@@ -39,9 +41,14 @@ export function SlotPicture({ slot: { speciesId, picture, loading }, number, onO
           accessibilityActions={[{ name: 'remove', label: t('compare.remove') }]}
           onAccessibilityAction={remove}
           onPress={onOpen}
-          className="aspect-square items-center justify-center bg-paper"
+          className="items-center justify-center bg-paper"
+          style={{ aspectRatio: SHAPE }}
         >
-          {picture && <Picture file={picture.file} fit={noPhoto ? 'contain' : 'cover'} />}
+          {picture && (
+            <View className={`absolute inset-x-0 bottom-0 ${noPhoto ? 'top-7' : 'top-0'}`}>
+              <Picture file={picture.file} fit={noPhoto ? 'contain' : 'cover'} />
+            </View>
+          )}
           {noPhoto && !picture && <Icon name="image-outline" tone="on-paper" size={40} />}
           {noPhoto && (
             <Badge

@@ -35,7 +35,8 @@ export function GuideScreen() {
           onChoose={setGuideView}
         />
       </View>
-      <GuideList rows={rows} />
+      {/* Each view has rows of its own heights, which one list would carry over. */}
+      <GuideList key={view} rows={rows} />
     </Screen>
   );
 }

@@ -1,0 +1,71 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { difference, pick } from 'es-toolkit';
+import { globSync } from 'tinyglobby';
+import { drawingFile, type PlantPart } from '~/lib/pictures';
+import { DRAWERS } from '../drawings';
+import type { Subject } from '../drawings/canvas';
+import type { SpeciesRecord } from './record';
+import type { DrawingRow } from './tables';
+
+interface Manifest {
+  fingerprint: string;
+  files: string[];
+  rows: DrawingRow[];
+}
+
+/** Changes whenever a trait, the drawing code or a library does. */
+function fingerprintOf(subjects: Subject[]): string {
+  const code = globSync(['../drawings/**/*.ts', '../../package-lock.json'], {
+    cwd: __dirname,
+    absolute: true,
+  });
+  const hash = createHash('sha256').update(JSON.stringify(subjects));
+  for (const file of code.sort()) hash.update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+function drawAll(subjects: Subject[]) {
+  const svgs = new Map<string, string>();
+  const rows: DrawingRow[] = [];
+  for (const subject of subjects) {
+    for (const [part, draw] of Object.entries(DRAWERS)) {
+      const drawing = draw(subject);
+      if (!drawing) continue;
+      const type = part as PlantPart;
+      const file = drawingFile(subject.id, type);
+      svgs.set(file, drawing.svg);
+      rows.push({ species_id: subject.id, type, file, caption: drawing.caption });
+    }
+  }
+  return { svgs, rows };
+}
+
+/** Brings the SVG files under `assetsDir` up to date, and lists the species' drawings. */
+export function writeDrawings(assetsDir: string, species: SpeciesRecord[]): DrawingRow[] {
+  const subjects = species.map((record) =>
+    pick(record, ['id', 'plant', 'leaf', 'flower', 'fruit', 'bark']),
+  );
+  const fingerprint = fingerprintOf(subjects);
+  const present = globSync('drawings/**/*.svg', { cwd: assetsDir });
+  const manifestFile = path.join(assetsDir, 'drawings', 'manifest.json');
+
+  if (existsSync(manifestFile)) {
+    const last: Manifest = JSON.parse(readFileSync(manifestFile, 'utf8'));
+    if (last.fingerprint === fingerprint && difference(last.files, present).length === 0)
+      return last.rows;
+    rmSync(manifestFile);
+  }
+
+  const { svgs, rows } = drawAll(subjects);
+  const files = [...svgs.keys()];
+  for (const stale of difference(present, files)) rmSync(path.join(assetsDir, stale));
+  for (const [file, svg] of svgs) {
+    const target = path.join(assetsDir, file);
+    mkdirSync(path.dirname(target), { recursive: true });
+    writeFileSync(target, svg);
+  }
+  writeFileSync(manifestFile, JSON.stringify({ fingerprint, files, rows } satisfies Manifest));
+  return rows;
+}

@@ -48,6 +48,7 @@ export const en = {
       'The file that holds your sightings and notes is damaged. Wingseed has left it untouched, so that it can be recovered: do not uninstall the app. The guide still works.',
     newer:
       'Your records were saved by a newer Wingseed, and are untouched. Update the app to open them.',
+    catalogueDamaged: 'The species data is damaged. Your own records are untouched.',
     diskFull: 'The phone is out of storage. Free some space and try again.',
     listNameTaken: 'Another list already has that name.',
     sightingGone: 'That sighting has been deleted.',

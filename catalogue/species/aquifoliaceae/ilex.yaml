@@ -9,7 +9,7 @@ species:
     name: Carolina holly
     other_names: [Sand holly]
     synonyms: [Ilex buswellii]
-    states: AL AR FL GA KY LA MS NC OK SC TN TX VA
+    states: AL AR FL GA LA MS NC OK SC TN TX
     frequency: occasional
     caution:
       poison: As in other hollies, the red fruit can cause vomiting if swallowed.
@@ -217,7 +217,7 @@ species:
     name: Georgia holly
     other_names: [Chapman's holly]
     synonyms: [Ilex decidua var. longipes]
-    states: AL AR FL GA LA MS NC SC TN TX VA
+    states: AL AR FL GA LA MS NC SC TN TX
     frequency: scarce
     caution:
       poison: The long-stalked berries can cause vomiting.

@@ -3,7 +3,7 @@ species:
     latin: Aralia spinosa
     name: Devil's walkingstick
     other_names: [Hercules' club, Angelica tree, Prickly elder]
-    states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC NJ NY OH OK PA SC TN TX VA WV
+    states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC NJ OH OK PA SC TN TX VA WV
     frequency: common
     caution:
       touch: Sap from the bark and roots can irritate the skin.

@@ -83,6 +83,7 @@ species:
     other_names: [New Mexican alder]
     states: AZ NM
     frequency: occasional
+    rare: true
     plant: {habit: tree, form: oval, height_ft: [30, 80], spread: 0.55}
     leaf: {length_in: [2, 3.5], outline: [elliptic, ovate, lance], ratio: 1.8, margin: [double, toothed], tip: acute, base: wedge, stalk: 0.22, color: dark, underside: [green, hairy]}
     flower: {color: [yellow-green, yellow], size_in: 3}

@@ -106,7 +106,7 @@ species:
     latin: Betula nigra
     name: River birch
     other_names: [Red birch, Water birch]
-    states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD MN MO MS NC NH NJ NY OH OK PA SC TN TX VA VT WI WV
+    states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD MN MO MS NC NH NJ NY OH OK PA SC TN TX VA WI WV
     frequency: common
     plant: {habit: tree, form: oval, height_ft: [40, 80], spread: 0.7, stems: 3, details: drooping}
     leaf: {length_in: [1.5, 3.5], outline: [diamond, ovate, triangle], ratio: 1.4, margin: [double, coarse], tip: acute, base: wedge, stalk: 0.2, color: green, underside: [pale, hairy]}
@@ -181,7 +181,7 @@ species:
     latin: Betula populifolia
     name: Gray birch
     other_names: [Old-field birch, Wire birch, Poplar birch]
-    states: CT DE IL IN MA MD ME NC NH NJ NY OH PA RI VA VT WV
+    states: CT DE IL IN MA MD ME NH NJ NY OH PA RI VA VT WV
     frequency: common
     plant: {habit: [tree, shrub], form: columnar, height_ft: [20, 40], spread: 0.5, stems: 3, density: sparse}
     leaf: {length_in: [2, 3.5], outline: triangle, ratio: 1.45, margin: [double, coarse], tip: taper, base: flat, stalk: 0.35, color: green, underside: green, details: glossy}
@@ -206,7 +206,7 @@ species:
     name: Bog birch
     other_names: [Swamp birch, Dwarf birch, Low birch]
     synonyms: [Betula glandulifera]
-    states: CA CT IA ID IL IN KS MA ME MI MN MT ND NH NJ NY OH OR VT WA WI
+    states: CA CT IA ID IL IN MA ME MI MN MT ND NH NJ NY OH OR SD VT WA WI
     frequency: occasional
     plant: {habit: shrub, form: upright, height_ft: [3, 13], spread: 0.9, stems: 9}
     leaf: {length_in: [0.8, 2], outline: [obovate, round, elliptic], ratio: 1.35, margin: [scalloped, coarse], tip: round, base: wedge, stalk: 0.16, color: green, underside: [pale, hairy, green], autumn: orange}

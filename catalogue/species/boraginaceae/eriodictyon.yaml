@@ -32,6 +32,7 @@ species:
     other_names: [Felt-leaf yerba santa]
     states: CA
     frequency: common
+    rare: true
     plant: {habit: shrub, form: upright, height_ft: [3, 10], spread: 1}
     leaf: {length_in: [2, 6.5], outline: [elliptic, lance, ovate], ratio: 3, margin: [scalloped, toothed, entire], tip: acute, color: gray-green, underside: [white-felt, hairy], scent: faint}
     flower: {color: [lavender, purple]}

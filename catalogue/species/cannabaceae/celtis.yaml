@@ -32,7 +32,7 @@ species:
     latin: Celtis occidentalis
     name: Common hackberry
     other_names: [Hackberry, Northern hackberry, Nettletree]
-    states: AL AR CO CT DC DE GA IA IL IN KS KY MA MD MI MN MO MS MT NC ND NE NH NJ NM NY OH OK PA RI SC SD TN TX VA VT WI WV WY
+    states: AL AR CO CT DC DE FL GA IA IL IN KS KY MA MD MI MN MO MS MT NC ND NE NH NJ NM NY OH OK PA RI SC SD TN TX VA VT WI WV WY
     frequency: common
     plant: {habit: tree, form: vase, height_ft: [30, 100], spread: 0.8}
     leaf: {length_in: [2, 5], outline: [ovate, lance], ratio: 1.7, margin: toothed, tip: taper, color: green, underside: [green, hairy, pale]}

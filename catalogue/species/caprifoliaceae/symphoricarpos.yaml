@@ -8,7 +8,7 @@ species:
     name: Common snowberry
     other_names: [Snowberry, Waxberry, White coralberry]
     synonyms: [Symphoricarpos racemosus, Symphoricarpos rivularis]
-    states: CA CO CT DC DE IA ID IL IN KY MA MD ME MI MN MO MT NC ND NE NH NJ NM NY OH OR PA RI SD UT VA VT WA WI WV WY
+    states: CA CO CT DE IA ID IL KY MA MD MI MN MT ND NE NM NY OH OR PA SD UT VA VT WA WI WV WY
     frequency: common
     plant: {habit: shrub, form: thicket, height_ft: [1.5, 6], spread: 1.2}
     leaf: {type: [simple, pinnate-lobed], length_in: [0.8, 2.5], outline: [elliptic, ovate, round], ratio: 1.4, margin: [entire, wavy, coarse], base: round, lobes: [3, 7], lobe_tip: round, sinus: 0.3, color: blue-green, underside: [pale, hairy, green]}

@@ -153,6 +153,7 @@ species:
     synonyms: [Cupressus sargentii, Callitropsis sargentii]
     states: CA
     frequency: occasional
+    rare: true
     plant: {habit: [tree, shrub], form: oval, height_ft: [10, 75], spread: 0.5}
     leaf: {color: gray-green}
     fruit: {color: [brown, gray], size_in: 0.85}

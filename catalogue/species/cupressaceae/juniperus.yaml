@@ -154,6 +154,7 @@ species:
     synonyms: [Juniperus occidentalis var. australis]
     states: CA NV
     frequency: occasional
+    rare: true
     plant: {habit: tree, form: irregular, height_ft: [20, 85], spread: 0.75, bare_trunk: 0.2, details: [massive, crooked]}
     leaf: {arrangement: [whorled, opposite], color: gray-green}
     fruit: {color: [blue, black], size_in: 0.3}
@@ -197,7 +198,7 @@ species:
     latin: Juniperus monosperma
     name: One-seed juniper
     other_names: [Oneseed juniper, Cherrystone juniper]
-    states: AZ CO KS NM OK TX UT
+    states: AZ CO KS NM OK TX
     frequency: common
     plant: {form: round, height_ft: [8, 40], spread: 1.15, bare_trunk: 0.03, stems: 5}
     leaf: {color: yellow-green}
@@ -269,7 +270,7 @@ species:
     name: Redberry juniper
     other_names: [Pinchot juniper, Pinchot's juniper]
     synonyms: [Juniperus erythrocarpa]
-    states: AZ NM OK TX
+    states: NM OK TX
     frequency: common
     plant: {habit: [shrub, tree], form: bushy, height_ft: [5, 20], spread: 1.15, stems: 7}
     leaf: {arrangement: [whorled, opposite], color: yellow-green}
@@ -317,7 +318,7 @@ species:
     name: Eastern redcedar
     other_names: [Red cedar, Eastern red cedar, Southern redcedar, Pencil cedar]
     synonyms: [Juniperus silicicola]
-    states: AL AR CO CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NE NH NJ NY OH OK PA RI SC SD TN TX VA VT WI WV
+    states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NE NH NJ NY OH OK PA RI SC SD TN TX VA VT WI WV
     frequency: common
     plant: {habit: tree, form: flame, height_ft: [20, 70], spread: 0.42, bare_trunk: 0.08}
     leaf: {length_in: [0.05, 0.5], color: dark}

@@ -5,6 +5,7 @@ species:
     other_names: [Redwood, California redwood]
     states: CA OR
     frequency: common
+    rare: true
     plant: {habit: tree, form: spire, height_ft: [100, 350], spread: 0.22, bare_trunk: 0.35, details: [massive, buttressed]}
     leaf: {type: [two-ranked, flat], arrangement: [alternate, opposite], persistence: evergreen, length_in: [0.25, 1], ratio: 8, tip: acute, color: dark, underside: pale, scent: faint, details: banded}
     fruit: {type: globe-cone, color: [red-brown, green], size_in: 0.9, ratio: 1.3, posture: hanging, parts: 18, scales: thick}

@@ -8,7 +8,7 @@ species:
     latin: Thuja occidentalis
     name: Northern white-cedar
     other_names: [Arborvitae, Eastern arborvitae, Eastern white cedar]
-    states: CT IA IL IN KY MA MD ME MI MN NC NH NJ NY OH PA RI TN VA VT WI WV
+    states: CT IL IN KY MA MD ME MI MN NC NH NJ NY OH PA RI TN VA VT WI WV
     frequency: common
     plant: {height_ft: [25, 65], spread: 0.38, bare_trunk: 0.12}
     leaf: {length_in: [0.06, 0.2], color: yellow-green, underside: green}

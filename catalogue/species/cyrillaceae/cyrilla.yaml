@@ -4,7 +4,7 @@ species:
     name: Swamp titi
     other_names: [Titi, Swamp cyrilla, White titi, Leatherwood, Littleleaf titi]
     synonyms: [Cyrilla parvifolia]
-    states: AL DE FL GA LA MS NC SC TX VA
+    states: AL FL GA LA MS NC SC TX VA
     frequency: common
     plant: {habit: [tree, shrub], form: spreading, height_ft: [8, 30], spread: 0.9, stems: 3, details: crooked}
     leaf: {type: simple, arrangement: alternate, persistence: [evergreen, deciduous], length_in: [1, 4], outline: [oblanceolate, elliptic, obovate], ratio: 3.5, margin: entire, tip: [round, acute], base: wedge, veins: looping, stalk: 0.08, color: green, underside: green, autumn: orange, details: [glossy, clustered]}

@@ -8,7 +8,7 @@ species:
     name: Silver buffaloberry
     other_names: [Bullberry, Thorny buffaloberry]
     synonyms: [Lepargyrea argentea]
-    states: AZ CA CO IA ID KS MN MT ND NE NM NV OR SD UT WI WY
+    states: AZ CA CO IA ID KS MN MT ND NE NM NV OR SD UT WY
     frequency: common
     plant: {habit: [shrub, tree], form: thicket, height_ft: [6, 20], spread: 1.1, density: dense, thorns: always}
     leaf: {length_in: [0.75, 2.25], outline: [oblong, elliptic, oblanceolate], ratio: 3.6, tip: round, base: wedge, color: silver, underside: [white-felt, pale]}

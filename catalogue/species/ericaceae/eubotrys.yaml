@@ -35,7 +35,7 @@ species:
     name: Mountain sweetbells
     other_names: [Redtwig doghobble, Recurved fetterbush]
     synonyms: [Leucothoe recurva, Eubotrys recurva]
-    states: AL GA KY NC NY OH SC TN VA WV
+    states: AL GA KY NC OH SC TN VA WV
     frequency: occasional
     caution:
       poison: The foliage contains grayanotoxins and is dangerous if swallowed.

@@ -78,7 +78,7 @@ species:
     latin: Gaylussacia frondosa
     name: Dangleberry
     other_names: [Blue huckleberry, Blue tangle]
-    states: AL CT DC DE GA KY MA MD NC NH NJ NY PA RI SC TN VA WV
+    states: CT DC DE GA MA MD NC NH NJ NY PA RI SC VA
     frequency: common
     plant: {habit: shrub, form: open, height_ft: [2, 6], spread: 1.2}
     leaf: {length_in: [1, 2.5], outline: [elliptic, obovate, oblong], ratio: 1.9, tip: [round, acute], color: blue-green, underside: [pale, hairy], autumn: orange}

@@ -356,7 +356,7 @@ species:
     name: Piedmont rhododendron
     other_names: [Carolina rhododendron, Gorge rhododendron, Punctatum, Chapman's rhododendron]
     synonyms: [Rhododendron carolinianum, Rhododendron chapmanii]
-    states: AL FL GA KY NC SC TN
+    states: AL FL GA NC SC TN
     frequency: occasional
     caution:
       poison: The leaves and blossoms are toxic to people, pets and livestock.
@@ -464,7 +464,7 @@ species:
     name: Roseshell azalea
     other_names: [Early azalea, Mountain azalea, Rose azalea]
     synonyms: [Rhododendron roseum]
-    states: AL AR CT IL KY MA MD ME MO NC NH NJ NY OH OK PA TN VA VT WV
+    states: AL AR CT IL KY MA MD ME MO NC NH NJ NY OH OK PA RI TN VA VT WV
     frequency: occasional
     caution:
       poison: Any part can cause drooling, vomiting and heart trouble if swallowed.

@@ -257,7 +257,7 @@ species:
     name: Thinleaf huckleberry
     other_names: [Mountain huckleberry, Big huckleberry, Black huckleberry, Tall bilberry]
     synonyms: [Vaccinium globulare]
-    states: AZ CA CO ID MI MN MT OR SD UT WA WY
+    states: AZ CA CO ID MI MT OR SD UT WA WY
     frequency: common
     plant: {habit: shrub, form: bushy, height_ft: [1, 6], spread: 1.2}
     leaf: {length_in: [0.75, 2.5], outline: [elliptic, ovate], ratio: 2.1, margin: fine, tip: [taper, acute], color: green, underside: [green, pale], autumn: red}
@@ -307,7 +307,7 @@ species:
     name: Velvetleaf blueberry
     other_names: [Velvetleaf huckleberry, Canada blueberry, Sourtop]
     synonyms: [Vaccinium canadense]
-    states: CT IA IL IN MA MD ME MI MN MT NH NY OH PA VA VT WA WI WV
+    states: CT IA IL IN MA MD ME MI MN MT NC NH NY OH PA VA VT WA WI WV
     frequency: common
     plant: {habit: shrub, form: thicket, height_ft: [0.5, 3], spread: 1.8}
     leaf: {length_in: [0.75, 1.75], outline: [elliptic, lance, oblong], ratio: 2.5, margin: entire, tip: acute, color: green, underside: hairy, autumn: red}
@@ -406,7 +406,7 @@ species:
     name: Small cranberry
     other_names: [Bog cranberry]
     synonyms: [Oxycoccus palustris, Oxycoccus quadripetalus, Oxycoccus microcarpus]
-    states: CT ID IL IN MA MD ME MI MN NH NJ NY OH OR PA RI VA VT WA WI WV
+    states: CT ID IL IN MA MD ME MI MN NH NJ NY OH OR PA RI VT WA WI WV
     frequency: occasional
     plant: {habit: shrub, form: mat, height_ft: [0.1, 0.4], spread: 4, density: sparse}
     leaf: {persistence: evergreen, length_in: [0.12, 0.4], outline: [ovate, lance, elliptic], ratio: 2.3, margin: entire, tip: acute, base: round, veins: faint, color: dark, underside: pale, details: [rolled, glossy]}
@@ -554,7 +554,7 @@ species:
     name: Rabbiteye blueberry
     other_names: [Smallflower blueberry, Swamp blueberry]
     synonyms: [Vaccinium ashei, Vaccinium amoenum]
-    states: AL AR FL GA LA MS NC SC TX
+    states: AL AR FL GA LA MS NC OK SC TX
     frequency: occasional
     plant: {habit: shrub, form: upright, height_ft: [3, 13], spread: 0.7, stems: 7}
     leaf: {length_in: [1.25, 3], outline: [elliptic, oblanceolate, obovate], ratio: 2.4, margin: [fine, entire], tip: [acute, taper], color: green, underside: [green, pale, hairy], autumn: orange}

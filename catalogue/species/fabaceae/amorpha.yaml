@@ -30,7 +30,7 @@ species:
     latin: Amorpha fruticosa
     name: False indigo bush
     other_names: [Indigo bush, Desert false indigo, River locust]
-    states: AL AR AZ CA CO DC DE FL GA IA IL IN KS KY LA MD MI MN MO MS NC ND NE NJ NM OH OK PA SC SD TN TX VA WI WV WY
+    states: AL AR AZ CA CO FL GA IA IL IN KS KY LA MI MN MO MS NC ND NE NM OH OK PA SC SD TN TX VA WI WV WY
     frequency: common
     plant: {form: upright, height_ft: [4, 16], spread: 1.1}
     leaf: {length_in: [4, 11], ratio: 2.5, tip: [round, bristle, notched], stalk: 0.12, leaflets: [9, 27], leaflet_in: 1.25, color: green, underside: [green, hairy], autumn: yellow, scent: faint}

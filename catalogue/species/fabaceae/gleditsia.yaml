@@ -30,7 +30,7 @@ species:
     latin: Gleditsia triacanthos
     name: Honeylocust
     other_names: [Honey locust, Thorny locust, Sweet locust]
-    states: AL AR FL GA IA IL IN KS KY LA MD MI MN MO MS NC NE OH OK PA SC SD TN TX VA WI WV
+    states: AL AR FL GA IA IL IN KS KY LA MD MI MN MO MS NC NE OH OK PA SD TN TX VA WI WV
     frequency: common
     plant: {form: spreading, height_ft: [40, 100], spread: 0.85, density: sparse, thorns: sometimes}
     leaf: {length_in: [5, 10], ratio: 2.8, leaflets: [14, 30], pinnae: [8, 14], leaflet_in: 0.9, underside: [green, hairy]}

@@ -87,7 +87,7 @@ species:
     name: Clammy locust
     other_names: [Hartweg's locust]
     synonyms: [Robinia hartwigii]
-    states: AL GA KY NC SC TN VA
+    states: AL GA NC SC TN VA
     frequency: scarce
     rare: true
     caution:

@@ -8,6 +8,7 @@ species:
     name: American chestnut
     states: AL CT DC DE FL GA IL IN KY LA MA MD ME MI MS NC NH NJ NY OH PA RI SC TN VA VT WV
     frequency: occasional
+    rare: true
     plant: {habit: [tree, shrub], form: oval, height_ft: [10, 100], spread: 0.7}
     leaf: {length_in: [5, 10], outline: [lance, oblong, elliptic], ratio: 3.2, tip: taper, base: wedge, color: green, underside: green}
     flower: {size_in: 7}
@@ -32,7 +33,7 @@ species:
     name: Ozark chinquapin
     other_names: [Ozark chinkapin, Ozark chestnut]
     synonyms: [Castanea pumila var. ozarkensis]
-    states: AR LA MO MS OK
+    states: AL AR LA MO MS OK
     frequency: scarce
     rare: true
     plant: {habit: [tree, shrub], form: oval, height_ft: [10, 65], spread: 0.75, stems: 3}

@@ -233,7 +233,7 @@ species:
     name: Texas red oak
     other_names: [Spanish oak, Buckley oak, Texas oak]
     synonyms: [Quercus shumardii var. texana]
-    states: KS OK TX
+    states: OK TX
     frequency: common
     plant: {habit: tree, form: round, height_ft: [20, 50], spread: 0.95, stems: 2}
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [2.5, 4.5], outline: [round, elliptic, obovate], ratio: 1.1, margin: [coarse, entire], base: flat, stalk: 0.38, lobes: [5, 9], lobe_tip: bristle, sinus: 0.75, color: green, underside: green, autumn: red, details: glossy}
@@ -732,7 +732,7 @@ species:
     latin: Quercus hemisphaerica
     name: Darlington oak
     other_names: [Sand laurel oak, Upland laurel oak, Laurel oak]
-    states: AL FL GA LA MS NC SC TX VA
+    states: AL AR FL GA LA MS NC SC TX VA
     frequency: common
     plant: {habit: tree, form: round, height_ft: [40, 90], spread: 0.75, density: dense}
     leaf: {type: [simple, tip-lobed], persistence: [evergreen, deciduous], length_in: [1.2, 4], outline: [elliptic, lance, oblanceolate], ratio: 3.3, margin: [entire, coarse], tip: [bristle, acute], base: wedge, veins: faint, stalk: 0.04, lobes: [3, 5], lobe_tip: bristle, sinus: 0.15, color: green, underside: green, details: glossy}
@@ -806,7 +806,7 @@ species:
     latin: Quercus ilicifolia
     name: Bear oak
     other_names: [Scrub oak]
-    states: CT DE KY MA MD ME NC NH NJ NY PA RI VA VT WV
+    states: CT DE MA MD ME NC NH NJ NY PA RI VA VT WV
     frequency: common
     plant: {habit: [shrub, tree], form: thicket, height_ft: [3, 20], spread: 1.3, density: dense, details: crooked}
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [2, 4.5], outline: [obovate, elliptic], ratio: 1.5, margin: [entire, coarse], base: wedge, stalk: 0.22, lobes: [3, 7], lobe_tip: bristle, sinus: 0.42, color: dark, underside: [white-felt, hairy], autumn: red-brown}
@@ -1031,7 +1031,7 @@ species:
     latin: Quercus lyrata
     name: Overcup oak
     other_names: [Swamp post oak, Water white oak]
-    states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC NJ OK SC TN TX VA
+    states: AL AR DE FL GA IL IN KY LA MD MO MS NC NJ OK SC TN TX VA
     frequency: occasional
     plant: {habit: tree, form: round, height_ft: [50, 100], spread: 0.75, details: crooked}
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [4, 8], outline: [obovate, oblong], ratio: 2, margin: entire, base: wedge, stalk: 0.09, lobes: [5, 9], lobe_tip: [round, pointed], sinus: 0.62, color: dark, underside: [pale, hairy, green], autumn: tan}
@@ -1206,7 +1206,7 @@ species:
     name: Chestnut oak
     other_names: [Rock chestnut oak, Rock oak, Mountain oak]
     synonyms: [Quercus prinus]
-    states: AL CT DC DE GA IL IN KY LA MA MD ME MI MS NC NH NJ NY OH PA RI SC TN VA VT WV
+    states: AL CT DC DE GA IL IN KY MA MD ME MI MS NC NH NJ NY OH PA RI SC TN VA VT WV
     frequency: common
     plant: {habit: tree, form: round, height_ft: [50, 100], spread: 0.75}
     leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [4, 8], outline: [obovate, elliptic], ratio: 1.85, margin: [scalloped, coarse], tip: [acute, round], base: wedge, veins: straight, stalk: 0.13, lobes: [17, 31], lobe_tip: round, sinus: 0.12, color: yellow-green, underside: [pale, hairy], autumn: yellow}
@@ -1282,7 +1282,7 @@ species:
     latin: Quercus nigra
     name: Water oak
     other_names: [Possum oak, Spotted oak, Duck oak]
-    states: AL AR DE FL GA KY LA MD MO MS NC NJ OK SC TN TX VA
+    states: AL AR DC DE FL GA KY LA MD MO MS NC NJ OK SC TN TX VA
     frequency: common
     plant: {habit: tree, form: round, height_ft: [50, 100], spread: 0.78}
     leaf: {type: [tip-lobed, simple, pinnate-lobed], persistence: [deciduous, evergreen], length_in: [1.5, 4.5], outline: [wedge, obovate], ratio: 2.1, margin: entire, tip: [round, bristle], base: wedge, veins: looping, stalk: 0.05, lobes: [3, 5], lobe_tip: [round, bristle], sinus: 0.16, color: blue-green, underside: green}
@@ -1433,7 +1433,7 @@ species:
     latin: Quercus palustris
     name: Pin oak
     other_names: [Swamp Spanish oak, Swamp oak]
-    states: AR CT DC DE GA IA IL IN KS KY MA MD MI MO MS NC NE NJ NY OH OK PA RI TN VA VT WI WV
+    states: AR CT DC DE GA IA IL IN KS KY MA MD MI MO MS NC NJ NY OH OK PA RI TN VA VT WI WV
     frequency: common
     plant: {habit: tree, form: pyramidal, height_ft: [50, 100], spread: 0.6, bare_trunk: 0.15, details: drooping}
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [3, 6], outline: [elliptic, oblong], ratio: 1.2, margin: [coarse, entire], base: wedge, stalk: 0.36, lobes: [5, 7], lobe_tip: bristle, sinus: 0.84, color: green, underside: green, autumn: red-brown, details: glossy}
@@ -1483,7 +1483,7 @@ species:
     latin: Quercus prinoides
     name: Dwarf chinkapin oak
     other_names: [Dwarf chinquapin oak, Dwarf chestnut oak, Scrub chestnut oak]
-    states: AL AR CT DC DE GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC NE NH NJ NY OH OK PA RI TN VA VT WI WV
+    states: AL AR CT DC DE GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC NE NH NJ NY OH OK PA RI SC TN VA VT WI WV
     frequency: scarce
     plant: {habit: [shrub, tree], form: thicket, height_ft: [2, 16], spread: 1.35, stems: 8}
     leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [1.5, 5], outline: obovate, ratio: 1.9, margin: [coarse, scalloped], tip: [acute, round], base: wedge, veins: straight, stalk: 0.1, lobes: [7, 17], lobe_tip: [pointed, round], sinus: 0.15, color: green, underside: [pale, hairy], autumn: orange}
@@ -1560,7 +1560,7 @@ species:
     states: AL AR CT DC DE GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC NE NH NJ NY OH OK PA RI SC TN VA VT WI WV
     frequency: common
     plant: {habit: tree, form: round, height_ft: [60, 120], spread: 0.82}
-    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [5, 9], outline: [elliptic, obovate, oblong], ratio: 1.45, margin: [coarse, entire], base: wedge, stalk: 0.23, lobes: [7, 11], lobe_tip: bristle, sinus: 0.48, color: green, underside: [green, pale], autumn: red-brown, details: red-stalk}
+    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [5, 9], outline: [elliptic, obovate, oblong], ratio: 1.45, margin: [coarse, entire], base: wedge, stalk: 0.23, lobes: [7, 11], lobe_tip: bristle, sinus: 0.48, color: green, underside: [green, pale], autumn: red, details: red-stalk}
     flower: {size_in: 3.5}
     fruit: {size_in: 1, ratio: 1.2, cup: 0.22}
     bark: {type: furrowed, color: gray, inner: dark-gray, twig: red-brown}
@@ -1631,7 +1631,7 @@ species:
     name: Shumard oak
     other_names: [Shumard red oak, Shumard's oak, Schneck oak]
     synonyms: [Quercus schneckii]
-    states: AL AR DC FL GA IL IN KS KY LA MD MI MO MS NC NY OH OK PA SC TN TX VA WV
+    states: AL AR FL GA IL IN KS KY LA MD MI MO MS NC NY OH OK PA SC TN TX VA WV
     frequency: occasional
     plant: {habit: tree, form: round, height_ft: [60, 120], spread: 0.75, details: buttressed}
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [4, 8], outline: [obovate, elliptic], ratio: 1.25, margin: [coarse, entire], base: flat, stalk: 0.32, lobes: [5, 9], lobe_tip: bristle, sinus: 0.7, color: dark, underside: green, autumn: red, details: glossy}

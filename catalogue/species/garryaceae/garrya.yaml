@@ -33,6 +33,7 @@ species:
     other_names: [Pale silktassel, Yellowleaf silktassel]
     states: AZ CA NM NV UT
     frequency: occasional
+    rare: true
     plant: {habit: shrub, form: bushy, height_ft: [4, 10], spread: 1.1}
     leaf: {length_in: [1, 3], outline: [elliptic, obovate], ratio: 2, margin: [entire, wavy], tip: [acute, round], color: gray-green, underside: [hairy, white-felt, pale]}
     flower: {color: [gray, cream, yellow-green], size_in: 2}

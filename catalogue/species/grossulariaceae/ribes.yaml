@@ -35,7 +35,7 @@ species:
     name: Golden currant
     other_names: [Buffalo currant, Clove currant]
     synonyms: [Ribes odoratum, Ribes gracillimum]
-    states: AR AZ CA CO IA ID KS MN MO MT ND NE NM NV OK OR SD TN TX UT WA WI WY
+    states: AR AZ CA CO IA ID KS MN MO MT ND NE NM NV OK OR SD TN TX UT WA WY
     frequency: common
     plant: {form: upright, height_ft: [3, 10], spread: 0.9}
     leaf: {length_in: [0.75, 2.25], outline: [round, wedge], margin: [coarse, entire, scalloped], base: wedge, lobe_tip: round, sinus: 0.55, color: light, underside: green, autumn: red, details: glossy}
@@ -214,7 +214,7 @@ species:
     states: CT IA IL IN MA MD ME MI MN MT ND NE NH NJ NY OH PA RI SD VA VT WI WV
     frequency: occasional
     plant: {form: bushy, height_ft: [2, 4], spread: 1.1, density: sparse, thorns: sometimes}
-    leaf: {length_in: [0.8, 2.25], ratio: 1, margin: [coarse, toothed, scalloped], base: wedge, lobe_tip: [pointed, round], sinus: 0.5, underside: [green, hairy], autumn: red}
+    leaf: {length_in: [0.8, 2.25], ratio: 1, margin: [coarse, toothed, scalloped], base: round, lobe_tip: [pointed, round], sinus: 0.5, underside: [green, hairy], autumn: red}
     flower: {color: [yellow-green, green, purple], type: bell, size_in: 0.3, cluster: axil, count: 2}
     fruit: {color: [purple, black, green], size_in: 0.4, cluster: axil}
     bark: {type: peeling, color: gray, inner: red-brown, twig: light-gray}
@@ -361,7 +361,7 @@ species:
     name: Missouri gooseberry
     other_names: [Wild gooseberry]
     synonyms: [Grossularia missouriensis]
-    states: AR CT IA IL IN KS KY MD MN MO MT ND NE NJ NY OH OK PA SD TN VA WI WV
+    states: AR IA IL IN KS KY MD MN MO MT ND NE NJ OH OK PA SD TN VA WI WV
     frequency: common
     plant: {form: arching, height_ft: [2, 6], spread: 1.2, density: dense, thorns: always}
     leaf: {length_in: [0.75, 2.25], margin: [scalloped, coarse, toothed], base: flat, lobe_tip: round, sinus: 0.48, underside: [hairy, green], autumn: wine, details: clustered}
@@ -435,7 +435,7 @@ species:
     name: Canadian gooseberry
     other_names: [Northern gooseberry, Bristly gooseberry, Inland gooseberry]
     synonyms: [Ribes setosum, Ribes irriguum, Ribes cognatum, Ribes hendersonii, Grossularia oxyacanthoides]
-    states: CO ID MI MN MT ND NE NV OH OR SD UT WA WI WY
+    states: CO ID MI MN MT ND NE NV OR SD UT WA WI WY
     frequency: occasional
     plant: {form: bushy, height_ft: [1.5, 6], spread: 1.3, thorns: always}
     leaf: {length_in: [0.6, 1.75], margin: [scalloped, coarse, toothed], base: flat, lobe_tip: round, sinus: 0.45, underside: hairy, autumn: red, details: clustered}
@@ -485,7 +485,7 @@ species:
     name: Appalachian gooseberry
     other_names: [Roundleaf gooseberry]
     synonyms: [Grossularia rotundifolia]
-    states: CT DC KY MA MD NC NJ NY OH PA SC TN VA WV
+    states: CT DC MA MD NC NJ NY PA SC TN VA WV
     frequency: occasional
     plant: {form: arching, height_ft: [2, 5], spread: 1.3, thorns: sometimes}
     leaf: {length_in: [0.75, 2], ratio: 0.95, margin: [scalloped, toothed, coarse], base: round, lobe_tip: round, sinus: 0.38, underside: green, autumn: yellow}
@@ -560,7 +560,7 @@ species:
     latin: Ribes triste
     name: Swamp red currant
     other_names: [Wild red currant, Northern red currant]
-    states: CT IL MA ME MI MN MT ND NH NJ NY OH OR PA RI SD VA VT WA WI WV
+    states: CT IL MA ME MI MN MT ND NH NJ NY OH OR PA RI SD VT WA WI WV
     frequency: occasional
     plant: {form: arching, height_ft: [1, 3], spread: 1.8, density: sparse}
     leaf: {length_in: [2, 4], ratio: 0.85, margin: [coarse, double, toothed], lobe_tip: pointed, sinus: 0.3, color: dark, underside: [hairy, green, pale], autumn: red}

@@ -7,7 +7,7 @@ species:
     latin: Hamamelis vernalis
     name: Ozark witch-hazel
     other_names: [Vernal witch-hazel]
-    states: AR MO OK TX
+    states: AR MO OK
     frequency: common
     plant: {habit: shrub, form: thicket, height_ft: [5, 12], spread: 1.2}
     leaf: {length_in: [2, 5], outline: [obovate, elliptic], ratio: 1.55, base: wedge, color: green, underside: [pale, hairy, green]}

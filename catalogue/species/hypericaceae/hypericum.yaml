@@ -32,7 +32,7 @@ species:
     latin: Hypericum densiflorum
     name: Bushy St. John's-wort
     other_names: [Bushy St. Johnswort, Dense St. John's-wort]
-    states: AL DC DE GA KY LA MA MD NC NJ NY PA SC TN TX VA WV
+    states: AL DC DE GA KY MD NC NJ NY PA SC TN VA WV
     frequency: occasional
     plant: {habit: shrub, form: upright, height_ft: [2, 7], spread: 0.8, density: dense}
     leaf: {arrangement: [opposite, whorled], persistence: deciduous, length_in: [0.75, 2], outline: [linear, oblanceolate, oblong], ratio: 6, tip: [acute, round], color: green, underside: [pale, green], autumn: yellow, details: [clustered, rolled]}
@@ -152,7 +152,7 @@ species:
     name: Shrubby St. John's-wort
     other_names: [Shrubby St. Johnswort]
     synonyms: [Hypericum spathulatum]
-    states: AL AR CT DC DE FL GA IA IL IN KY LA MA MD MI MN MO MS NC NJ NY OH OK PA SC TN TX VA WI WV
+    states: AL AR DC FL GA IA IL IN KY LA MD MI MN MO MS NC NJ NY OH OK PA SC TN TX VA WI WV
     frequency: occasional
     plant: {habit: shrub, form: bushy, height_ft: [1.5, 6], spread: 1}
     leaf: {persistence: [deciduous, evergreen], length_in: [1, 3], outline: [oblong, oblanceolate, elliptic, lance], ratio: 4.3, tip: [round, acute], stalk: 0.05, color: green, underside: pale, autumn: yellow, details: clustered}

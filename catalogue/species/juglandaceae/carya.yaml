@@ -131,7 +131,7 @@ species:
     latin: Carya laciniosa
     name: Shellbark hickory
     other_names: [Kingnut, Big shellbark, Bigleaf shagbark hickory]
-    states: AL AR DC DE GA IA IL IN KS KY LA MD MI MO MS NC NY OH OK PA SC TN TX VA WV
+    states: AL AR DE GA IA IL IN KS KY LA MD MI MO MS NC NY OH OK PA SC TN TX VA WV
     frequency: scarce
     plant: {form: oval, height_ft: [60, 110], spread: 0.5, bare_trunk: 0.4}
     leaf: {length_in: [15, 24], outline: [obovate, oblanceolate, elliptic], ratio: 2.4, leaflets: [5, 9], leaflet_in: 7, color: dark, underside: hairy, details: graded}

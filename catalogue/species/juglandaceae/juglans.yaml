@@ -34,6 +34,7 @@ species:
     other_names: [White walnut, Oilnut]
     states: AL AR CT DC DE GA IA IL IN KY MA MD ME MI MN MO MS NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: scarce
+    rare: true
     plant: {habit: tree, form: spreading, height_ft: [40, 80], spread: 0.9, density: sparse}
     leaf: {length_in: [15, 25], outline: [oblong, lance, ovate], ratio: 2.5, tip: [taper, acute], leaflets: [11, 17], leaflet_in: 3.5, color: yellow-green, underside: hairy, scent: faint}
     flower: {size_in: 4}
@@ -84,7 +85,7 @@ species:
     name: Arizona walnut
     other_names: [Arizona black walnut, Nogal]
     synonyms: [Juglans microcarpa var. major, Juglans rupestris var. major]
-    states: AZ NM OK TX UT
+    states: AZ NM OK TX
     frequency: common
     plant: {habit: tree, form: round, height_ft: [25, 60], spread: 1, bare_trunk: 0.25}
     leaf: {length_in: [7, 14], outline: [lance, ovate], ratio: 3.1, margin: [toothed, coarse, fine], leaflets: [9, 15], leaflet_in: 3, color: yellow-green, underside: [green, hairy]}

@@ -158,7 +158,7 @@ species:
     latin: Magnolia tripetala
     name: Umbrella magnolia
     other_names: [Umbrella-tree, Elkwood]
-    states: AL AR DC DE FL GA IN KY MD MS NC OH OK PA SC TN VA WV
+    states: AL AR DC FL GA IN KY MD MS NC OH OK PA SC TN VA WV
     frequency: occasional
     plant: {habit: tree, form: irregular, height_ft: [15, 45], spread: 0.8, stems: 3, density: sparse}
     leaf: {arrangement: [alternate, whorled], length_in: [10, 24], outline: [obovate, oblanceolate, elliptic], ratio: 2.4, tip: [acute, taper], base: wedge, stalk: 0.07, color: green, underside: [green, hairy, pale], details: clustered}

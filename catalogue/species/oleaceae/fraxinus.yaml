@@ -81,7 +81,7 @@ species:
     latin: Fraxinus berlandieriana
     name: Mexican ash
     other_names: [Rio Grande ash, Berlandier ash, Fresno]
-    states: LA TX
+    states: TX
     frequency: occasional
     plant: {habit: tree, form: round, height_ft: [25, 50], spread: 0.85, bare_trunk: 0.22}
     leaf: {type: [pinnate, trifoliate], length_in: [4, 10], outline: [lance, elliptic], ratio: 3, margin: [toothed, fine, entire], tip: [taper, acute], leaflets: [3, 5], leaflet_in: 3.3, color: green, underside: green, details: glossy}

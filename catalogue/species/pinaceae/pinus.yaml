@@ -32,6 +32,7 @@ species:
     other_names: [Bristlecone pine, Colorado bristlecone pine]
     states: AZ CO NM
     frequency: occasional
+    rare: true
     plant: {habit: [tree, shrub], form: irregular, height_ft: [15, 50], spread: 0.75, bare_trunk: 0.1, details: crooked}
     leaf: {bundle: 5, length_in: [1, 1.6], color: blue-green}
     fruit: {color: [brown, purple], size_in: 3, ratio: 1.8, scales: prickle}
@@ -146,7 +147,7 @@ species:
     latin: Pinus cembroides
     name: Mexican pinyon
     other_names: [Mexican piñon]
-    states: AZ NM TX
+    states: TX
     frequency: occasional
     plant: {habit: [tree, shrub], form: round, height_ft: [15, 45], spread: 0.8, bare_trunk: 0.2}
     leaf: {bundle: [3, 2], length_in: [1, 2.4], color: green}
@@ -163,7 +164,6 @@ species:
       twigs: Thin, turning gray, and rough where bundles have dropped.
       habitat: Rocky slopes with oaks and junipers, mostly on volcanic soil, from about 5,000 to 7,500 ft.
     similar:
-      Pinus discolor: Needles are sharply two-toned, dark green outside and white within.
       Pinus remota: Needles are mostly paired, and the seeds have paper-thin shells.
       Pinus edulis: Has thicker, stiffer needles in twos.
   - id: 667
@@ -260,7 +260,6 @@ species:
       habitat: Dry slopes and ridges with alligator juniper and manzanita, from about 5,000 to 8,000 ft.
     similar:
       Pinus edulis: Needles are thicker, paired and about the same color all around.
-      Pinus cembroides: Needles are a more uniform dull green, with pale lines on the outer face too.
   - id: 671
     latin: Pinus echinata
     name: Shortleaf pine
@@ -832,7 +831,7 @@ species:
     latin: Pinus strobus
     name: Eastern white pine
     other_names: [White pine, Northern white pine]
-    states: CT DC DE GA IA IL IN KY MA MD ME MI MN NC NH NJ NY OH PA RI SC TN VA VT WI WV
+    states: AL CT DC DE GA IA IL IN KY MA MD ME MI MN NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
     plant: {form: tiered, height_ft: [60, 170], spread: 0.5, bare_trunk: 0.3, details: layered}
     leaf: {bundle: 5, length_in: [2.5, 5], color: blue-green, details: banded}

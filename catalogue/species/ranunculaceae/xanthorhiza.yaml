@@ -4,7 +4,7 @@ species:
     name: Yellowroot
     other_names: [Shrub yellowroot, Brook feather]
     synonyms: [Xanthorhiza apiifolia]
-    states: AL FL GA KY LA MS NC NY OH PA SC TN TX VA WV
+    states: AL FL GA KY LA MS NC OH SC TN TX VA WV
     frequency: common
     plant: {habit: shrub, form: thicket, height_ft: [1, 3], spread: 2.2}
     leaf: {type: pinnate, arrangement: [alternate, whorled], persistence: deciduous, length_in: [4, 10], leaflets: [3, 5], leaflet_in: 2, outline: [ovate, diamond, lance], ratio: 1.7, margin: [coarse, double], tip: [acute, taper], base: wedge, color: green, underside: green, autumn: wine, details: [clustered, glossy]}

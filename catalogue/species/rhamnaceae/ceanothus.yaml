@@ -58,6 +58,7 @@ species:
     other_names: [Thickleaf wild lilac]
     states: CA
     frequency: common
+    rare: true
     plant: {form: upright, height_ft: [5, 13], spread: 1}
     leaf: {arrangement: opposite, length_in: [0.5, 1.4], outline: [elliptic, ovate, obovate], ratio: 1.6, margin: [toothed, spiny, entire], tip: round, base: wedge, veins: faint, color: gray-green, underside: white-felt, details: rolled}
     flower: {cluster: umbel}

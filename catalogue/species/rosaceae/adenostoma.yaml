@@ -7,7 +7,7 @@ species:
     latin: Adenostoma fasciculatum
     name: Chamise
     other_names: [Greasewood, Chamiso]
-    states: CA NV
+    states: CA
     frequency: common
     plant: {habit: shrub, form: bushy, height_ft: [3, 12], spread: 1}
     leaf: {arrangement: [alternate, whorled], length_in: [0.15, 0.45], ratio: 8, color: dark, scent: faint, details: [clustered, glossy]}

@@ -9,7 +9,7 @@ species:
     latin: Crataegus aestivalis
     name: Eastern mayhaw
     other_names: [May hawthorn, Mayhaw, Apple haw]
-    states: AL FL GA MS NC SC VA
+    states: AL FL GA MS NC SC
     frequency: occasional
     plant: {form: round, height_ft: [10, 40], spread: 0.85, thorns: sometimes}
     leaf: {type: [simple, tip-lobed], length_in: [1, 2], outline: [obovate, oblanceolate, elliptic], ratio: 2.1, margin: [scalloped, fine, toothed], tip: [acute, round], veins: looping, stalk: 0.12, lobes: [3, 3], lobe_tip: [round, pointed], sinus: 0.15, color: dark, underside: [green, hairy], details: glossy}
@@ -34,7 +34,7 @@ species:
     name: Barberry hawthorn
     other_names: [Barberry-leaf hawthorn, Engelmann's hawthorn]
     synonyms: [Crataegus engelmannii]
-    states: AL AR FL GA IL KS KY LA MO MS NC OH OK SC TN TX VA
+    states: AL AR FL GA IL KS KY LA MO MS NC OK SC TN TX VA
     frequency: occasional
     plant: {form: spreading, height_ft: [10, 30], spread: 1.1, details: layered}
     leaf: {type: simple, length_in: [1, 2], outline: [obovate, oblanceolate], ratio: 1.9, margin: [fine, toothed], tip: [round, acute], stalk: 0.12, color: dark, underside: hairy, autumn: orange, details: glossy}
@@ -233,7 +233,7 @@ species:
     name: Bigfruit hawthorn
     other_names: [Large-seeded hawthorn, Variable hawthorn, Eastern hawthorn]
     synonyms: [Crataegus roanensis]
-    states: AL AR CT DE GA IL IN KY LA MA MD ME MI MN MS NC NH NJ NY OH PA RI SC TN VA VT WI WV
+    states: AL AR CT DE GA IL IN KY MA MD ME MI MN NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
     plant: {form: irregular, height_ft: [10, 25], spread: 0.85, stems: 3}
     leaf: {type: [pinnate-lobed, simple], length_in: [1.25, 3], outline: [ovate, triangle], ratio: 1.25, margin: [double, toothed], tip: [acute, taper], base: round, stalk: 0.45, lobes: [9, 11], lobe_tip: pointed, sinus: 0.26, underside: green, autumn: yellow}
@@ -331,7 +331,7 @@ species:
     name: Washington hawthorn
     other_names: [Washington thorn]
     synonyms: [Crataegus cordata, Crataegus youngii]
-    states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC NJ OH PA SC TN VA WV
+    states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC OH PA SC TN VA WV
     frequency: occasional
     plant: {form: oval, height_ft: [15, 35], spread: 0.8, density: dense}
     leaf: {type: [pinnate-lobed, palmate-lobed, simple], length_in: [1, 2.75], outline: [triangle, ovate], ratio: 1.15, margin: [toothed, double], tip: [acute, taper], base: flat, stalk: 0.5, lobes: [3, 5], lobe_tip: pointed, sinus: 0.4, color: dark, underside: [green, pale], autumn: red, details: glossy}
@@ -381,7 +381,7 @@ species:
     latin: Crataegus punctata
     name: Dotted hawthorn
     other_names: [White haw, Dotted thorn]
-    states: AL AR CT DE GA IA IL IN KS KY MA MD ME MI MN MO MS NC NH NJ NY OH OK PA RI SC TN VA VT WI WV
+    states: CT DE GA IA IL IN KY MA MD ME MI MN MO NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
     plant: {form: flat-topped, height_ft: [15, 35], spread: 1.25, details: layered}
     leaf: {type: [simple, pinnate-lobed], length_in: [1.5, 3], outline: [obovate, wedge], ratio: 1.65, margin: [double, toothed], tip: [round, acute], stalk: 0.2, lobes: [5, 9], lobe_tip: pointed, sinus: 0.1, color: gray-green, underside: [hairy, green], autumn: orange}
@@ -405,7 +405,7 @@ species:
     latin: Crataegus rivularis
     name: River hawthorn
     synonyms: [Crataegus douglasii var. rivularis]
-    states: AZ CO ID MT NM NV TX UT WY
+    states: AZ CO ID NM NV UT WY
     frequency: occasional
     plant: {habit: [shrub, tree], form: thicket, height_ft: [8, 20], spread: 0.9}
     leaf: {type: simple, length_in: [1.5, 3.25], outline: [elliptic, lance], ratio: 2.2, margin: [toothed, fine, double], tip: [acute, taper], stalk: 0.25, underside: green, autumn: orange, details: glossy}

@@ -8,7 +8,7 @@ species:
     latin: Prunus alleghaniensis
     name: Allegheny plum
     other_names: [Allegheny sloe, Northern sloe]
-    states: CT KY MA MD MI NC NJ NY PA TN VA WV
+    states: CT KY MD MI NC NJ NY PA TN VA WV
     frequency: scarce
     caution:
       poison: The kernel in the stone and the wilted leaves can release cyanide.
@@ -34,7 +34,7 @@ species:
     latin: Prunus americana
     name: American plum
     other_names: [Wild plum, American wild plum]
-    states: AL AR AZ CO CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS MT NC ND NE NH NJ NM NY OH OK PA RI SC SD TN UT VA VT WI WV WY
+    states: AL AR AZ CO CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS MT NC ND NE NH NJ NM NY OH OK PA RI SC SD TN UT VA VT WA WI WV WY
     frequency: common
     caution:
       poison: Pits and wilted foliage release cyanide and can poison people and livestock.
@@ -222,7 +222,7 @@ species:
     latin: Prunus hortulana
     name: Hortulan plum
     other_names: [Wild goose plum]
-    states: AR IA IL IN KS KY MO NE OH OK TN TX VA WV
+    states: AR IA IL IN KS KY MO NE OH OK TN TX WV
     frequency: occasional
     caution:
       poison: Broken pits and wilting leaves are a source of cyanide.
@@ -302,7 +302,7 @@ species:
     latin: Prunus mexicana
     name: Mexican plum
     other_names: [Bigtree plum]
-    states: AL AR GA IA IL IN KS KY LA MO MS NC NE OH OK SD TN TX WI
+    states: AL AR GA IA IL IN KS KY LA MO MS NC NE OH OK SD TN TX
     frequency: common
     caution:
       poison: The seeds and wilted leaves contain cyanide-releasing compounds.
@@ -462,7 +462,7 @@ species:
     latin: Prunus subcordata
     name: Klamath plum
     other_names: [Sierra plum, Pacific plum, Oregon plum]
-    states: CA OR WA
+    states: CA OR
     frequency: occasional
     caution:
       poison: Swallowed kernels or foliage can cause cyanide poisoning.

@@ -206,7 +206,7 @@ species:
     name: Virginia rose
     other_names: [Common wild rose]
     synonyms: [Rosa lucida]
-    states: CT DC DE KY MA MD ME MO NC NH NJ NY PA RI TN VA VT
+    states: CT DC DE KY MA MD ME MO NH NJ NY PA RI TN VA VT
     frequency: common
     plant: {form: thicket, height_ft: [2, 6], spread: 1.4, density: dense}
     leaf: {length_in: [2, 4.5], outline: [elliptic, obovate], ratio: 1.9, margin: [toothed, coarse], base: wedge, leaflets: [5, 9], leaflet_in: 1.2, color: dark, underside: green, autumn: wine, details: glossy}

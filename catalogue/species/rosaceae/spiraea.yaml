@@ -58,7 +58,7 @@ species:
     name: Shinyleaf spirea
     other_names: [Birchleaf spirea, White spirea]
     synonyms: [Spiraea betulifolia var. lucida]
-    states: ID MN MT ND OR SD WA WY
+    states: ID MT ND OR SD WA WY
     frequency: common
     plant: {form: thicket, height_ft: [1, 3], spread: 1.4, density: sparse}
     leaf: {length_in: [1, 2.75], outline: [ovate, obovate, elliptic], ratio: 1.55, margin: [coarse, double, toothed], tip: [round, acute], underside: [pale, green], autumn: orange, details: glossy}

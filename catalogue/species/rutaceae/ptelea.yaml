@@ -34,7 +34,7 @@ species:
     name: Common hoptree
     other_names: [Wafer ash, Hoptree, Stinking ash]
     synonyms: [Ptelea angustifolia, Ptelea pallida, Ptelea baldwinii]
-    states: AL AR AZ CO CT DC DE FL GA IA IL IN KS KY LA MD MI MO MS NC NE NJ NM NY OH OK PA SC TN TX UT VA WI WV
+    states: AL AR AZ CO DC DE FL GA IA IL IN KS KY LA MD MI MO MS NC NE NJ NM NY OH OK PA SC TN TX UT VA WI WV
     frequency: occasional
     caution:
       touch: The leaf oil can cause a rash on sensitive skin that is then exposed to sun.

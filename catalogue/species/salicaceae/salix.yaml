@@ -8,7 +8,7 @@ species:
     name: Peachleaf willow
     other_names: [Almond willow, Peach-leaved willow]
     synonyms: [Salix wrightii]
-    states: AZ CO IA ID IL IN KS KY MI MN MO MT ND NE NM NV NY OH OK OR PA SD TX UT WA WI WY
+    states: AZ CO IA ID IL IN KS KY MI MN MO MT ND NE NM NV NY OH OK OR PA SD TX UT VT WA WI WY
     frequency: common
     plant: {habit: tree, form: irregular, height_ft: [20, 65], spread: 0.8, stems: 2, details: drooping}
     leaf: {length_in: [2, 5], outline: [lance, ovate], ratio: 4, margin: fine, tip: taper, stalk: 0.17, color: yellow-green, underside: pale, details: drooping}
@@ -210,7 +210,7 @@ species:
     latin: Salix discolor
     name: Pussy willow
     other_names: [American pussy willow, Glaucous willow]
-    states: CO CT DE IA ID IL IN KY MA MD ME MI MN MO MT NC ND NH NJ NY OH PA RI SD VA VT WI WV WY
+    states: CO CT DE IA ID IL IN KY MA MD ME MI MN MO MT ND NH NJ NY OH PA RI SD VA VT WI WV WY
     frequency: common
     plant: {habit: [shrub, tree], form: upright, height_ft: [6, 25], spread: 0.75, stems: 6}
     leaf: {length_in: [1.5, 4], outline: [elliptic, oblanceolate, obovate], ratio: 2.8, margin: [scalloped, toothed, wavy, entire], tip: acute, stalk: 0.16, color: green, underside: pale}

@@ -186,7 +186,7 @@ species:
     name: Black maple
     other_names: [Black sugar maple, Hard maple]
     synonyms: [Acer saccharum subsp. nigrum]
-    states: AL AR CT DC DE GA IA IL IN KS KY MA MD MI MN MO NC NH NJ NY OH PA SD TN VA VT WI WV
+    states: AL AR CT DC GA IA IL IN KS KY MA MD MI MN MO NC NH NJ NY OH PA SD TN VA VT WI WV
     frequency: occasional
     plant: {habit: tree, form: oval, height_ft: [60, 100], spread: 0.65, density: dense}
     leaf: {length_in: [4, 6], ratio: 0.92, margin: [entire, wavy, coarse], stalk: 0.8, lobes: [3, 5], sinus: 0.3, color: dark, underside: [hairy, green], autumn: yellow, details: drooping}
@@ -210,7 +210,7 @@ species:
     latin: Acer pensylvanicum
     name: Striped maple
     other_names: [Moosewood, Goosefoot maple, Moose maple, Whistlewood]
-    states: CT GA KY MA MD ME MI MN NC NH NJ NY OH PA RI SC TN VA VT WI WV
+    states: CT GA KY MA MD ME MI NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
     plant: {habit: [tree, shrub], form: vase, height_ft: [15, 40], spread: 0.7, density: sparse}
     leaf: {length_in: [5, 8], outline: [round, obovate], ratio: 1.15, margin: [fine, double], stalk: 0.4, lobes: [3, 3], sinus: 0.22, color: light, underside: green, autumn: yellow}

@@ -61,7 +61,7 @@ species:
     name: Ohio buckeye
     other_names: [Fetid buckeye, Texas buckeye, Stinking buckeye]
     synonyms: [Aesculus arguta]
-    states: AL AR GA IA IL IN KS KY MI MO MS NE OH OK PA TN TX VA WI WV
+    states: AL AR GA IA IL IN KS KY MI MO MS NE OH OK PA TN TX VA WV
     frequency: common
     plant: {habit: [tree, shrub], form: round, height_ft: [15, 70], spread: 0.75, density: dense}
     leaf: {length_in: [6, 12], outline: [elliptic, obovate, lance], ratio: 2.7, leaflets: [5, 7], leaflet_in: 4.5, color: green, underside: [green, hairy], autumn: orange, scent: faint}
@@ -115,7 +115,7 @@ species:
     name: Red buckeye
     other_names: [Scarlet buckeye, Firecracker plant]
     synonyms: [Aesculus discolor]
-    states: AL AR FL GA IL KY LA MO MS NC OK SC TN TX VA
+    states: AL AR FL GA IL KY LA MO MS NC OK SC TN TX
     frequency: common
     plant: {habit: [shrub, tree], form: bushy, height_ft: [5, 30], spread: 0.9, stems: 2}
     leaf: {length_in: [6, 12], outline: [elliptic, obovate, oblanceolate], ratio: 2.5, leaflets: [5, 7], leaflet_in: 4.5, color: dark, underside: [green, hairy], details: [glossy, red-stalk]}

@@ -134,6 +134,7 @@ species:
     synonyms: [Bumelia tenax, Bumelia lacuum]
     states: FL GA NC SC
     frequency: occasional
+    rare: true
     plant: {habit: [tree, shrub], form: irregular, height_ft: [6, 28], spread: 0.75, thorns: sometimes, details: crooked}
     leaf: {arrangement: [alternate, whorled], persistence: [evergreen, deciduous], length_in: [1, 2.75], outline: [oblanceolate, obovate], ratio: 2.7, tip: round, stalk: 0.1, color: dark, underside: [rusty, white-felt], details: [clustered, glossy]}
     fruit: {size_in: 0.45, ratio: 1.35}

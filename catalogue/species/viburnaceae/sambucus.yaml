@@ -8,7 +8,7 @@ species:
     name: American elderberry
     other_names: [Common elderberry, American elder, American black elderberry]
     synonyms: [Sambucus nigra subsp. canadensis, Sambucus simpsonii]
-    states: AL AR AZ CA CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS MT NC ND NE NH NJ NM NY OH OK PA RI SC SD TN TX VA VT WI WV WY
+    states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS MT NC ND NE NH NJ NM NY OH OK PA RI SC SD TN TX VA VT WI WV WY
     frequency: common
     plant: {habit: shrub, form: arching, height_ft: [5, 15], spread: 1.1, stems: 8}
     leaf: {persistence: [deciduous, evergreen], length_in: [6, 13], outline: [elliptic, lance, ovate], ratio: 2.5, base: wedge, leaflets: [5, 11], leaflet_in: 3.8, color: green, underside: [green, hairy]}

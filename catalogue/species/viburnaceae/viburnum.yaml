@@ -34,7 +34,7 @@ species:
     states: AL CT DC DE GA IL IN KY MA MD ME MI NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
     plant: {habit: shrub, form: bushy, height_ft: [5, 15], spread: 0.9}
-    leaf: {length_in: [1.5, 4], outline: [elliptic, ovate, oblong, lance], ratio: 2.2, margin: [scalloped, fine, wavy, entire], tip: [acute, taper], base: wedge, veins: looping, stalk: 0.14, color: green, underside: [green, rusty], autumn: red}
+    leaf: {length_in: [1.5, 4], outline: [elliptic, ovate, oblong, lance], ratio: 2.2, margin: [fine, scalloped, wavy, entire], tip: [acute, taper], base: wedge, veins: looping, stalk: 0.14, color: green, underside: [green, rusty], autumn: red}
     fruit: {color: [blue, pink, black], size_in: 0.35, ratio: 1.2, count: 18, details: bloom}
     bark: {color: gray-brown, twig: brown}
     account:
@@ -155,7 +155,7 @@ species:
     latin: Viburnum lentago
     name: Nannyberry
     other_names: [Sheepberry, Sweet viburnum]
-    states: CT GA IA IL IN KY MA MD ME MI MN MO MT ND NE NH NJ NY OH PA RI SD VA VT WI WV WY
+    states: CT IA IL IN KY MA MD ME MI MN MO MT ND NE NH NJ NY OH PA RI SD VA VT WI WV WY
     frequency: common
     plant: {habit: [shrub, tree], form: upright, height_ft: [10, 30], spread: 0.7, stems: 4}
     leaf: {length_in: [2, 4], outline: [ovate, elliptic], ratio: 1.9, margin: fine, tip: [taper, acute], base: round, veins: looping, stalk: 0.24, color: green, underside: green, autumn: wine, details: [glossy, winged-stalk]}
@@ -178,7 +178,7 @@ species:
     latin: Viburnum nudum
     name: Possumhaw viburnum
     other_names: [Smooth witherod, Southern wild raisin, Swamp haw]
-    states: AL AR CT DC DE FL GA KY LA MD MS NC NJ NY PA RI SC TN TX VA WV
+    states: AL AR CT DC DE FL GA KY LA MD MS NC NJ NY PA RI SC TN TX VA
     frequency: common
     plant: {habit: [shrub, tree], form: upright, height_ft: [6, 20], spread: 0.8, stems: 4}
     leaf: {persistence: [deciduous, evergreen], length_in: [2.5, 6], outline: [elliptic, oblong, obovate, lance], ratio: 2.3, margin: [entire, wavy, scalloped], tip: [acute, taper], base: wedge, veins: looping, stalk: 0.13, color: dark, underside: [green, rusty], autumn: wine, details: [glossy, rolled]}

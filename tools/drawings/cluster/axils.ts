@@ -1,52 +1,59 @@
-import {
-  along,
-  bowKnots,
-  clamp,
-  curve,
-  ORIGIN,
-  series,
-  sideOf,
-  SIDES,
-  step,
-  type Part,
-} from '../canvas';
-import type { Greenery } from './greenery';
+import { along, bowKnots, curve, ORIGIN, series, SIDES, step, type Station } from '../canvas';
+import type { Bearer, Greenery } from './greenery';
+import { extentOf } from './paint-cluster';
 import { head, umbel } from './radiating';
 import { joined, moved, type Plan, type Skeleton } from './skeleton';
-import { extentOf } from './paint-cluster';
 
-const TWIG_HEADING = 62;
+const TWIG_HEADING = 64;
 /** More than this at one node, on short stalks, ring the twig in a tight knot. */
 const LOOSE_BUNCH = 5;
+/** The most units that are spread over three nodes rather than two. */
+const THREE_NODES = 9;
 
-/** Small bunches at the nodes of a slanting twig, and a way to draw that twig. */
-export function inAxils(plan: Plan): { skeleton: Skeleton; bearer(greenery: Greenery): Part } {
-  const { unit, count, hanging } = plan;
-  const nodes = clamp(Math.floor(Math.min(unit.most ?? 9, 9) / count), 2, 3);
-  const below = (index: number) => hanging || unit.nods || index % 2 === 1;
-  const bunches = series(nodes, (_, index) => {
-    const aim = hanging || unit.nods ? 168 : TWIG_HEADING + (below(index) ? 62 : -70);
-    return count > LOOSE_BUNCH && unit.stalk < 1 && !unit.nods
-      ? head(plan, aim, 0.3)
-      : umbel(plan, aim);
-  });
-  const gap = Math.max(...bunches.map((bunch) => extentOf(bunch, unit))) * (below(0) ? 1 : 0.7);
-  const start = step(ORIGIN, TWIG_HEADING, -gap * 0.7);
-  const knots = bowKnots(start, step(ORIGIN, TWIG_HEADING, gap * (nodes - 0.7)), -0.05);
+interface Axils {
+  skeleton: Skeleton;
+  /** Draws the twig that the bunches sit on. */
+  bearer(greenery: Greenery): Bearer;
+}
+
+function bunchAt(plan: Plan, node: number): Skeleton {
+  const { unit, count, posture } = plan;
+  const above = posture ? posture === 'erect' : node % 2 === 1;
+  const aim = posture === 'hanging' ? 168 : TWIG_HEADING + (above ? -72 : 76);
+  const knotted = count > LOOSE_BUNCH && unit.stalk < 1 && !unit.nods;
+  return knotted ? head(plan, aim, 0.3) : umbel(plan, aim);
+}
+
+/** Small bunches at the nodes of a slanting twig. */
+export function inAxils(plan: Plan): Axils {
+  const nodes = plan.count * 3 <= THREE_NODES ? 3 : 2;
+  const bunches = series(nodes, (_, node) => bunchAt(plan, node));
+  const widest = Math.max(...bunches.map((bunch) => extentOf(bunch, plan.unit)));
+  const slender = plan.unit.width < 0.45 && plan.count < 3;
+  const gap = widest * (slender ? 0.55 : plan.posture || nodes === 2 ? 1.08 : 0.85);
+  const knots = bowKnots(
+    step(ORIGIN, TWIG_HEADING, -gap * 0.8),
+    step(ORIGIN, TWIG_HEADING, gap * (nodes - 0.8)),
+    -0.05,
+  );
   const stationAt = along(curve(knots));
-  const nodeAt = (index: number) => stationAt((index + 0.7) / nodes);
+  const nodeAt = (node: number) => stationAt((node + 0.8) / nodes);
 
-  const bearer = ({ leaf, twig, paired, intricate }: Greenery) => [
-    ...series(nodes, (_, index) => {
-      if ((intricate || (paired && nodes > 2)) && index === nodes - 2) return [];
-      const { at, heading } = nodeAt(index);
-      const sides = paired ? SIDES : [-sideOf(index)];
-      return sides.flatMap((side) => leaf(at, heading + side * 58, 0.72));
-    }).flat(),
-    ...twig(knots),
-  ];
-  return {
-    skeleton: joined(bunches.map((bunch, index) => moved(bunch, nodeAt(index).at))),
-    bearer,
+  const bearer = ({ leaf, twig, paired, intricate }: Greenery) => {
+    const [first, middle, last] = [nodeAt(0), nodeAt(1), nodeAt(nodes - 1)];
+    const from = ({ at, heading }: Station, turn: number, scale: number) =>
+      leaf(at, heading + turn, scale);
+    const leaves = paired
+      ? SIDES.flatMap((side) => [
+          ...(intricate ? [] : from(first, side * 78, 0.72)),
+          ...from(last, side * 38, 0.72),
+        ])
+      : [
+          ...from(first, -74, 0.9),
+          ...(intricate ? [] : from(middle, 82, 0.8)),
+          ...from(last, -34, 0.8),
+        ];
+    return { foliage: leaves, wood: twig(knots, 0.75) };
   };
+  return { skeleton: joined(bunches.map((bunch, node) => moved(bunch, nodeAt(node).at))), bearer };
 }

@@ -13,19 +13,22 @@ import {
 } from '../canvas';
 import { GOLDEN_ANGLE, sweep } from './layout';
 import { joined, settled, stalkTo, type Plan, type Skeleton } from './skeleton';
-import { girthOf, reachOf } from './unit';
+import { girthOf, packingOf, reachOf } from './unit';
 
 /** Up to this many units stand to the left and right by turns. More wind around the axis. */
 const TWO_SIDED = 8;
 
-const axisOf = ({ hanging, unit }: Plan, length: number): Path =>
-  hanging ? sweep(length, 105, unit.nods ? 140 : 168) : sweep(length, 2, unit.nods ? 24 : 14);
+const axisOf = ({ posture, unit }: Plan, length: number): Path =>
+  posture === 'hanging'
+    ? sweep(length, 112, unit.nods ? 140 : 168)
+    : sweep(length, 2, unit.nods ? 24 : 14);
 
 /** Units along one axis, each on its own stalk. */
 export function raceme(plan: Plan): Skeleton {
   const { unit, count, spacing, random } = plan;
   const girth = girthOf(unit);
-  const bearing = (count - 1) * girth * spacing * (count > TWO_SIDED ? 0.36 : 0.52);
+  const perUnit = count > TWO_SIDED ? (unit.nods || count < 16 ? 0.42 : 0.33) : 0.52;
+  const bearing = (count - 1) * girth * spacing * perUnit * packingOf(unit);
   const length = bearing + girth * 0.7 + bearing * 0.12;
   const axis = axisOf(plan, length);
   const stationAt = along(axis);
@@ -35,7 +38,7 @@ export function raceme(plan: Plan): Skeleton {
     const across = index === count - 1 ? 0 : Math.sin(turn);
     const heading = node.heading + across * lerp(78, 58, share) + random.jitter(7);
     const stalk =
-      Math.min(unit.stalk, girth) * lerp(1, 0.7, share) * lerp(0.6, 1, Math.abs(across));
+      Math.min(unit.stalk * 1.25, girth) * lerp(1, 0.7, share) * lerp(0.6, 1, Math.abs(across));
     const seat = {
       at: step(node.at, heading, stalk),
       heading: settled(plan, heading),
@@ -60,9 +63,10 @@ export function spikeOf(plan: Plan): Skeleton {
 /** A branched, tapering cluster: tiers of side branches, which sweep toward its tip. */
 export function panicle(plan: Plan): Skeleton {
   const { unit, count, spacing, random } = plan;
-  const gap = girthOf(unit) * spacing * (count < 20 ? 1.2 : 0.98);
-  const tiers = Math.round(Math.sqrt(count * 1.7));
-  const widest = (2 * count) / tiers - 1;
+  const gap =
+    girthOf(unit) * spacing * packingOf(unit) * (count < 12 && unit.width > 0.5 ? 1.2 : 1.02);
+  const tiers = Math.round(Math.sqrt(count * 2.1));
+  const widest = (1.8 * count) / tiers - 0.8;
   const bare = gap * (0.7 + widest * 0.12);
   const length = bare + (tiers - 1) * gap * 0.95;
   const axis = axisOf(plan, length);
@@ -71,7 +75,7 @@ export function panicle(plan: Plan): Skeleton {
   const branches = series(tiers, (share, tier) => {
     const node = stationAt(lerp(bare / length, 1, share));
     const fromNode = placing(node);
-    const inTier = Math.round(lerp(widest, 1, share ** 1.25) * (tier === 0 ? 0.7 : 1));
+    const inTier = Math.round(lerp(widest, 1, share ** 1.6) * (tier === 0 ? 0.7 : 1));
     const seats = series(inTier, (position) => {
       const across = ((position - 0.5) * (inTier - 1) * 0.85 + random.jitter(0.2)) * gap;
       const rise = Math.abs(across) * 0.3 + gap * random.between(0.15, 0.7);

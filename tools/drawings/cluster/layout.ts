@@ -12,6 +12,8 @@ import {
 
 export const GOLDEN_ANGLE = 137.5;
 export const DOWN = 180;
+/** Just long enough to outlast rounding in the smallest unit. */
+const DOT_LENGTH = 0.011;
 
 /** The shorter turn from one heading to another, clockwise being positive. */
 export const turnBetween = (from: number, to: number): number =>
@@ -26,10 +28,6 @@ export function sweep(length: number, from: number, to: number, knots = 9): Path
   });
   return [ORIGIN, ...onward];
 }
-
-/** The spine of a limp unit, which sags toward the ground once it is set down at a heading. */
-export const sagging = (heading: number, limpness: number): Path =>
-  sweep(1, 0, turnBetween(heading, DOWN) * limpness);
 
 export interface Spot {
   heading: number;
@@ -65,7 +63,7 @@ export const ray = (from: Point, heading: number, length: number): Path => [
 /** Round dots of a line weight: the smallest way to write many of them. */
 export const dots = (centers: Point[], color: string, weight: number): Mark =>
   lines(
-    centers.map((center) => ray(center, 45, 0.014)),
+    centers.map((center) => ray(center, 45, DOT_LENGTH)),
     color,
     { weight: Math.round(weight) },
   );

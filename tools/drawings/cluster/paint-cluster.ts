@@ -21,9 +21,9 @@ import { girthOf, isSpeck, reachOf, type Unit } from './unit';
 
 /** Above this many, units that do not touch share their SVG elements. */
 const CROWD = 7;
-const BACK_SHADE = 0.13;
+const BACK_SHADE = 0.09;
 /** Line weights: for a unit that would fill the picture, and the least and most in any. */
-const STALK = { full: 85, least: 7, most: 30 };
+const STALK = { full: 70, least: 6, most: 30 };
 
 const middleOf = (unit: Unit, { at, heading }: Seat) => step(at, heading, reachOf(unit) / 2);
 
@@ -66,7 +66,9 @@ export function paintStalks(
   color: string,
   prominence: number,
 ): Part {
-  const fine = Math.round(clamp(STALK.full * prominence * girthOf(unit), STALK.least, STALK.most));
+  const fine = Math.round(
+    clamp(STALK.full * prominence * Math.min(1, girthOf(unit)), STALK.least, STALK.most),
+  );
   const stout = fine + STALK.least;
   const edge = 2 * WEIGHT.fine;
   const stroke = (paths: Path[], ink: string, weight: number) =>

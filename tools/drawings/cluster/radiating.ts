@@ -2,10 +2,10 @@ import { least, mean } from 'd3-array';
 import { clamp, headingOf, ORIGIN, point, radians, step, type Point } from '../canvas';
 import { fanned, sunflower } from './layout';
 import { moved, settled, stalkTo, type Plan, type Skeleton } from './skeleton';
-import { girthOf, reachOf } from './unit';
+import { girthOf, packingOf, reachOf } from './unit';
 
 const SLENDER = 0.5;
-const aimOf = ({ hanging }: Plan) => (hanging ? 170 : 5);
+const aimOf = ({ posture }: Plan) => (posture === 'hanging' ? 170 : 5);
 
 /** Shares a count among rows, with the most in the outermost. */
 function rowsOf(count: number, slender: boolean): number[] {
@@ -16,17 +16,18 @@ function rowsOf(count: number, slender: boolean): number[] {
 
 /** Units on stalks from one point: an umbel, or a lone unit. */
 export function umbel(plan: Plan, aim = aimOf(plan)): Skeleton {
-  const { unit, count, hanging, spacing, random } = plan;
+  const { unit, count, spacing, random } = plan;
+  const hanging = plan.posture === 'hanging';
   const rows = rowsOf(count, unit.width < SLENDER);
   const gaps = (rows[0] ?? 1) - 1;
   const middle = reachOf(unit) * 0.55;
-  const room = unit.width * spacing * (unit.nods || hanging ? 1.1 : 1);
-  const widestArc = radians(hanging ? 115 : 150);
+  const room = unit.width * spacing * (unit.nods ? 1.3 : hanging ? 1.1 : 1);
+  const widestArc = radians(unit.nods ? 100 : hanging ? 115 : 140);
   const rowGap = girthOf(unit) * 0.78 * spacing;
   const outermost = Math.max(unit.stalk + middle, (gaps * room) / widestArc);
   const seats = rows.flatMap((inRow, row) => {
     const radius = Math.max(outermost - row * rowGap, middle + unit.stalk * 0.3);
-    const apart = clamp(room / radius / radians(1), 26, 90);
+    const apart = clamp(room / radius / radians(1), gaps > 1 ? 26 : 36, 100);
     return fanned(inRow, apart * (inRow - 1)).map((turn, index) => {
       const heading = aim + turn + random.jitter(4);
       const length = (radius - middle) * (index % 2 ? 1.08 : 0.94) * random.between(0.95, 1.05);
@@ -44,9 +45,9 @@ export function umbel(plan: Plan, aim = aimOf(plan)): Skeleton {
 export function head(plan: Plan, aim = aimOf(plan), lift = 0.8): Skeleton {
   const { unit, count } = plan;
   if (count <= 3 || unit.width < SLENDER) {
-    return umbel({ ...plan, spacing: 0.75, unit: { ...unit, stalk: 0.06 } }, aim);
+    return umbel({ ...plan, spacing: 0.88, unit: { ...unit, stalk: 0.06 } }, aim);
   }
-  const radius = girthOf(unit) * 0.46 * Math.sqrt(count);
+  const radius = girthOf(unit) * 0.5 * packingOf(unit) * Math.sqrt(count);
   const center = step(ORIGIN, aim, radius * lift);
   const root = step(center, aim, -radius * 0.6);
   const seats = sunflower(count).map((spot) => {
@@ -64,9 +65,9 @@ export function head(plan: Plan, aim = aimOf(plan), lift = 0.8): Skeleton {
 /** A flat-topped cluster, seen from a little above. */
 export function flatTop(plan: Plan): Skeleton {
   const { unit, count, spacing, random } = plan;
-  const girth = girthOf(unit) * spacing;
+  const girth = girthOf(unit) * spacing * packingOf(unit);
   const halfWidth = girth * 0.76 * Math.sqrt(count);
-  const height = halfWidth * 1.05 + unit.stalk * 0.5;
+  const height = halfWidth * 0.9 + unit.stalk * 0.4;
   const seats = sunflower(count).map((spot) => {
     const { x, y } = step(ORIGIN, spot.heading + 60, spot.out);
     const at = point(x * halfWidth, height + halfWidth * (0.46 * y - 0.3 * x * x));

@@ -1,57 +1,82 @@
-import { along, bowKnots, curve, ORIGIN, place, point, type Part, type Subject } from '../canvas';
+import {
+  along,
+  between,
+  bowKnots,
+  curve,
+  ORIGIN,
+  place,
+  point,
+  type Path,
+  type Subject,
+} from '../canvas';
 import { foliagePart } from '../leaf';
-import type { Greenery } from './greenery';
+import type { Bearer, Greenery } from './greenery';
+
+const nodesOf = (knots: Path) => (share: number) => along(curve(knots))(share).at;
 
 /** A twig from the left, with the cluster hanging from its end. */
-export function overhead({ twig, leaf, paired, intricate }: Greenery, extent: number): Part {
-  const knots = bowKnots(point(-0.62 * extent, 0.02 * extent), point(0.03 * extent, 0), -0.07);
-  const nodeAt = (share: number) => along(curve(knots))(share).at;
-  return [
-    ...leaf(nodeAt(paired ? 0.72 : 0.58), -146),
-    ...(paired || !intricate ? leaf(nodeAt(paired ? 0.72 : 0.85), 66, 0.72) : []),
-    ...twig(knots),
-  ];
+export function overhead({ twig, leaf, paired, intricate }: Greenery, extent: number): Bearer {
+  const knots = bowKnots(point(-0.56 * extent, 0.02 * extent), point(0.02 * extent, 0), -0.07);
+  const nodeAt = nodesOf(knots);
+  return {
+    foliage: [
+      ...leaf(nodeAt(paired ? 0.72 : 0.6), -146),
+      ...(paired || !intricate ? leaf(nodeAt(paired ? 0.72 : 0.85), 66, 0.72) : []),
+    ],
+    wood: twig(knots, 0.9),
+  };
 }
 
-/** The same, with the leaf held above: for large fruit that sits close to the twig. */
-export function beneathLeaf({ twig, leaf, paired }: Greenery, extent: number): Part {
+/** The same, with the leaves held above: for wide things that would hide them. */
+export function beneathLeaf({ twig, leaf, paired }: Greenery, extent: number): Bearer {
   const node = point(-0.06 * extent, 0);
-  return [
-    ...leaf(node, paired ? 52 : 38, paired ? 0.75 : 0.9),
-    ...(paired ? leaf(node, -40, 0.65) : []),
-    ...twig(bowKnots(point(-0.55 * extent, 0.07 * extent), point(0.04 * extent, 0), 0.04)),
-  ];
+  return {
+    foliage: paired ? [...leaf(node, 58, 0.66), ...leaf(node, -48, 0.6)] : leaf(node, 42, 0.88),
+    wood: twig(bowKnots(point(-0.55 * extent, 0.05 * extent), point(0.04 * extent, 0), 0.04)),
+  };
 }
 
-/** An upright shoot that ends in the cluster. `clearance` lowers the leaves from under a wide face. */
-export function upright({ twig, leaf, paired }: Greenery, extent: number, clearance: number): Part {
-  const knots = bowKnots(point(-0.05 * extent, -0.32 * extent - clearance), ORIGIN, -0.04);
-  const nodeAt = (share: number) => along(curve(knots))(share).at;
-  return [
-    ...leaf(nodeAt(paired ? 0.72 : 0.48), -70, 0.82),
-    ...leaf(nodeAt(paired ? 0.72 : 0.78), 74, paired ? 0.82 : 0.74),
-    ...twig(knots),
-  ];
+/**
+ * An upright shoot that ends in the cluster. `clearance` lowers the leaves from under a wide face,
+ * and a `backed` cluster has one leaf raised behind it.
+ */
+export function upright(
+  { twig, leaf, paired }: Greenery,
+  extent: number,
+  clearance: number,
+  backed: boolean,
+): Bearer {
+  const knots = bowKnots(point(-0.05 * extent, -0.26 * extent - clearance), ORIGIN, -0.04);
+  const nodeAt = nodesOf(knots);
+  return {
+    foliage: [
+      ...leaf(nodeAt(0.8), backed ? -20 : -60, backed ? 1.2 : 0.85),
+      ...leaf(nodeAt(paired ? 0.8 : 0.5), backed ? 58 : 70, paired ? 0.85 : 0.78),
+    ],
+    wood: twig(knots, 0.85),
+  };
 }
 
-/** A level bough of needles or scales, with cones standing on it or hanging below. */
-export function bough({ twig, leaf }: Greenery, extent: number, hanging: boolean): Part {
+/** A forked bough of needles or scales, from which things hang. */
+export function bough({ twig, leaf }: Greenery, extent: number): Bearer {
   const fork = point(-0.06 * extent, 0);
-  const butt = point(0.3 * extent, 0.02 * extent);
-  return [
-    ...leaf(fork, hanging ? -128 : -88, hanging ? 0.72 : 0.8),
-    ...(hanging ? leaf(fork, -78, 0.85) : leaf(point(0.05 * extent, 0), 104, 0.7)),
-    ...twig(
-      hanging
-        ? bowKnots(butt, fork, -0.04)
-        : bowKnots(point(0.1 * extent, -0.24 * extent), ORIGIN, -0.1),
-    ),
-    ...(hanging ? [] : twig([point(0.07 * extent, 0), fork])),
-  ];
+  return {
+    foliage: [...leaf(fork, -128, 0.72), ...leaf(fork, -78, 0.85)],
+    wood: twig(bowKnots(point(0.3 * extent, 0.02 * extent), fork, -0.04)),
+  };
+}
+
+/** A level shoot of needles, on which a cone stands. */
+export function perch({ twig, leaf }: Greenery, extent: number): Bearer {
+  const butt = point(-0.55 * extent, -0.03 * extent);
+  return {
+    foliage: [...leaf(between(butt, ORIGIN, 0.12), 87, 0.8), ...leaf(ORIGIN, 93, 0.8)],
+    wood: twig([butt, point(0.04 * extent, 0)], 0.7),
+  };
 }
 
 /** The end of a cactus stem, with its top just above the origin. */
-export function cactusStem(subject: Subject, extent: number): Part {
-  const scale = extent * 1.35;
-  return place(foliagePart(subject), { at: point(0, -0.88 * scale), scale });
+export function cactusStem(subject: Subject, extent: number): Bearer {
+  const scale = Math.max(extent * 0.8, 1.6);
+  return { foliage: place(foliagePart(subject), { at: point(0, -0.9 * scale), scale }), wood: [] };
 }

@@ -1,3 +1,4 @@
+import type { FruitTraits } from '../../catalogue/traits';
 import {
   distance,
   placing,
@@ -14,7 +15,7 @@ import type { Unit } from './unit';
 export interface Plan {
   unit: Unit;
   count: number;
-  hanging: boolean;
+  posture?: FruitTraits['posture'];
   /** The distance between neighbors, where 1 has them touching. */
   spacing: number;
   random: Random;
@@ -34,8 +35,8 @@ export interface Skeleton {
 }
 
 /** The heading that a unit settles on under its own weight. */
-export function settled({ unit, hanging }: Plan, heading: number): number {
-  const pull = unit.nods ? 0.72 : hanging ? 0.25 : 0;
+export function settled({ unit, posture }: Plan, heading: number): number {
+  const pull = unit.nods ? 0.72 : posture === 'hanging' ? 0.25 : 0;
   return heading + turnBetween(heading, DOWN) * pull;
 }
 

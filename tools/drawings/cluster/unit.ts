@@ -23,6 +23,12 @@ export interface Unit {
   nods?: boolean;
   /** The most that one picture can show clearly. */
   most?: number;
+  /** It draws its own group, so it is set down only once. */
+  grouped?: boolean;
+  /** Lone ones are shown along a twig, however large they are. */
+  scattered?: boolean;
+  /** An enlargement would show nothing more. */
+  plain?: boolean;
 }
 
 export const reachOf = ({ length = 1 }: Unit): number => length;
@@ -30,6 +36,9 @@ export const reachOf = ({ length = 1 }: Unit): number => length;
 /** The room that a unit needs among others. */
 export const girthOf = (unit: Unit): number =>
   Math.sqrt(unit.width * Math.max(unit.width, reachOf(unit)));
+
+/** Flat faces overlap their neighbors, where round bodies only touch. */
+export const packingOf = (unit: Unit): number => (reachOf(unit) < unit.width / 3 ? 0.78 : 1);
 
 /** Too small to show more than a shape and a color. */
 export const isSpeck = ({ prominence }: Pick<Pose, 'prominence'>): boolean => prominence < 0.115;

@@ -105,11 +105,18 @@ export function acornCup(fruit: Fruit, nut: Body, behind: boolean): Part {
       ),
     );
   const knobRadius = ({ left, right }: (typeof scales)[number]) =>
-    Math.max(0.022, distance(left, right) * 0.58);
+    Math.max(0.034, distance(left, right) * 0.58);
   const knobs = () => [
     ...rows.map((row) =>
       solid(
-        row.map((scale) => ellipse(scale.middle, knobRadius(scale), 0.05 + depth * 0.03, 4)),
+        row.map((scale) =>
+          ellipse(
+            scale.middle,
+            knobRadius(scale),
+            Math.abs(scale.tip.y - scale.middle.y) + 0.016,
+            4,
+          ),
+        ),
         lighter(color, 0.14),
         { ...edge, rounded: true },
       ),

@@ -1,33 +1,27 @@
-import {
-  bow,
-  clamp,
-  darker,
-  lines,
-  ORIGIN,
-  place,
-  point,
-  solid,
-  stems,
-  step,
-  symmetric,
-  twigColor,
-  WEIGHT,
-  type Part,
-} from '../canvas';
+import { bow,clamp,darker,lines,mix,ORIGIN,place,point,solid,stems,step,symmetric,twigColor,WEIGHT,WOOD,type Part } from '../canvas';
 import { glintOn, paintBody, roundBody, seam, type Body } from '../canvas/body';
 import { fanned } from '../cluster/layout';
 import { acornCup } from './acorn-cup';
 import { has, unripeColor, type Fruit, type FruitMaker } from './fruit';
 
 const USUAL_RATIO = 1.3;
-const LONG_STALK = 0.85;
+/** The end of a long stalk. */
+const FORK = step(ORIGIN, 160, 0.75);
 
-/** Where each of a group stands, the foremost last. Stout acorns must splay further apart. */
-const groupOf = (count: number, width: number) => [
-  ...(count > 2 ? [{ heading: 95, scale: 0.8 }] : []),
-  { heading: 196 + 62 * width, scale: 0.8 },
-  { heading: 166, scale: 1 },
-];
+/** Where each acorn of a group hangs, the foremost last. Stout ones must stand further apart. */
+function groupOf(fruit: Fruit, width: number) {
+  if (!has(fruit, 'stalked')) {
+    return [
+      { from: point(-0.2 - 0.5 * width, 0), heading: 204, stalk: 0.12, scale: 0.8 },
+      { from: ORIGIN, heading: 163, stalk: 0.11, scale: 1 },
+    ];
+  }
+  return [
+    ...((fruit.count ?? 2) > 2 ? [{ from: FORK, heading: 85, stalk: 0.2, scale: 0.8 }] : []),
+    { from: FORK, heading: 240, stalk: width * 0.36, scale: 0.8 },
+    { from: FORK, heading: 158, stalk: width * 0.2, scale: 1 },
+  ];
+}
 
 function nut(body: Body, color: string, heading: number): Part {
   const grain = fanned(7, 130).map((turn) => seam(body, turn));
@@ -36,7 +30,7 @@ function nut(body: Body, color: string, heading: number): Part {
     solid([nib], darker(color, 0.4), { rounded: true, weight: WEIGHT.fine }),
     ...paintBody(body, color, heading, 24),
     lines(grain, darker(color, 0.6), { rounded: true, opacity: 0.2 }),
-    ...place([glintOn(body, color, heading + 58)], { at: point(0, 0.08) }).map((mark) => ({
+    ...place([glintOn(body, color, heading + 32)], { at: point(0, 0.08) }).map((mark) => ({
       ...mark,
       opacity: 0.7,
     })),
@@ -44,27 +38,20 @@ function nut(body: Body, color: string, heading: number): Part {
 }
 
 function group(fruit: Fruit, body: Body): Part {
-  const fork = step(ORIGIN, 174, has(fruit, 'stalked') ? LONG_STALK : 0.02);
-  const acorns = groupOf(fruit.count ?? 2, body.width).map((pose) => ({
-    ...pose,
-    at: step(
-      fork,
-      pose.heading - (pose.heading > 180 ? 22 : 0),
-      body.width * (pose.scale < 1 ? 0.36 : 0.14),
-    ),
-  }));
-  const stalks = [
-    bow(ORIGIN, fork, 0.06),
-    ...acorns.map(({ at, heading }) => [fork, step(at, heading, 0.02)]),
-  ];
-  return [
+  const acorns = groupOf(fruit, body.width).map((seat) => ({ ...seat, at: step(seat.from, seat.heading, seat.stalk) }));
+const stalks = [...acorns.map(({ from, at }) => [from, at]), ...(has(fruit, 'stalked') ? [bow(ORIGIN, FORK, -0.08)] : [])];
+return [
     ...stems(
       stalks.map((spine) => ({ spine, baseWidth: 0.055, tipWidth: 0.065 })),
       twigColor(fruit.subject),
     ),
     ...acorns.flatMap((placement) => {
       const behind = placement.scale < 1;
-      const color = (behind && unripeColor(fruit)) || fruit.ripe;
+      const color = mix(
+        (behind && unripeColor(fruit)) || fruit.ripe,
+        WOOD.yellow,
+        behind ? 0.25 : 0.06,
+      );
       return place(
         [...nut(body, color, placement.heading), ...acornCup(fruit, body, behind)],
         placement,
@@ -79,11 +66,11 @@ export const acorn: FruitMaker = (fruit) => {
     ratio,
     widestAt: 0.44,
     fullness: 2.3,
-    pointed: clamp((ratio - 0.8) * 0.36, 0.1, 0.6),
+    pointed: clamp((ratio - 0.8) * 0.3, 0.1, 0.4),
   });
   return {
     width: Math.max(1.35, body.width * 1.7),
-    length: has(fruit, 'stalked') ? 1 + LONG_STALK * 0.6 : 1,
+    ,
     stalk: 0,
     woody: true,
     grouped: true,

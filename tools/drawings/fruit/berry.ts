@@ -15,7 +15,7 @@ import {
   type Part,
 } from '../canvas';
 import { glintOn, outlineOf, roundBody, type Body } from '../canvas/body';
-import { isCactus } from '../cluster/greenery';
+
 import { dots } from '../cluster/layout';
 import { isLarge, type Pose } from '../cluster/unit';
 import {
@@ -89,7 +89,8 @@ export const berry: FruitMaker = (fruit) => {
   const unripe = (fruit.count ?? 0) > 3 ? unripeColor(fruit) : undefined;
   const unit: FruitUnit = {
     width: body.width,
-    stalk: isCactus(fruit.subject) ? 0 : stalkOf(fruit),
+    stalk: stalkOf(fruit),
+    plain: fruit.details.every((detail) => detail === 'bloom' || detail === 'stalked'),
     note: unripe && 'Not all are ripe.',
     draw(pose) {
       const color = bloomed(fruit, (pose.index % UNRIPE_EVERY === 2 && unripe) || fruit.ripe);

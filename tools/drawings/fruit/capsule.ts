@@ -1,5 +1,6 @@
 import {
   ACCENT,
+  corner,
   darker,
   lens,
   lighter,
@@ -8,6 +9,7 @@ import {
   point,
   solid,
   step,
+  symmetric,
   wash,
   WEIGHT,
   type Part,
@@ -22,16 +24,19 @@ import { hairsAt, seedAt, trimmings } from './trimmings';
 const UPRIGHT_FOLLICLES = 5;
 
 /** The gap between parting valves, with a seed in it where the record gives its color. */
-function gape(fruit: Fruit, body: Body, pose: Pose): Part {
+export function gape(fruit: Fruit, body: Body, pose: Pose): Part {
   const { seed_color, ripe } = fruit;
-  const width = Math.min(1, body.width) * (seed_color ? 0.44 : 0.13);
+  const lip = corner(body.surface(seed_color ? 0.88 : 0.975, 90));
+  const wedge = symmetric([
+    point(0, seed_color ? 0.3 : 0.5, true),
+    lip,
+    point(0, seed_color ? 1.08 : 1),
+  ]);
   return [
-    solid(
-      [lens(point(0, seed_color ? 0.2 : 0.42), point(0, 0.99), width, 0.62)],
-      darker(ripe, 0.6),
-      { rounded: true, stroke: lighter(ripe, 0.35), weight: WEIGHT.fine },
-    ),
-    ...(seed_color ? seedAt(point(0, 0.64), width * 0.95, ACCENT[seed_color], pose.heading) : []),
+    wash([wedge], darker(ripe, 0.62), { rounded: true }),
+    ...(seed_color
+      ? seedAt(point(0, 0.8), Math.min(0.42, lip.x * 1.3), ACCENT[seed_color], pose.heading)
+      : []),
   ];
 }
 
@@ -71,7 +76,7 @@ export const follicles: FruitMaker = (fruit) => {
   const hub = star ? point(0, 0.5) : ORIGIN;
   const [length, plumpness] = star ? [0.5, 1.9 / parts] : [1, 0.36];
   return {
-    width: 0.95,
+    width: star ? 1.1 : 1.2,
     stalk: stalkOf(fruit),
     stands: true,
     most: star ? 5 : 44,
@@ -106,22 +111,5 @@ export const follicles: FruitMaker = (fruit) => {
         ...trimmings({ fruit, body: bodyOf(fruit), color: ripe, pose }, ['hairy']),
       ];
     },
-  };
-};
-
-/** Any tiny dry fruit. */
-export const nutlets: FruitMaker = (fruit) => {
-  const body = bodyOf(
-    fruit,
-    has(fruit, 'stalked') ? {} : { ratio: 1.35, widestAt: 0.45, pointed: 0.25 },
-  );
-  return {
-    width: body.width,
-    stalk: stalkOf(fruit),
-    stands: true,
-    draw: (pose) => [
-      ...skin(body, fruit.ripe, pose),
-      ...trimmings({ fruit, body, color: fruit.ripe, pose }),
-    ],
   };
 };

@@ -1,5 +1,6 @@
 import {
   ACCENT,
+  between,
   clamp,
   darker,
   lens,
@@ -29,7 +30,7 @@ import { woodyScales } from './woody-scales';
 /** A cone of no more scales than this opens like a bill. */
 const FEW_SCALES = 6;
 
-const coneStalk = (fruit: Fruit) => (has(fruit, 'stalked') ? 0.2 : 0.02);
+const coneStalk = (fruit: Fruit) => (has(fruit, 'stalked') ? 0.14 : 0.05);
 
 function billed(fruit: Fruit): Part {
   const width = 1 / (fruit.ratio ?? 2);
@@ -69,7 +70,7 @@ function thinScaled(fruit: Fruit): Pick<FruitUnit, 'width' | 'draw'> {
     : clamp(Math.round(2 + 1.9 * Math.sqrt(fruit.size_in * body.width)) - Number(tipped), 3, 5);
   const rows = fruit.parts
     ? Math.ceil(fruit.parts / 3)
-    : Math.round((across / body.width) * (barrel ? 1.6 : tipped ? 1.15 : 1.35));
+    : Math.round((across / body.width) * (barrel ? 1.6 : tipped ? 1 : 1.35));
   const edge = fruit.scales === 'papery' ? 'ragged' : 'round';
   return {
     width: body.width,
@@ -79,13 +80,13 @@ function thinScaled(fruit: Fruit): Pick<FruitUnit, 'width' | 'draw'> {
         across,
         edge,
         tipped,
-        flare: barrel ? 0.03 : tipped ? 0.3 : 0.16,
+        flare: barrel ? 0.03 : tipped ? 0.6 : 0.2,
       }),
   };
 }
 
 export const cone: FruitMaker = (fruit) => {
-  const common = { stalk: coneStalk(fruit), woody: true, most: fruit.size_in < 1.2 ? 5 : 2 };
+  const common = { stalk: coneStalk(fruit), woody: true, most: 1 };
   if ((fruit.parts ?? Infinity) <= FEW_SCALES)
     return { ...common, width: 0.6, draw: () => billed(fruit) };
   if (!fruit.scales || fruit.scales === 'thin' || fruit.scales === 'papery') {
@@ -101,11 +102,16 @@ export const cone: FruitMaker = (fruit) => {
   });
   return {
     ...common,
-    width: body.width * 1.35,
+    width: body.width,
     draw: ({ heading }) =>
       misshapen(fruit, [
         ...woodyScales(fruit, body),
-        shadowOn(outlineOf(body, 16), fruit.ripe, heading, 0.16),
+        shadowOn(
+          outlineOf(body, 16).map((at) => between(at, point(0, 0.5), squat ? 0.15 : 0.04)),
+          fruit.ripe,
+          heading,
+          0.16,
+        ),
       ]),
   };
 };
@@ -132,7 +138,7 @@ export const conelet: FruitMaker = (fruit) => {
         edge: fruit.cluster === 'single' ? 'pointed' : 'round',
         flare: 0.16,
       }),
-      ...trimmings({ fruit, body, color: fruit.ripe, pose }),
+      ...trimmings({ fruit, body, color: fruit.ripe, pose }, ['bracts']),
     ],
   };
 };
@@ -171,8 +177,8 @@ export const seedCone: FruitMaker = (fruit) => {
           flare: 0.12,
         }),
         ...trimmings({ fruit, body, color: fruit.ripe, pose }),
-        ...studs(body, 15)
-          .filter(({ out }) => out < 0.95)
+        ...studs(body, Math.round(24 * body.width))
+          .filter(({ out }) => out < 0.9)
           .flatMap(({ at }) => [
             solid(
               [lens(step(at, 0, -seedSize * 0.85), step(at, 0, seedSize * 0.85), seedSize)],

@@ -93,7 +93,7 @@ export const plume: FruitMaker = (fruit) => {
           rounded: true,
           opacity: 0.75,
         }),
-        lines(barbs, darker(mix(ripe, DOWN_SHADOW, 0.4), 0.14)),
+        lines(barbs, darker(mix(ripe, DOWN_SHADOW, 0.5), 0.22), { weight: WEIGHT.outline }),
         lines([tail], darker(ripe, 0.45), { rounded: true, weight: WEIGHT.outline }),
         solid([lens(ORIGIN, point(0, 0.26), 0.06)], WOOD.brown, {
           rounded: true,
@@ -122,14 +122,16 @@ function cotton(centers: Point[], radius: number, random: Random): Part {
 
 /** A string of small capsules, some of which have burst into cotton. */
 export const fluffyCatkin: FruitMaker = (fruit) => {
-  const { ripe, random, size_in, ratio } = fruit;
+  const { random, size_in, ratio } = fruit;
+  // White is the color of the cotton, not of the capsules.
+  const ripe = ACCENT[fruit.color.find((color) => color !== 'white') ?? 'tan'];
   const hanging = fruit.posture === 'hanging';
-  const length = ratio ? 0.55 / ratio : clamp(CAPSULE_INCHES / size_in, 0.085, 0.28);
+  const length = ratio ? 0.55 / ratio : clamp(CAPSULE_INCHES / size_in, 0.11, 0.28);
   const plumpness = length * (hanging ? 0.55 : 0.38);
   const count = clamp(Math.round((hanging ? 3.2 : 8) / length), 20, 54);
   return {
     width: length * 2.2,
-    stalk: 0.1,
+    stalk: 0,
     stands: true,
     most: 2,
     draw() {
@@ -165,7 +167,7 @@ export const fluffyCatkin: FruitMaker = (fruit) => {
       return [
         ...cotton(
           capsules.filter(({ burst }) => burst).map(({ tip }) => tip),
-          length * 0.62,
+          length * 0.75,
           random,
         ),
         layer(-1, -0.4, darker(coat, 0.25)),

@@ -16,8 +16,7 @@ export interface FruitUnit extends Unit {
   stands?: boolean;
   /** Its stalk is as woody as the twig. */
   woody?: boolean;
-  /** It draws its own group, so it is set down only once. */
-  grouped?: boolean;
+
   /** Something to lay beside the twig at the same scale, such as a seed. */
   aside?: Part;
   note?: string;

@@ -22,9 +22,10 @@ import {
   WEIGHT,
   type Part,
 } from '../canvas';
-import { roundBody, seam } from '../canvas/body';
+import { glintOn, roundBody, seam } from '../canvas/body';
 import { dots, fanned, ray } from '../cluster/layout';
 import { bySize, type Pose } from '../cluster/unit';
+import { gape } from './capsule';
 import { bodyOf, has, skin, unripeColor, type Fruit, type FruitMaker } from './fruit';
 import { edgeOf, hairsAt, looseSeed, studs, trimmings } from './trimmings';
 
@@ -43,7 +44,7 @@ export const husk: FruitMaker = (fruit) => {
     width: body.width,
     stalk: 0.16,
     woody: true,
-    most: 4,
+    most: 2,
     note: unripe && 'The green husk is unripe.',
     ...looseSeed(fruit, 0.58),
     draw(pose) {
@@ -54,7 +55,8 @@ export const husk: FruitMaker = (fruit) => {
       return [
         solid([spike(point(0, 0.97), 0, 0.08, 0.08)], darker(color, 0.4)),
         ...skin(body, color, pose),
-        { ...dots(freckles, darker(color, 0.6), WEIGHT.outline), opacity: 0.3 },
+        { ...glintOn(body, color, pose.heading), opacity: 0.3 },
+        { ...dots(freckles, darker(color, 0.6), WEIGHT.bold), opacity: 0.3 },
         lines(seams, inked(color), { rounded: true, weight: ridge + WEIGHT.outline }),
         lines(seams, lighter(color, 0.3), { rounded: true, weight: ridge - WEIGHT.outline }),
         ...trimmings({ fruit, body, color, pose }, ['ribbed']),
@@ -95,7 +97,7 @@ export const bur: FruitMaker = (fruit) => {
   const softBracts = studs(body, has(fruit, 'bracts') ? 60 : 0).map(({ at, heading, out }) =>
     lens(at, step(at, heading, 0.28 * out), 0.05),
   );
-  const split = [...seam(body, -10).slice(2), ...reversed(seam(body, 14).slice(3))];
+
   return {
     width: body.width,
     stalk: needled ? 0.06 : 0.3,
@@ -106,9 +108,9 @@ export const bur: FruitMaker = (fruit) => {
         ? needles(fruit, pose)
         : [
             ...skin(body, color, pose),
-            solid(fruit.parts ? [split] : [], darker(color, 0.55), { rounded: true }),
+            ...(fruit.parts ? gape(fruit, body, pose) : []),
             solid(softBracts, lighter(color, 0.15), { rounded: true, weight: WEIGHT.fine }),
-            ...trimmings({ fruit, body, color, pose }),
+            ...trimmings({ fruit, body, color, pose }, ['bracts']),
           ],
   };
 };
@@ -143,8 +145,8 @@ function ruffledHusk({ ripe, random }: Fruit, pose: Pose): Part {
   const bract = (reach: number, color: string): Part => {
     const hub = point(0, reach * 0.4);
     const teeth = fanned(21, 210).map((heading, index) => {
-      const { x, y } = step(ORIGIN, heading, (index % 2 ? 0.78 : 1) * random.between(0.92, 1.08));
-      return point(x * 0.5, hub.y + y * reach * 0.6, true);
+      const { x, y } = step(ORIGIN, heading, (index % 2 ? 0.84 : 1) * random.between(0.92, 1.08));
+      return point(x * lerp(0.26, 0.5, reach), hub.y + y * reach * 0.6, true);
     });
     const veins = teeth
       .filter((_, index) => index % 2 === 0)
@@ -168,10 +170,10 @@ function ruffledHusk({ ripe, random }: Fruit, pose: Pose): Part {
 }
 
 export const leafyHusk: FruitMaker = (fruit) => ({
-  width: has(fruit, 'beaked') ? 0.8 : 1.15,
-  stalk: 0.1,
+  width: has(fruit, 'beaked') ? 0.8 : 1.35,
+  stalk: 0.22,
   woody: true,
-  most: 4,
+  most: 2,
   draw: (pose) =>
     has(fruit, 'beaked') ? beakedHusk(fruit, has(fruit, 'hairy')) : ruffledHusk(fruit, pose),
 });

@@ -35,9 +35,10 @@ const BEND = { straight: 14, curved: 62, coiled: 340 };
 /** A plump pod that is twisted is wound as tightly as a screw, with this many turns. */
 const SCREW_TURNS = 11;
 
-function spineOf(fruit: Fruit, { index }: Pose): Path {
+function spineOf(fruit: Fruit, { heading }: Pose): Path {
   const shape = has(fruit, 'coiled') ? 'coiled' : has(fruit, 'curved') ? 'curved' : 'straight';
-  const bend = BEND[shape] * fruit.random.between(0.8, 1.15) * (index % 3 === 1 ? -1 : 1);
+  const bend =
+    BEND[shape] * fruit.random.between(0.8, 1.15) * (heading > 172 || heading < 0 ? -1 : 1);
   let at = ORIGIN;
   const onward = series(24, (share) => {
     at = step(at, bend * (shape === 'coiled' ? share ** 1.4 : share - 0.4), 1 / 24);
@@ -55,13 +56,15 @@ function drawPod(fruit: Fruit, width: number, pose: Pose): Part {
     : clamp(Math.round((has(fruit, 'beaded') ? 0.65 : 1.1) / width - 0.6), 1, 9);
   const pinch = screw ? 0.3 : has(fruit, 'beaded') ? (plump ? 0.55 : 0.38) : 0;
   const [start, end] = [0.06, has(fruit, 'beaked') ? 0.86 : 0.95];
-  const nose = Math.min(0.45, width * 1.1 + 0.03);
+  const nose = Math.min(0.45, width * 0.7 + 0.03);
 
   function widthAt(share: number): number {
     const toEnd = clamp(Math.min(share, end + 0.05 - share) / nose, 0, 1);
     const waist = Math.cos((Math.PI * seeds * (share - start)) / (end - start)) ** 4;
     const turned =
-      twisted && !plump ? lerp(0.35, 1, Math.abs(Math.cos(Math.PI * (share * 2.5 - 0.35)))) : 1;
+      twisted && !plump
+        ? lerp(0.3, 1, Math.abs(Math.cos(Math.PI * (share * 2.5 - 0.35))) ** 0.5)
+        : 1;
     return (
       width * Math.max(0.07, Math.sin((toEnd * Math.PI) / 2) ** 0.8 * (1 - pinch * waist) * turned)
     );
@@ -93,6 +96,10 @@ function drawPod(fruit: Fruit, width: number, pose: Pose): Part {
       placing(stationAt(share)),
     ),
   );
+  const undersides = series(twisted && !plump ? 1 : 0, () => {
+    const [from, to] = [Math.round(knots * 0.33), Math.round(knots * 0.74)];
+    return [...outline.slice(from, to), ...outline.slice(-to, -from)];
+  });
   const bristly = has(fruit, 'spiny');
   const hairs = edgeOf(outline, bristly || has(fruit, 'hairy') ? bySize(pose, 0, 16, 44) : 0);
   const glands = series(has(fruit, 'warty') ? 7 : 0, (share, index) =>
@@ -100,6 +107,7 @@ function drawPod(fruit: Fruit, width: number, pose: Pose): Part {
   );
   return [
     solid([outline], color, { fill: modeled(color, 0.16) }),
+    wash(undersides, darker(color, 0.6), { opacity: 0.4 }),
     wash([strip(0.3, shadeSide * 0.35)], darker(color, 0.7), { opacity: plump ? 0.3 : 0.18 }),
     plump
       ? wash([strip(0.16, -shadeSide * 0.2)], lighter(color, 0.55), { opacity: 0.5 })
@@ -123,6 +131,8 @@ export const pod: FruitMaker = (fruit) => {
   return {
     width: has(fruit, 'coiled') ? 0.35 : width,
     length: has(fruit, 'coiled') ? 0.45 : 1,
+    nods:
+      fruit.posture === 'hanging' && (fruit.cluster === 'raceme' || fruit.cluster === 'panicle'),
     stalk: has(fruit, 'stalked') ? 0.3 : 0.1,
     most: fruit.size_in < 0.5 ? 30 : fruit.cluster === 'axil' ? 6 : 5,
     ...looseSeed(fruit, width * 0.85),

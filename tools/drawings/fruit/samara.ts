@@ -95,8 +95,8 @@ export const pairedSamara: FruitMaker = (fruit) => {
   return {
     width: 2 * tip.x + 0.1,
     length: Math.max(0.4, tip.y),
-    stalk: has(fruit, 'stalked') ? 1.5 : 0.9,
-    most: fruit.cluster === 'raceme' ? 5 : 3,
+    stalk: has(fruit, 'stalked') ? 1.1 : 0.6,
+    most: fruit.cluster === 'raceme' ? 4 : 2,
     draw(pose) {
       const right = place(key(fruit, pose), {
         heading,
@@ -134,10 +134,9 @@ export const samara: FruitMaker = (fruit) => {
     point(half * 0.7, 0.3, true),
   ];
   return {
-    width: width * 1.2,
+    width: Math.max(0.24, width * 1.3),
     stalk: 0.3,
-    nods: true,
-    most: 11,
+    most: 7,
     draw: () => [
       membrane([outline], fruit.ripe),
       wash(has(fruit, 'twisted') ? [fold] : [], darker(fruit.ripe, 0.15), { rounded: true }),

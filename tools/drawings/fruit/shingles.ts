@@ -29,7 +29,7 @@ const EDGES = {
   ragged: [point(1, 0, true), point(1.1, 0.55), point(0.36, 1.06, true), point(0, 0.97, true)],
 };
 const BRACT = symmetric([point(0.26, 0.5), point(0.42, 1.15), point(0.1, 1.02), point(0, 1.5)]);
-const SINGLE_BRACT = symmetric([
+const REFLEXED_BRACT = symmetric([
   point(0.6, 0.92),
   point(0.5, 0.55),
   point(0.1, 0.42),
@@ -70,7 +70,7 @@ export function shingles(fruit: Fruit, body: Body, pose: Pose, shingling: Shingl
         const height = lerp(root, top + lift, y);
         const radius =
           body.radiusAt(Math.min(height, top) - rowGap * 0.45 * Math.min(1, y)) *
-          (1 + flare * (y - 0.8) * 1.4);
+          (1 + flare * (y - 0.7) * 1.4);
         const breadth = radians(apart / 2) * Math.max(0.3, Math.cos(radians(turn)));
         return point(radius * (Math.sin(radians(turn)) * 0.94 + x * breadth), height, sharp);
       };
@@ -114,7 +114,7 @@ function bracts(fruit: Fruit, wraps: ((at: Point) => Point)[], turns: number[]):
           BRISTLE_LENGTH,
           0.016,
         )
-      : (fruit.posture === 'erect' ? SINGLE_BRACT : BRACT).map(wrap),
+      : (fruit.posture === 'erect' && fruit.size_in >= 2 ? REFLEXED_BRACT : BRACT).map(wrap),
   );
   return solid(paths, lighter(ACCENT.tan, 0.25), { weight: WEIGHT.fine });
 }

@@ -16,6 +16,7 @@ import {
   place,
   point,
   series,
+  SIDES,
   solid,
   spike,
   step,
@@ -73,7 +74,7 @@ export function edgeOf(outline: Path, count: number): Station[] {
 }
 
 function hairy({ fruit, body, color, pose }: Ground): Part {
-  const length = bySize(pose, 0.13, 0.07, 0.04);
+  const length = bySize(pose, 0.14, 0.09, fruit.size_in < 0.5 ? 0.08 : 0.04);
   const edge = edgeOf(outlineOf(body, 16), bySize(pose, 7, 16, 60));
   return [
     hairsAt(edge, length, darker(color, 0.2), fruit.random),
@@ -109,13 +110,20 @@ const ribbed = ({ body, color, pose }: Ground): Part => [
   ),
 ];
 
-function calyx({ fruit, body, pose }: Ground): Part {
-  const length = 0.3 + 0.12 * Math.min(1, body.width);
-  const arc = 2 * headingOf(ORIGIN, body.surface(0.16, 90)) + 14;
+function calyx({ fruit, body, color, pose }: Ground): Part {
+  // Sepals wrap a tiny dry fruit, but only cap a fleshy one.
+  const length = fruit.type === 'nutlets' ? 0.8 : 0.3;
+  const arc = 2 * headingOf(ORIGIN, body.surface(length ** 2, 90)) + 14;
   const sepals = fanned(bySize(pose, 3, 3, 4), arc).map((heading) =>
     lens(point(0, -0.03), step(ORIGIN, heading, length), length * 0.42),
   );
-  return [solid(sepals, fruit.stalk_color ? ACCENT[fruit.stalk_color] : DRY_SEPAL, FINE_ROUNDED)];
+  return [
+    solid(
+      sepals,
+      fruit.stalk_color ? ACCENT[fruit.stalk_color] : mix(DRY_SEPAL, lighter(color, 0.3), 0.2),
+      FINE_ROUNDED,
+    ),
+  ];
 }
 
 /** Withered sepals at the tip: a star where the fruit is turned toward us, and else a tuft. */
@@ -137,13 +145,13 @@ function crown({ body, color, pose }: Ground): Part {
 }
 
 function cupped({ fruit, body, color }: Ground): Part {
-  const rim = body.radiusAt(0.3) * 1.08;
+  const rim = body.radiusAt(0.24) * 1.06;
   const half = [
     point(0.05, -0.22, true),
     point(0.1, -0.05),
     point(rim, 0.06),
-    point(rim, 0.32, true),
-    point(0, 0.2),
+    point(rim, 0.25, true),
+    point(0, 0.3),
   ];
   const cupColor = fruit.stalk_color ? ACCENT[fruit.stalk_color] : mix(color, DRY_SEPAL, 0.7);
   return [solid([symmetric(half)], cupColor, FINE_ROUNDED)];
@@ -162,7 +170,12 @@ function horned({ fruit, body, color }: Ground): Part {
   return [solid(horns, color, { weight: WEIGHT.fine })];
 }
 
-const TRIMMINGS = { ribbed, warty, hairy, spiny, beaked, horned, crown, calyx, cupped };
+function bracts({ fruit, body }: Ground): Part {
+  const pair = SIDES.map((side) => lens(ORIGIN, point(side * body.width * 0.68, 0.4), 0.26));
+  return [solid(pair, fruit.stalk_color ? ACCENT[fruit.stalk_color] : DRY_SEPAL, FINE_ROUNDED)];
+}
+
+const TRIMMINGS = { bracts, ribbed, warty, hairy, spiny, beaked, horned, crown, calyx, cupped };
 type Trimming = keyof typeof TRIMMINGS;
 
 /** The recorded details that any round fruit may wear, but for those that its type draws itself. */
@@ -170,7 +183,7 @@ export function trimmings(ground: Ground, except: Trimming[] = []): Part {
   const worn = (Object.keys(TRIMMINGS) as Trimming[]).filter(
     (detail) => has(ground.fruit, detail) && !except.includes(detail),
   );
-  return (isSpeck(ground.pose) ? worn.slice(-2) : worn).flatMap((detail) =>
+  return (isSpeck(ground.pose) ? worn.slice(-1) : worn).flatMap((detail) =>
     TRIMMINGS[detail](ground),
   );
 }

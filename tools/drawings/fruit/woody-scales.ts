@@ -62,7 +62,7 @@ function woodyScale(fruit: Fruit, body: Body, height: number, turn: number, size
     wash([[left, right, bottom].map((at) => between(center, at, 0.88))], lighter(ripe, 0.3)),
     scales === 'hooked'
       ? solid([claw], darker(ripe, 0.22), { rounded: true, weight: WEIGHT.fine })
-      : dots([center], darker(ripe, 0.48), WEIGHT.bold * (fruit.count ? 1.4 : 2.2)),
+      : dots([center], darker(ripe, 0.48), WEIGHT.bold * 2.2),
     ...(scales === 'prickle'
       ? [wash([spike(center, outward, distance(center, tip), size.y * 0.5)], inked(ripe))]
       : []),
@@ -72,10 +72,8 @@ function woodyScale(fruit: Fruit, body: Body, height: number, turn: number, size
 /** An open, woody cone. A bigger one has more scales, and a small, squat one very few. */
 export function woodyScales(fruit: Fruit, body: Body): Part {
   const fewScaled = fruit.scales === 'thick' && body.width >= 1;
-  const across = fewScaled ? 3 : fruit.size_in * body.width > 2.6 && !fruit.count ? 5 : 4;
-  const rows = fewScaled
-    ? 6
-    : Math.min(fruit.count ? 13 : 17, Math.round((across * 1.9) / body.width));
+  const across = fewScaled ? 3 : fruit.size_in * body.width > 2.6 ? 5 : 4;
+  const rows = fewScaled ? 6 : Math.min(17, Math.round((across * 1.9) / body.width));
   const apart = 180 / across;
   const places = series(rows, (share, row) => {
     const height = lerp(0.035, 0.975, lerp(share, (1 - Math.cos(Math.PI * share)) / 2, 0.35));

@@ -1,6 +1,30 @@
-import { along,clamp,darker,ellipse,lerp,lighter,lines,mix,modeled,ORIGIN,placing,point,radians,series,sideOf,solid,step,wash,WEIGHT,WOOD,type Part,type Path,type Point } from '../canvas';
+import {
+  along,
+  clamp,
+  darker,
+  ellipse,
+  lerp,
+  lighter,
+  lines,
+  mix,
+  modeled,
+  ORIGIN,
+  placing,
+  point,
+  radians,
+  series,
+  sideOf,
+  solid,
+  step,
+  wash,
+  WEIGHT,
+  WOOD,
+  type Part,
+  type Path,
+  type Point,
+} from '../canvas';
 import { outlineOf, roundBody } from '../canvas/body';
-import { , fanned, GOLDEN_ANGLE, ray, sweep } from '../cluster/layout';
+import { fanned, GOLDEN_ANGLE, ray, sweep } from '../cluster/layout';
 import { has, SEPAL, type Flower, type FlowerMaker } from './flower';
 
 /** In inches. Longer catkins hang in bunches, and shorter ones are shown along the twig. */
@@ -40,10 +64,12 @@ const beaded: Texture = (flower, spine) => {
 /** The outline of a catkin's body, blunt at both ends. */
 function sausage(spine: Path, width: number): Path {
   const stationAt = along(spine);
-  return outlineOf(roundBody({ ratio: 1 / width, widestAt: 0.45, fullness: 3 }), 14).map(({ x, y }) => {
-    const { at, heading } = stationAt(lerp(0.05, 1, y));
-    return step(at, heading + 90, x);
-  });
+  return outlineOf(roundBody({ ratio: 1 / width, widestAt: 0.45, fullness: 3 }), 14).map(
+    ({ x, y }) => {
+      const { at, heading } = stationAt(lerp(0.05, 1, y));
+      return step(at, heading + 90, x);
+    },
+  );
 }
 
 /** A tight tail of overlapping scales. */
@@ -88,7 +114,11 @@ const fluffy: Texture = (flower, spine) => {
     const across = Math.sin(radians(index * GOLDEN_ANGLE));
     const girth = width * lerp(1, 0.6, (2 * share - 1) ** 4);
     const outward = heading + across * lerp(88, 50, share ** 3) + random.jitter(10);
-    return ray(step(at, heading + 90, across * girth * 0.24), outward, width * random.between(0.22, 0.36));
+    return ray(
+      step(at, heading + 90, across * girth * 0.24),
+      outward,
+      width * random.between(0.22, 0.36),
+    );
   });
   return [
     lines([spine.slice(0, 2)], darker(SEPAL, 0.2), { weight: WEIGHT.bold * 1.6 }),

@@ -1,4 +1,21 @@
-import { bow,clamp,darker,lines,mix,ORIGIN,place,point,solid,stems,step,symmetric,twigColor,WEIGHT,WOOD,type Part } from '../canvas';
+import {
+  bow,
+  clamp,
+  darker,
+  lines,
+  mix,
+  ORIGIN,
+  place,
+  point,
+  solid,
+  stems,
+  step,
+  symmetric,
+  twigColor,
+  WEIGHT,
+  WOOD,
+  type Part,
+} from '../canvas';
 import { glintOn, paintBody, roundBody, seam, type Body } from '../canvas/body';
 import { fanned } from '../cluster/layout';
 import { acornCup } from './acorn-cup';
@@ -38,9 +55,15 @@ function nut(body: Body, color: string, heading: number): Part {
 }
 
 function group(fruit: Fruit, body: Body): Part {
-  const acorns = groupOf(fruit, body.width).map((seat) => ({ ...seat, at: step(seat.from, seat.heading, seat.stalk) }));
-const stalks = [...acorns.map(({ from, at }) => [from, at]), ...(has(fruit, 'stalked') ? [bow(ORIGIN, FORK, -0.08)] : [])];
-return [
+  const acorns = groupOf(fruit, body.width).map((seat) => ({
+    ...seat,
+    at: step(seat.from, seat.heading, seat.stalk),
+  }));
+  const stalks = [
+    ...acorns.map(({ from, at }) => [from, at]),
+    ...(has(fruit, 'stalked') ? [bow(ORIGIN, FORK, -0.08)] : []),
+  ];
+  return [
     ...stems(
       stalks.map((spine) => ({ spine, baseWidth: 0.055, tipWidth: 0.065 })),
       twigColor(fruit.subject),
@@ -70,7 +93,6 @@ export const acorn: FruitMaker = (fruit) => {
   });
   return {
     width: Math.max(1.35, body.width * 1.7),
-    ,
     stalk: 0,
     woody: true,
     grouped: true,

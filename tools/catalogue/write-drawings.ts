@@ -6,6 +6,7 @@ import { globSync } from 'tinyglobby';
 import { drawingFile, type PlantPart } from '~/lib/pictures';
 import { DRAWERS } from '../drawings';
 import type { Subject } from '../drawings/canvas';
+import { drawKeyIcons } from '../drawings/key';
 import type { SpeciesRecord } from './record';
 import type { DrawingRow } from './tables';
 
@@ -27,7 +28,7 @@ function fingerprintOf(subjects: Subject[]): string {
 }
 
 function drawAll(subjects: Subject[]) {
-  const svgs = new Map<string, string>();
+  const svgs = drawKeyIcons();
   const rows: DrawingRow[] = [];
   for (const subject of subjects) {
     for (const [part, draw] of Object.entries(DRAWERS)) {
@@ -42,13 +43,13 @@ function drawAll(subjects: Subject[]) {
   return { svgs, rows };
 }
 
-/** Brings the SVG files under `assetsDir` up to date, and lists the species' drawings. */
+/** Brings the drawings and key icons under `assetsDir` up to date, and lists the drawings. */
 export function writeDrawings(assetsDir: string, species: SpeciesRecord[]): DrawingRow[] {
   const subjects = species.map((record) =>
     pick(record, ['id', 'plant', 'leaf', 'flower', 'fruit', 'bark']),
   );
   const fingerprint = fingerprintOf(subjects);
-  const present = globSync('drawings/**/*.svg', { cwd: assetsDir });
+  const present = globSync('{drawings,key}/**/*.svg', { cwd: assetsDir });
   const manifestFile = path.join(assetsDir, 'drawings', 'manifest.json');
 
   if (existsSync(manifestFile)) {

@@ -7,7 +7,7 @@ species:
     frequency: common
     plant: {habit: shrub, form: arching, height_ft: [1, 4], spread: 1.4}
     leaf: {type: simple, arrangement: opposite, persistence: deciduous, length_in: [2, 5], outline: [ovate, lance], ratio: 2.4, margin: [fine, toothed], tip: taper, base: round, veins: looping, stalk: 0.08, color: green, underside: green, autumn: red}
-    flower: {color: [yellow, orange], type: funnel, size_in: 0.7, cluster: umbel, petals: 5, count: 3, details: long-stamens}
+    flower: {color: [yellow, orange, red], type: funnel, size_in: 0.7, cluster: umbel, petals: 5, count: 3, details: long-stamens}
     fruit: {type: capsule, color: [brown, green], size_in: 0.5, ratio: 3.5, cluster: umbel, count: 3, parts: 2, details: [beaked, crown]}
     bark: {color: gray-brown, inner: orange, twig: red-brown}
     account:

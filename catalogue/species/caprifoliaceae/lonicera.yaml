@@ -60,7 +60,7 @@ species:
     other_names: [Red twinberry, Rocky Mountain honeysuckle]
     states: AZ ID MT NM OR UT WA WY
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [2, 6], spread: 1.1, density: sparse}
+    plant: {habit: shrub, form: bushy, height_ft: [2, 7], spread: 1.1, density: sparse}
     leaf: {length_in: [1, 3], outline: [elliptic, ovate, oblong], ratio: 1.7, tip: round, base: round, stalk: 0.08, color: blue-green, underside: [pale, green], autumn: yellow}
     flower: {color: [cream, yellow, white], size_in: 0.7, posture: hanging}
     fruit: {color: red, size_in: 0.35, ratio: 1, posture: hanging, details: stalked}
@@ -68,9 +68,9 @@ species:
     account:
       look_for: Pairs of glassy red berries, joined at the base and often unequal, beneath blunt oval leaves.
       description: A slender, open shrub of mountain conifer forest, most plentiful in the northern Rockies, where it mingles with huckleberries. It blooms soon after the snow leaves, while its foliage is still unfolding. Grouse, thrushes and black bears feed on the watery fruit.
-      size: Usually 2 to 5 ft tall, rarely 6 ft, with a few spreading stems.
+      size: Usually 2 to 5 ft tall, rarely 7 ft, with a few spreading stems.
       leaves: Opposite, thin and 1 to 3 in long, rounded at both ends and smooth-edged, sometimes with a few stiff hairs near the base.
-      flowers: Creamy, nodding trumpets about ¾ in long, two to a stalk, from May to July, yellowing as they fade.
+      flowers: Creamy, nodding trumpets about ¾ in long, two to a stalk and each with a short spur at the base, from May to July, yellowing as they fade.
       fruit: Soft, round and about ⅓ in wide, ripe from July to September.
       bark: Gray, loosening in thin strips on old wood.
       twigs: Fine, pale and hairless, with solid white pith.

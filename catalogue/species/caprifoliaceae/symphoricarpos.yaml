@@ -118,7 +118,7 @@ species:
     frequency: common
     plant: {habit: shrub, form: arching, height_ft: [2, 6], spread: 1.4}
     leaf: {length_in: [0.7, 2], outline: [ovate, elliptic, round], ratio: 1.45, margin: [entire, wavy], base: round, stalk: 0.07, color: green, underside: [hairy, pale]}
-    flower: {color: [yellow-green, white, pink], type: null}
+    flower: {color: [yellow-green, white, pink, purple], type: null}
     fruit: {color: [magenta, red, pink, purple], size_in: 0.2, ratio: 1, count: 10, details: crown}
     bark: {color: brown, twig: red-brown}
     caution:
@@ -128,7 +128,7 @@ species:
       description: The one snowberry whose fruit is not white. It sends long runners over the ground and forms low thickets in grazed woods, where cattle leave it alone. Birds take the berries only late in the season, so their odd color brightens the brown woods for months.
       size: Usually 2 to 4 ft tall, rarely 6 ft.
       leaves: Opposite and held in flat rows, ¾ to 2 in long, oval and untoothed. They are dull above, softly hairy beneath, and stay green late into fall.
-      flowers: Greenish or pink-tinged bells only ⅛ in long, hidden in clusters under the leaves in July and August.
+      flowers: Greenish white bells, often tinged pink or purple and only ⅛ in long, hidden in clusters under the leaves in July and August.
       fruit: Coral to magenta and under ¼ in wide, packed at the leaf joints from October on.
       bark: Brown, peeling in small papery strips.
       twigs: Very slender, purplish brown and downy, with solid pith.

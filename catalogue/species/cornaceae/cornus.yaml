@@ -84,14 +84,14 @@ species:
     states: AL AR GA IA IL IN KS KY LA MI MO MS NE NY OH OK PA SD TN TX WI
     frequency: common
     plant: {habit: [shrub, tree], form: thicket, height_ft: [6, 25], spread: 1.1}
-    leaf: {length_in: [2, 5], outline: [ovate, elliptic], ratio: 1.9, base: round, stalk: 0.17, color: green, underside: [hairy, pale], autumn: wine}
+    leaf: {length_in: [1.5, 5], outline: [ovate, elliptic], ratio: 1.9, base: round, stalk: 0.17, color: green, underside: [hairy, pale], autumn: wine}
     fruit: {color: white, size_in: 0.25, count: 18, stalk_color: red}
     bark: {type: scaly, color: gray-brown, twig: red-brown, relief: fine}
     account:
       look_for: Paired, curve-veined leaves that are scratchy on top and woolly beneath, with white berries on reddish stalks.
       description: The common dogwood where forest gives way to prairie. It spreads by root sprouts into dome-shaped thickets, tallest in the middle, that quickly take over grassland left unburned. Quail and Bell's vireos shelter in them. In southern bottomland it can become a small tree.
       size: Thickets stand 6 to 15 ft tall, and an occasional tree reaches 25 ft.
-      leaves: Opposite, 2 to 5 in long, untoothed and drawn to a slender point, with most side veins starting in the lower half. They turn purplish red.
+      leaves: Opposite, 1½ to 5 in long, untoothed and drawn to a slender point, with most side veins starting in the lower half. They turn purplish red.
       flowers: Creamy white four-pointed stars, in flattish clusters 2 to 3 in wide from April in Texas to June in the North.
       fruit: Chalk white, round and ¼ in wide, from August to October.
       bark: Gray-brown, finely cracked and flaky on larger trunks.
@@ -108,7 +108,7 @@ species:
     states: AL AR CT DC DE FL GA IL IN KS KY LA MA MD ME MI MO MS NC NH NJ NY OH OK PA RI SC TN TX VA VT WV
     frequency: common
     plant: {habit: tree, form: spreading, height_ft: [15, 40], spread: 1.05, details: layered}
-    leaf: {length_in: [2.5, 5], outline: [ovate, elliptic], ratio: 1.75, margin: [entire, wavy], base: wedge, stalk: 0.14, color: green, underside: [pale, hairy], autumn: red}
+    leaf: {length_in: [2.5, 6], outline: [ovate, elliptic], ratio: 1.75, margin: [entire, wavy], base: wedge, stalk: 0.14, color: green, underside: [pale, hairy], autumn: red}
     flower: {color: [white, pink], type: bract, size_in: 3.5, cluster: single, eye: yellow-green, details: bare-twig}
     fruit: {color: red, size_in: 0.5, ratio: 1.6, cluster: head, count: 4, posture: erect, details: crown}
     bark: {type: blocky, color: gray-brown, twig: purple, relief: fine}
@@ -116,7 +116,7 @@ species:
       look_for: Four notched white "petals" in spring, and all year a slim trunk checkered into small square blocks.
       description: The best-loved small tree of eastern woods, with level branches that seem to float in the understory when it blooms. What look like petals are bracts, enlarged bud scales around a knot of tiny true flowers. Since the 1970s a fungus, dogwood anthracnose, has killed many trees in cool, damp forests.
       size: Usually 15 to 30 ft tall and as wide, rarely 40 ft, with a trunk up to 1 ft thick.
-      leaves: Opposite, oval and 2½ to 5 in long, with veins that curve to follow the smooth or rippled edge. They turn deep red early in fall.
+      leaves: Opposite, oval and 2½ to 6 in long, with veins that curve to follow the smooth or rippled edge. They turn deep red early in fall.
       flowers: Each blossom is 3 to 4 in across, white or rarely pink around a yellow-green center, opening from March to May just ahead of the leaves.
       fruit: Glossy scarlet ovals about ½ in long, in tight bunches of 2 to 6 from September on.
       bark: Gray-brown to blackish, with a pattern like alligator hide.
@@ -158,18 +158,18 @@ species:
     states: CA ID OR WA
     frequency: common
     plant: {habit: tree, form: oval, height_ft: [15, 65], spread: 0.6, details: layered}
-    leaf: {length_in: [2.5, 5], outline: [elliptic, obovate, ovate], ratio: 1.7, margin: [entire, wavy], tip: [acute, taper], base: wedge, stalk: 0.1, color: green, underside: [pale, hairy], autumn: pink}
-    flower: {type: bract, size_in: 4.5, cluster: single, petals: 6, eye: green}
+    leaf: {arrangement: [opposite, whorled], length_in: [2.5, 5], outline: [elliptic, obovate, ovate], ratio: 1.7, margin: [entire, wavy], tip: [acute, taper], base: wedge, stalk: 0.1, color: green, underside: [pale, hairy], autumn: pink}
+    flower: {color: [white, cream, pink], type: bract, size_in: 4.5, cluster: single, petals: 6, eye: green}
     fruit: {color: [red, orange], size_in: 0.45, ratio: 1.4, cluster: head, count: 24, posture: erect, details: crown}
     bark: {type: smooth, color: gray, twig: purple}
     account:
       look_for: Large white blossoms, usually with six unnotched "petals," shining under dark western conifers.
       description: A taller relative of the eastern flowering dogwood, famous in spring along the floor of Yosemite Valley. It often blooms again in September, while the first crop of fruit is ripe. Audubon named it for the botanist Thomas Nuttall. An isolated and dwindling population grows in northern Idaho.
-      size: Usually 15 to 40 ft tall, reaching 65 ft, with a trunk 1 to 2 ft thick.
-      leaves: Opposite, 2½ to 5 in long, with arching veins and slightly wavy edges. They turn salmon pink to red.
-      flowers: A button of tiny greenish flowers framed by 4 to 7 white bracts, the whole 4 to 6 in across, from April to June.
+      size: Usually 15 to 40 ft tall, reaching 65 ft, with a trunk 1 to 2 ft thick. The crown is rounded in the open and uneven in shade, its level branches sagging in a chain of shallow curves.
+      leaves: Opposite, 2½ to 5 in long, with 4 or 5 pairs of arching veins, slightly wavy edges and a paler, finely hairy underside. They often bunch at the twig tips as if whorled, and turn salmon pink to red.
+      flowers: A button of tiny greenish flowers framed by 4 to 7 white or sometimes pink-tinged bracts, the whole 4 to 6 in across, from April to June.
       fruit: Orange-red, angular and nearly ½ in long, with 20 or more pressed into one head.
-      bark: Thin, gray and smooth, finely scaly only on old trunks.
+      bark: Thin, gray and smooth, cracking into small rectangular scales only on old trunks.
       twigs: Green, then dark reddish purple. The flower buttons pass the winter uncovered.
       habitat: Stream banks and moist, well-drained conifer forest, below about 6,500 ft.
     similar:
@@ -182,15 +182,15 @@ species:
     synonyms: [Cornus amomum subsp. obliqua, Cornus purpusii, Swida obliqua]
     states: AR CT DC IA IL IN KS KY MA MD ME MI MN MO ND NE NH NJ NY OH OK PA RI SD TN VA VT WI WV
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [4, 12], spread: 1.1, stems: 8}
-    leaf: {length_in: [2, 4], outline: [lance, elliptic, ovate], ratio: 2.7, base: wedge, stalk: 0.15, color: green, underside: [pale, hairy], autumn: wine, details: drooping}
+    plant: {habit: shrub, form: bushy, height_ft: [4, 16], spread: 1.1, stems: 8}
+    leaf: {length_in: [1.5, 4.7], outline: [lance, elliptic, ovate], ratio: 2.7, base: wedge, stalk: 0.15, color: green, underside: [pale, hairy], autumn: wine, details: drooping}
     fruit: {color: [blue, white], size_in: 0.3, count: 14}
     bark: {color: gray-brown, twig: purple}
     account:
       look_for: Narrow, drooping dogwood leaves with whitish undersides, on purplish twigs that bear blue fruit.
       description: The midwestern and northern form of silky dogwood, and listed under that name in many guides. It makes loose, open clumps on sunny wet ground and on the gravel bars of Ozark streams. Where the two meet, from New England to the Ohio Valley, in-between plants are frequent.
-      size: Usually 4 to 9 ft tall, occasionally 12 ft, with many stems.
-      leaves: Opposite, 2 to 4 in long and less than half as wide, untoothed and tapered at both ends. Tiny colorless hairs lie flat on the underside.
+      size: Usually 4 to 9 ft tall, occasionally 16 ft, with many stems.
+      leaves: Opposite, 1½ to 4¾ in long and less than half as wide, untoothed and tapered at both ends. Tiny colorless hairs lie flat on the underside.
       flowers: Dull white and four-petaled, in downy-stalked flat clusters 1½ to 2½ in wide, mostly in June and July.
       fruit: Steel blue, sometimes marbled with white, about ⅓ in wide and tipped with a tiny bristle.
       bark: Dull red on young stems, gray-brown with tan splits on older ones.
@@ -232,14 +232,14 @@ species:
     synonyms: [Swida rugosa, Cornus circinata]
     states: CT DE IA IL IN KY MA MD ME MI MN ND NH NJ NY OH PA RI VA VT WI WV
     frequency: occasional
-    plant: {habit: shrub, form: upright, height_ft: [4, 12], spread: 0.85, stems: 3}
+    plant: {habit: shrub, form: upright, height_ft: [4, 16], spread: 0.85, stems: 3}
     leaf: {length_in: [2.5, 6], outline: [round, ovate], ratio: 1.2, tip: [acute, taper], base: round, stalk: 0.15, color: green, underside: [hairy, pale], autumn: wine}
     fruit: {color: [blue, white], size_in: 0.24, count: 14, stalk_color: red}
     bark: {color: gray-brown, twig: green}
     account:
       look_for: Nearly circular, deeply veined leaves in pairs, on greenish twigs streaked with purple.
       description: A shrub of rocky northern woods, found on dry slopes where other shrub dogwoods would want wetter feet. It often has just one or a few main stems, branching near the top like a miniature tree. Its broad leaves are held flat to catch the light beneath aspen, oak and pine.
-      size: Usually 4 to 10 ft tall, seldom 12 ft.
+      size: Usually 4 to 10 ft tall, rarely as much as 16 ft.
       leaves: Opposite, 2½ to 6 in long and almost as wide, with an abrupt point and 6 to 9 pairs of sunken, curving veins. The underside is softly woolly.
       flowers: White, in dense, flat clusters 2 to 3 in across, from late May to early July.
       fruit: Pale blue to greenish white, about ¼ in wide, on reddish stalks in late summer. Grouse feed on them.

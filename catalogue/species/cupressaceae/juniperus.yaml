@@ -32,17 +32,17 @@ species:
     name: California juniper
     states: AZ CA NV
     frequency: common
-    plant: {habit: [shrub, tree], form: bushy, height_ft: [5, 26], spread: 1.25, stems: 5}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [5, 33], spread: 1.25, stems: 5}
     leaf: {arrangement: [whorled, opposite], color: light}
-    fruit: {color: [blue, red-brown], size_in: 0.45, ratio: 1.2}
+    fruit: {color: [blue, red-brown], size_in: 0.5, ratio: 1.2}
     bark: {color: gray, twig: brown}
     account:
       look_for: A broad, many-trunked, light green juniper with large frosted cones that are red-brown under the wax.
       description: No other juniper in California grows so low or in such heat. It mingles with Joshua trees and pinyons along the western rim of the deserts, and follows the dry inner Coast Ranges north among blue oaks.
-      size: Mostly 5 to 15 ft tall and wider than high, rarely about 25 ft.
+      size: Mostly 5 to 15 ft tall and wider than high, rarely a tree of up to 33 ft.
       leaves: Blunt scales about 1/16 in long, usually in threes, each with a distinct pit on the back. Young plants are prickly and bluish.
       flowers: Tan pollen cones ⅛ in long cover male plants from January to March.
-      fruit: Dry, fibrous, berrylike cones up to ½ in long with one or two seeds, borne on separate female plants.
+      fruit: Dry, fibrous, berrylike cones about ½ in long, sometimes ¾ in, with one or two seeds, borne on separate female plants.
       bark: Ashy gray and thin, shredding from twisted, fluted stems.
       twigs: Stout, rigid and round in cross section.
       habitat: Desert slopes, gravel fans and rocky foothills, generally below 5,000 ft.
@@ -82,14 +82,14 @@ species:
     frequency: common
     caution:
       poison: The foliage is toxic to livestock and can make cows miscarry.
-    plant: {habit: [shrub, tree], form: mound, height_ft: [1, 15], spread: 2.6}
+    plant: {habit: [shrub, tree], form: mound, height_ft: [1, 30], spread: 2.6}
     leaf: {type: flat, arrangement: whorled, length_in: [0.25, 0.7], ratio: 9, tip: [bristle, acute], color: green, underside: [green, pale], scent: faint, details: banded}
     fruit: {color: [blue, black, green], size_in: 0.33, cluster: axil}
     bark: {color: red-brown, inner: brown, twig: tan, relief: fine}
     account:
       look_for: A low, prickly evergreen with sharp needles in threes, each marked by one white stripe.
       description: The most widely distributed conifer on earth circles the northern continents. In this country it usually makes a broad, nest-shaped patch, with branches that lie along the ground and curve up at the ends. It is the only native juniper that never develops scale leaves.
-      size: Typically 1 to 4 ft tall and up to 12 ft or more across. In the Northeast it is rarely a small tree of 15 ft or so.
+      size: Typically 1 to 4 ft tall and up to 12 ft or more across. In the Northeast it is rarely a small tree of 15 to 30 ft.
       leaves: Stiff needles ¼ to ⅔ in long, jointed at the base, whitened on the hollow upper face and glossy green below. Winter cold often bronzes the needles.
       flowers: Small yellowish pollen cones sit among the needles of male plants from April to June.
       fruit: Round, berrylike cones about ⅓ in wide, green the first year and waxy blue-black in the second or third.
@@ -201,19 +201,19 @@ species:
     states: AZ CO KS NM OK TX
     frequency: common
     plant: {form: round, height_ft: [8, 40], spread: 1.15, bare_trunk: 0.03, stems: 5}
-    leaf: {color: yellow-green}
+    leaf: {length_in: [0.04, 0.4], color: yellow-green}
     fruit: {color: [blue, purple, red-brown], size_in: 0.25}
     bark: {color: gray}
     account:
       look_for: A bushy juniper with several stems curving up from ground level, and small, juicy blue cones.
       description: The evenly spaced dark dots on New Mexico's hills are mostly this tree. Very deep roots carry it through droughts that kill the pinyons beside it, and it extends farther down into the grassland than they do. Bluebirds, robins and solitaires depend on it in winter.
-      size: Mostly 8 to 20 ft tall and as broad, rarely 40 ft.
-      leaves: Olive or yellowish green scales up to ⅛ in long, in twos or threes, their tips slightly spreading.
+      size: Mostly 8 to 20 ft tall and as broad, rarely 40 ft, with a dense, rounded crown and stems up to 1 ft thick.
+      leaves: Olive or yellowish green scales up to ⅛ in long, in twos or threes, their tips slightly spreading. A lens shows a long gland on the back, though few have any white resin. Seedlings and fast-growing shoots have sharper leaves up to ⅜ in long.
       flowers: Male trees turn orange-brown with pollen cones from February to April.
-      fruit: Soft, dark blue to coppery purple cones about ¼ in wide, nearly always with a single seed, on female trees only.
+      fruit: Soft, dark blue to coppery purple cones about ¼ in wide, nearly always with a single seed, on female trees only. They ripen in their first year under a pale, waxy film, and stay moist and resinous inside.
       bark: Gray and shredding, reddish brown underneath, usually hidden by low foliage.
-      twigs: Fairly thick, in stiff bunches at the branch ends.
-      habitat: Dry mesas, foothills and breaks in the plains, from 3,000 to 7,500 ft.
+      twigs: Fairly thick and slightly squarish, later reddish brown, in stiff bunches at the branch ends.
+      habitat: Dry mesas, foothills and breaks in the plains, from 3,000 to 7,500 ft, meeting ponderosa pine on higher ground.
     similar:
       Juniperus osteosperma: Tends to have one trunk, and its larger cones are dry and mealy.
       Juniperus scopulorum: More upright, with finer, bluer foliage and mostly two-seeded cones.
@@ -223,16 +223,16 @@ species:
     name: Western juniper
     states: CA ID NV OR WA
     frequency: common
-    plant: {habit: tree, form: oval, height_ft: [15, 60], spread: 0.6, bare_trunk: 0.1, density: medium}
+    plant: {habit: tree, form: oval, height_ft: [15, 65], spread: 0.6, bare_trunk: 0.1, density: medium}
     leaf: {arrangement: [whorled, opposite], color: gray-green}
     fruit: {color: [blue, black], size_in: 0.33, ratio: 1.15}
     account:
       look_for: A single-trunked juniper of sagebrush country whose gray-green foliage is speckled with white resin.
       description: This is the tree of the high desert in central Oregon and northeastern California. Ancient, round-topped individuals, bright with yellow wolf lichen, keep to rocky ground that seldom burned. Pointed young trees have spread over millions of acres of rangeland since grazing and fire control began.
-      size: Commonly 15 to 40 ft tall, up to 60 ft, with a trunk 1 to 3 ft thick.
-      leaves: Sharp-smelling scales up to ⅛ in long, in threes or pairs, nearly every one with a sticky or crusted dot.
-      flowers: Yellowish pollen cones about ⅛ in long shed in April and May.
-      fruit: Resinous blue berrylike cones ⅓ in long with a heavy bloom and two or three seeds, feeding winter flocks of robins and waxwings.
+      size: Commonly 15 to 40 ft tall, up to 65 ft, with a short, heavily limbed trunk 1 to 3 ft thick.
+      leaves: Sharp-smelling scales up to ⅛ in long, in threes or pairs, nearly every one with a sticky or crusted dot. Seedlings and strong shoots have prickly needles about ¼ in long.
+      flowers: Yellowish pollen cones about ⅛ in long shed in April and May. About half of all trees are of one sex, and the rest carry both kinds of cone.
+      fruit: Resinous blue berrylike cones ⅓ in long with a heavy bloom and two or three seeds, feeding winter flocks of robins and waxwings. They take two summers to ripen, so two sizes hang together, the younger ones green.
       bark: Gray-brown over reddish brown, in broad, shreddy ridges.
       twigs: Stout and round, later red-brown with papery flakes.
       habitat: Lava fields, rimrock and dry plateaus east of the Cascades, mostly from 2,000 to 7,000 ft.
@@ -273,19 +273,19 @@ species:
     states: NM OK TX
     frequency: common
     plant: {habit: [shrub, tree], form: bushy, height_ft: [5, 20], spread: 1.15, stems: 7}
-    leaf: {arrangement: [whorled, opposite], color: yellow-green}
+    leaf: {arrangement: [whorled, opposite], length_in: [0.04, 0.5], color: yellow-green}
     fruit: {color: [red-brown, red, orange], size_in: 0.28, details: null}
     bark: {color: gray}
     account:
       look_for: A ragged, many-stemmed juniper with coppery red cones that have no waxy coating.
-      description: The common juniper of western Texas was first described from Palo Duro Canyon. It regrows from a buried crown of buds after fire or cutting, which has let it spread from rocky breaks across wide areas of ranchland.
-      size: Ordinarily 5 to 15 ft tall, at most 20 ft.
-      leaves: Yellowish green scales about 1/16 in long, frequently in threes. Ruptured glands leave scattered white flecks.
+      description: The common juniper of western Texas was first described from Palo Duro Canyon, and its Latin name honors Gifford Pinchot, the first head of the Forest Service. It regrows from a buried crown of buds after fire or cutting, which has let it spread from rocky breaks across wide areas of ranchland. Caterpillars of the juniper hairstreak butterfly live on its foliage.
+      size: Ordinarily 5 to 15 ft tall, at most 20 ft, with no central trunk and a broad, uneven crown that reaches the ground.
+      leaves: Yellowish green scales about 1/16 in long, frequently in threes. Ruptured glands leave scattered white flecks of fragrant resin. Seedlings and strong shoots have sharp needles up to ½ in long.
       flowers: Pollen flies from male plants between September and November, months ahead of most other junipers.
       fruit: Smooth, juicy, berrylike cones a little over ¼ in wide, usually with one seed, ripe a year after pollination.
-      bark: Thin and pale gray, loosening in narrow strips.
+      bark: Thin and pale gray, smooth at first, then flaky, and finally loosening in narrow strips that uncover orange-brown.
       twigs: Rigid, with upturned tips that give the crown a spiky outline.
-      habitat: Eroded canyon rims, gravelly hills and plains on limestone or gypsum, from about 1,000 to 5,500 ft.
+      habitat: Eroded canyon rims, gravelly hills and plains on limestone or gypsum, from about 1,000 to 5,500 ft, often among honey mesquite or shrub live oak.
     similar:
       Juniperus ashei: Darker green, with blue cones and no white flecks on the leaves.
       Juniperus coahuilensis: Cones are rose-pink beneath a whitish film.
@@ -320,14 +320,14 @@ species:
     synonyms: [Juniperus silicicola]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NE NH NJ NY OH OK PA RI SC SD TN TX VA VT WI WV
     frequency: common
-    plant: {habit: tree, form: flame, height_ft: [20, 70], spread: 0.42, bare_trunk: 0.08}
+    plant: {habit: tree, form: flame, height_ft: [20, 90], spread: 0.42, bare_trunk: 0.08}
     leaf: {length_in: [0.05, 0.5], color: dark}
     fruit: {color: [blue, purple], size_in: 0.22, ratio: 1.1}
     bark: {color: red-brown, inner: cinnamon, details: fluted}
     account:
       look_for: A dense, dark, flame-shaped evergreen with shreddy reddish bark, cordlike twigs and small frosty blue cones.
       description: The most widespread conifer of the East is really a juniper. Birds sow it along fences and highways, and without fire it quickly takes over pasture and prairie. Its fragrant red heartwood lines cedar chests. In wet spring weather, galls of cedar-apple rust on the twigs sprout orange tentacles.
-      size: Usually 20 to 50 ft tall, occasionally 70 ft, with a trunk 1 to 2 ft thick.
+      size: Usually 20 to 50 ft tall, rarely as much as 90 ft, with a trunk 1 to 2 ft thick.
       leaves: Of two kinds, often on one tree. Mature twigs have overlapping scales 1/16 in long, and young growth has prickly needles up to ½ in. Both turn bronze in winter.
       flowers: Tiny pollen cones give male trees a golden brown cast in late winter and early spring.
       fruit: Waxy, berrylike cones up to ¼ in wide ripen on female trees in their first fall. Cedar waxwings are named for their love of them.

@@ -35,7 +35,7 @@ species:
     frequency: common
     plant: {form: pyramidal, height_ft: [60, 130], spread: 0.45, bare_trunk: 0.3, details: buttressed}
     leaf: {arrangement: [alternate, opposite], length_in: [0.4, 0.75], ratio: 12}
-    fruit: {size_in: 1.1}
+    fruit: {color: [brown, green, purple], size_in: 1.1}
     bark: {details: fluted}
     account:
       look_for: Soft, feathery sprays on a tree with a flared, fluted base, often ringed by woody knees poking from the water.
@@ -43,7 +43,7 @@ species:
       size: Commonly 60 to 100 ft tall, reaching 130 ft, with a trunk 3 to 6 ft thick above the swelling.
       leaves: Flat, light green needles about ½ to ¾ in long, alternating in two rows. They turn coppery in fall and drop with the shoot that bears them.
       flowers: Tiny pollen cones line drooping tassels 4 to 5 in long, which shed in early spring before the needles appear.
-      fruit: Wrinkled green balls about 1 in across, browning and breaking into angular seeds in late fall.
+      fruit: Wrinkled green or purplish balls about 1 in across, browning and breaking into angular seeds in late fall.
       bark: Gray to reddish brown, rather thin, peeling in stringy strips.
       twigs: Slender and red-brown, with small round buds.
       habitat: River swamps, bayous, oxbow lakes and the banks of Texas Hill Country streams.

@@ -11,14 +11,14 @@ species:
     states: CT IL IN KY MA MD ME MI MN NC NH NJ NY OH PA RI TN VA VT WI WV
     frequency: common
     plant: {height_ft: [25, 65], spread: 0.38, bare_trunk: 0.12}
-    leaf: {length_in: [0.06, 0.2], color: yellow-green, underside: green}
+    leaf: {length_in: [0.06, 0.25], color: yellow-green, underside: green}
     fruit: {color: [brown, yellow-green], size_in: 0.42, ratio: 1.7, count: 5, parts: 8}
     bark: {color: gray-brown, inner: red-brown, relief: fine}
     account:
       look_for: Flat, fanlike sprays of yellow-green scales, with little upright cones like wooden rosebuds.
       description: Familiar everywhere as the arborvitae of hedges, this tree in the wild forms tangled northern swamps and leans out over lakeshores on a curved trunk. Deer shelter in it through the winter and trim its foliage to a level line. Stunted trees on Great Lakes cliffs have lived more than 1,000 years.
       size: Usually 25 to 50 ft tall, sometimes 65 ft, with a tapering trunk 1 to 3 ft thick.
-      leaves: Blunt, overlapping scales about ⅛ in long, those on the face of the spray with a tiny raised gland. They are paler but not white beneath, smell sweetly resinous, and bronze in the cold.
+      leaves: Blunt, overlapping scales about ⅛ in long, or ¼ in on leading shoots, those on the face of the spray with a tiny raised gland. They are paler but not white beneath, smell sweetly resinous, and bronze in the cold.
       flowers: Reddish pollen cones no bigger than a pinhead tip the sprays in April and May.
       fruit: Oblong cones ⅓ to ½ in long with about eight leathery scales, yellow-green turning brown in early fall.
       bark: Gray to reddish brown, in narrow, flat, stringy ridges that may spiral.

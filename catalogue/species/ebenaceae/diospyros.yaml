@@ -34,16 +34,16 @@ species:
     frequency: common
     plant: {habit: tree, form: oval, height_ft: [20, 70], spread: 0.55, details: crooked}
     leaf: {persistence: deciduous, length_in: [2.5, 6], outline: [ovate, elliptic, oblong], ratio: 2, tip: [taper, acute], base: round, veins: looping, stalk: 0.16, color: dark, underside: [pale, green, hairy], autumn: yellow, details: glossy}
-    flower: {color: [cream, yellow, white], type: urn, size_in: 0.55, cluster: axil, petals: 4}
-    fruit: {color: [orange, purple, green], size_in: 1.2, ratio: 0.95, details: [calyx, bloom]}
+    flower: {color: [cream, yellow, white, yellow-green], type: urn, size_in: 0.55, cluster: axil, petals: 4}
+    fruit: {color: [orange, purple, yellow, green], size_in: 1.2, ratio: 0.95, details: [calyx, bloom]}
     bark: {type: blocky, color: dark-gray, inner: red-brown, twig: gray-brown, relief: coarse}
     account:
       look_for: Nearly black bark cut into thick square blocks, and plum-sized orange fruit that clings after the leaves fall.
       description: A slender tree with crooked, often drooping branches. In old fields it sprouts from the roots to form groves, each usually all male or all female. Opossums, raccoons, foxes and deer gather under it in fall. Its very hard wood once made golf club heads and weaving shuttles.
       size: Usually 20 to 50 ft tall, reaching 70 ft in river bottoms, with a trunk 1 to 2 ft thick.
       leaves: Alternate, oval, pointed and untoothed, 2½ to 6 in long, shiny dark green above and paler below. By late summer they are commonly flecked with black, and they turn yellow or reddish purple.
-      flowers: Waxy, creamy urns about ½ in long with 4 curled-back lobes, in May and June. Female flowers are single; the smaller males come in twos and threes.
-      fruit: Round, ¾ to 1½ in wide and orange with a purplish bloom, capped by four woody sepals and holding several flat seeds.
+      flowers: Waxy, creamy or greenish yellow urns about ½ in long with 4 curled-back lobes, in May and June. Female flowers are single; the smaller males come in twos and threes.
+      fruit: Round, ¾ to 2 in wide, ripening through yellow to orange with a purplish bloom, capped by four woody sepals and holding several flat seeds.
       bark: Dark gray and deeply checkered like alligator hide, with rusty color in the cracks of younger trunks.
       twigs: Gray-brown and slightly zigzag, with blackish, two-scaled buds and no true end bud.
       habitat: Fencerows, roadsides, dry open woods and floodplains.

@@ -16,7 +16,7 @@ species:
       description: Colonies of this northern shrub show as pale, shining patches on a green prairie hillside. It spreads by underground stems and fixes its own nitrogen, which lets it take hold on raw gravel and heavily grazed range.
       size: Usually 3 to 8 ft tall, reaching 13 ft along streams.
       leaves: Alternate, oval and 1 to 3½ in long, with untoothed, often rippled edges. Tiny silver scales coat both faces, mixed with a few brown ones beneath.
-      flowers: Four-lobed tubes ½ in long, silver outside and yellow within, nodding from the leaf bases in June and July. Their heavy perfume carries far.
+      flowers: Four-lobed tubes ½ in long, silver outside and yellow within, nodding from the leaf bases from May to July. Their heavy perfume carries far.
       fruit: Egg-shaped, silvery and nearly ½ in long, with dry, mealy flesh around one striped stone.
       bark: Thin and fairly smooth, darkening to gray-brown on old stems.
       twigs: Covered with rust-colored scales when young, and never spine-tipped.

@@ -81,7 +81,7 @@ species:
     other_names: [Torrey's ephedra, Torrey's Mormon tea]
     states: AZ CO NM NV TX UT
     frequency: common
-    plant: {height_ft: [1, 3], spread: 1.5}
+    plant: {height_ft: [1, 3.5], spread: 1.5}
     leaf: {arrangement: whorled, length_in: [0.08, 0.2], color: blue-green}
     flower: {color: [cream, yellow]}
     fruit: {color: [cream, tan], size_in: 0.5, ratio: 1.4, count: 3}
@@ -89,8 +89,8 @@ species:
     account:
       look_for: A low blue-green shrub with jointed stems, short scales in threes and cones like ruffled tissue paper.
       description: A squat, stiffly branched jointfir of the Colorado Plateau and the upper Rio Grande country. After a wet winter, female plants are so loaded with pale cones that from a distance they seem to be in bloom.
-      size: Only 1 to 3 ft tall, and usually broader than that.
-      leaves: Three blunt scales at each joint, under ¼ in long and fused for much of their length, graying as they age.
+      size: Only 1 to 3½ ft tall, and usually broader than that.
+      leaves: Three triangular scales at each joint, under ¼ in long and fused for much of their length, graying as they age.
       flowers: Cream to pale yellow pollen cones about ¼ in long sit directly on the joints of male plants in April and May.
       fruit: A stalkless cone about ½ in long, with broad, translucent, wavy-edged bracts around one or two slender, rough seeds.
       bark: Dull gray with shallow, uneven cracks.
@@ -105,7 +105,7 @@ species:
     other_names: [Longleaf ephedra, Longleaf Mormon tea, Cañatilla]
     states: AZ CA NM TX
     frequency: common
-    plant: {height_ft: [2, 15], spread: 1.1, thorns: sometimes}
+    plant: {height_ft: [2, 16], spread: 1.1, thorns: sometimes}
     leaf: {arrangement: whorled, length_in: [0.2, 0.6], color: yellow-green}
     flower: {color: [yellow, red-brown]}
     fruit: {color: [tan, red-brown], size_in: 0.5, ratio: 1.5, count: 3}
@@ -113,12 +113,12 @@ species:
     account:
       look_for: Long, straight yellow-green stems that end in a sharp point, with three slender scales at every joint.
       description: The largest jointfir in the country, sometimes raised on a short trunk. It is a familiar roadside plant in southern Arizona and New Mexico, where its base traps blowing sand and builds a hummock.
-      size: Usually 2 to 6 ft tall, though old plants on dunes can approach 15 ft.
+      size: Usually 2 to 6 ft tall, though old plants on dunes can reach 16 ft.
       leaves: Narrow, pointed scales ¼ to ½ in long in whorls of three. They stay on the stem and weather to whitish shreds.
       flowers: Red-brown pollen cones about ⅓ in long push out yellow pollen sacs from February to April, on male plants only.
       fruit: A cone about ½ in long, made of six to nine tiers of round, translucent bracts with rusty centers. It usually holds one smooth seed.
       bark: Gray and roughly fissured on the trunk.
-      twigs: Rigid, with joints up to 3½ in apart and a spinelike end bud.
+      twigs: Rigid, with joints up to 4 in apart and a spinelike end bud.
       habitat: Dunes, sandy washes, desert grassland and creosote bush flats, up to about 6,000 ft.
     similar:
       Ephedra torreyana: Knee-high and blue-green, with blunt twigs and shorter scales.

@@ -106,7 +106,7 @@ species:
     synonyms: [Arctostaphylos elegans]
     states: CA
     frequency: common
-    plant: {habit: [shrub, tree], form: upright, height_ft: [6, 22], spread: 1, stems: 3, details: crooked}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [6, 26], spread: 1, stems: 3, details: crooked}
     leaf: {length_in: [1, 2], outline: [ovate, elliptic, oblong], ratio: 1.5, tip: [acute, round], base: round, stalk: 0.24, color: green, underside: green}
     flower: {size_in: 0.3}
     fruit: {color: [red-brown, red, white], size_in: 0.42}
@@ -114,7 +114,7 @@ species:
     account:
       look_for: A treelike manzanita of northern California foothills, with long, twisting mahogany limbs and plain green leaves.
       description: Often found standing alone among blue oaks and gray pines, where it has room to develop an open, sculptural crown. Its winter bloom is a mainstay for Anna's hummingbirds and early bumblebees. Most plants lack a burl.
-      size: Typically 6 to 15 ft tall, with old individuals topping 20 ft.
+      size: Typically 6 to 15 ft tall, with old individuals topping 25 ft.
       leaves: Alternate, broadly oval and untoothed, 1 to 2 in long, bright or slightly dull green and turned edgewise to the sun.
       flowers: White or pale pink urns nearly ⅓ in long, in generous, drooping, branched clusters from January to March.
       fruit: A smooth little apple up to ½ in wide, whitish at first and ripening deep red-brown.
@@ -155,7 +155,7 @@ species:
     plant: {habit: shrub, form: mat, height_ft: [0.5, 2], spread: 3.5, density: dense}
     leaf: {length_in: [0.5, 1.25], outline: [elliptic, obovate, oblanceolate], ratio: 2, tip: [acute, bristle], base: wedge, stalk: 0.18, color: green, underside: green, details: glossy}
     flower: {cluster: raceme, count: 7}
-    fruit: {color: [red-brown, red], size_in: 0.27, count: 4}
+    fruit: {color: [red-brown, red, brown], size_in: 0.27, count: 4}
     bark: {twig: red-brown}
     account:
       look_for: A shin-high mountain carpet of red stems and bright green leaves, each tipped with a tiny point.
@@ -163,7 +163,7 @@ species:
       size: About 6 to 18 in tall, rarely 2 ft, in mats several yards across.
       leaves: Alternate, leathery and untoothed, ½ to 1¼ in long, standing upright and nearly the same shiny green on both sides.
       flowers: Mostly white urns ¼ in long, in small, tight, unbranched clusters from May to July.
-      fruit: A smooth, dull, brownish red berry about ¼ in wide, eaten by grouse and chipmunks.
+      fruit: A smooth, dull, brownish red to brown berry about ¼ in wide, eaten by grouse and chipmunks.
       bark: Deep red and smooth on the gnarled, trailing main stems.
       twigs: Finely downy and turned up at the ends.
       habitat: Rocky openings and thin conifer forest in the Sierra Nevada, Klamath Mountains and Cascades, up to about 10,000 ft.
@@ -176,17 +176,17 @@ species:
     states: AZ CA CO MT NM NV OR UT WA
     frequency: common
     plant: {habit: shrub, form: mound, height_ft: [3, 7], spread: 1.7, density: dense, details: crooked}
-    leaf: {length_in: [1, 2.25], outline: [ovate, round, elliptic], ratio: 1.3, tip: [round, acute], base: round, stalk: 0.28, color: yellow-green, underside: green, details: glossy}
+    leaf: {length_in: [1, 2.5], outline: [ovate, round, elliptic], ratio: 1.3, tip: [round, acute], base: round, stalk: 0.28, color: yellow-green, underside: green, details: glossy}
     flower: {color: [pink, white]}
-    fruit: {color: [brown, red-brown, green], size_in: 0.37}
+    fruit: {color: [brown, red-brown, black, green], size_in: 0.37}
     bark: {twig: tan}
     account:
       look_for: Round, shiny, bright green leaves held on edge above smooth red branches, in mountain brushfields.
       description: The common manzanita of western pine forests, from the Sierra Nevada and Cascades to the Utah plateaus. Its seeds wait in the soil for decades until fire wakes them, after which it can blanket whole slopes. Branches pressed down by snow take root.
       size: Generally 3 to 7 ft tall and considerably wider.
-      leaves: Alternate, thick, hairless and untoothed, 1 to 2¼ in long and nearly as wide, with no difference between the two faces.
+      leaves: Alternate, thick, hairless and untoothed, 1 to 2½ in long and nearly as wide, with no difference between the two faces.
       flowers: Pink urns about ¼ in long, dangling in branched clusters from April to June, sometimes beside lingering snow.
-      fruit: A flattened, smooth berry about ⅜ in wide that turns from green to chestnut brown and feeds bears and coyotes.
+      fruit: A flattened, smooth berry about ⅜ in wide that turns from green to chestnut brown or nearly black and feeds bears and coyotes.
       bark: Glossy red-brown, scaling off in paper-thin flakes.
       twigs: Covered with minute, glistening golden glands.
       habitat: Old burns, dry slopes and open conifer forest, from about 2,500 to 10,000 ft.
@@ -271,7 +271,7 @@ species:
     other_names: [Kinnikinnick, Red bearberry, Common bearberry]
     states: AZ CA CO CT DE IA ID IL IN MA MD ME MI MN MT ND NH NJ NM NV NY OH OR PA RI SD UT VA VT WA WI WV WY
     frequency: common
-    plant: {habit: shrub, form: mat, height_ft: [0.25, 0.75], spread: 4, density: dense}
+    plant: {habit: shrub, form: mat, height_ft: [0.2, 1], spread: 4, density: dense}
     leaf: {length_in: [0.5, 1.2], outline: [obovate, oblanceolate], ratio: 2.2, tip: round, base: wedge, stalk: 0.14, color: dark, underside: green, details: glossy}
     flower: {color: [pink, white], size_in: 0.22, cluster: raceme, count: 5}
     fruit: {also: null, color: red, size_in: 0.35, ratio: 0.95, count: 3}
@@ -279,7 +279,7 @@ species:
     account:
       look_for: A flat evergreen mat of small, glossy, paddle-shaped leaves on trailing reddish stems, dotted with red berries.
       description: The one manzanita that ranges across the continent, and around the northern world. It is called kinnikinnick in the West and bearberry in the East. Its long, rooting runners bind sand and gravel from sea beaches to above timberline.
-      size: Only 3 to 9 in tall, but a single plant can spread 10 ft or more.
+      size: Mostly 2 to 8 in tall and seldom 1 ft, but a single plant can spread 10 ft or more.
       leaves: Alternate, leathery and untoothed, about ½ to 1 in long, widest near the rounded tip and lighter green below. They often bronze in winter.
       flowers: White urns with pink lips, under ¼ in long, nodding in small end clusters from April to June.
       fruit: Bright red, mealy and about ⅓ in wide, lasting from late summer through the snow.
@@ -298,7 +298,7 @@ species:
     states: CA OR
     frequency: common
     plant: {habit: [shrub, tree], form: bushy, height_ft: [4, 15], spread: 1.1, details: crooked}
-    leaf: {length_in: [1, 2], outline: [round, ovate, elliptic], ratio: 1.25, tip: [round, acute], base: round, stalk: 0.25, color: silver, underside: pale}
+    leaf: {length_in: [0.75, 2], outline: [round, ovate, elliptic], ratio: 1.25, margin: [entire, fine], tip: [round, acute], base: round, stalk: 0.25, color: silver, underside: pale}
     flower: {color: [pink, white]}
     fruit: {color: [red, red-brown], size_in: 0.28, count: 7}
     bark: {twig: light-gray}
@@ -306,7 +306,7 @@ species:
       look_for: Round, almost white leaves against dark red limbs, with flowers and small berries on very sticky stalks.
       description: From a distance, slopes covered by this shrub look as if dusted with flour. It is the dominant manzanita of the Gold Country, coming up thickly from seed after fire. Fallen flowers and fruit cling to socks and fur.
       size: Usually 4 to 12 ft tall, occasionally 15 ft, and without a burl.
-      leaves: Alternate, rigid and smooth-edged, 1 to 2 in long, coated on both sides with pale wax and held vertically.
+      leaves: Alternate, rigid, smooth-edged or sometimes finely toothed, ¾ to 2 in long, coated on both sides with pale wax and held vertically.
       flowers: Pink to white urns ¼ in long, in open, branching sprays from February to April.
       fruit: Red to brownish and just over ¼ in wide, either gummy or smooth.
       bark: Very smooth and the color of dark wine.

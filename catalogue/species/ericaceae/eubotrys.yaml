@@ -12,16 +12,16 @@ species:
     frequency: common
     caution:
       poison: The leaves and nectar are poisonous to people and livestock.
-    plant: {habit: shrub, form: upright, height_ft: [3, 12], spread: 0.85}
-    leaf: {length_in: [1, 3], outline: [elliptic, oblong, lance], ratio: 2.4, tip: [acute, taper]}
+    plant: {habit: shrub, form: upright, height_ft: [3, 13], spread: 0.85}
+    leaf: {length_in: [1, 3], outline: [elliptic, oblong, lance, oblanceolate, obovate], ratio: 2.4, tip: [acute, taper]}
     fruit: {size_in: 0.17}
     bark: {color: gray-brown, twig: red-brown}
     account:
       look_for: Stiff, nearly straight rows of narrow white bells, all hanging from one side of a leafless stalk.
       description: A suckering swamp shrub that passes for a blueberry until its flowers or dry fruit are noticed. Next spring's buds form in summer and stand out all winter as thin, reddish, catkinlike spikes.
-      size: Commonly 3 to 8 ft tall, up to 12 ft in shade.
+      size: Commonly 3 to 8 ft tall, up to 13 ft in shade.
       leaves: Alternate, thin and short-stalked, 1 to 3 in long, finely toothed and sometimes hairy on the veins below. They turn scarlet late in fall.
-      flowers: Fragrant, cylindrical and ⅓ in long, lined up like teeth in clusters 1 to 4 in long from March to June.
+      flowers: White or pink-tinged, fragrant, cylindrical and ⅓ in long, lined up like teeth in clusters 1 to 4 in long from March to June.
       fruit: A rounded brown capsule under ¼ in wide, with a long, persistent style and wingless seeds.
       bark: Gray-brown, developing shallow lengthwise splits.
       twigs: Slender, often red on the sunny side and green on the other.

@@ -8,17 +8,17 @@ species:
     other_names: [Eastern teaberry, Checkerberry, American wintergreen]
     states: AL CT DC DE GA IL IN KY MA MD ME MI MN NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
-    plant: {habit: shrub, form: mat, height_ft: [0.2, 0.6], spread: 3, density: sparse}
-    leaf: {arrangement: [alternate, whorled], length_in: [0.75, 2], outline: [elliptic, obovate], ratio: 1.7, margin: [fine, entire, scalloped], tip: [round, acute], base: wedge, stalk: 0.1, scent: strong, details: [glossy, clustered]}
+    plant: {habit: shrub, form: mat, height_ft: [0.2, 0.7], spread: 3, density: sparse}
+    leaf: {arrangement: [alternate, whorled], length_in: [0.75, 2], outline: [elliptic, obovate, round], ratio: 1.7, margin: [fine, entire, scalloped], tip: [round, acute], base: wedge, stalk: 0.1, underside: [green, pale], scent: strong, details: [glossy, clustered]}
     flower: {size_in: 0.33, cluster: axil, count: 2}
     fruit: {type: berry, color: red, size_in: 0.35, cluster: axil, count: 2, posture: hanging}
     bark: {color: brown, twig: red}
     account:
       look_for: A few shiny, wintergreen-scented leaves atop a finger-high stem, with red berries hanging beneath.
       description: What look like scattered seedlings on the forest floor are the upright tips of one woody stem that creeps just under the litter. Colonies persist in deep shade but flower and fruit best along trails and in openings.
-      size: About 2 to 7 in tall, spreading indefinitely.
-      leaves: Alternate but bunched at the top of the shoot, oval, stiff and ¾ to 2 in long, with a few low, bristle-tipped teeth. Cold and sun turn them burgundy.
-      flowers: Waxy white barrels ⅓ in long, nodding singly under the leaves from June to August.
+      size: About 2 to 8 in tall, spreading indefinitely.
+      leaves: Alternate but bunched at the top of the shoot, oval to nearly round, stiff and ¾ to 2 in long, with a few low, bristle-tipped teeth and a much paler underside. Cold and sun turn them burgundy.
+      flowers: Waxy white barrels ⅓ in long, nodding singly under the leaves from June to September.
       fruit: Scarlet, berrylike and about ⅓ in wide, with a five-pointed pucker at the end. It stays through winter unless grouse or chipmunks find it.
       bark: Light brown and very thin on the buried runners.
       twigs: Unbranched and reddish, bare below the leaf cluster.

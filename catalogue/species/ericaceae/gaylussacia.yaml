@@ -8,7 +8,7 @@ species:
     name: Black huckleberry
     states: AL AR CT DC DE GA IA IL IN KY MA MD ME MI MN MO MS NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
-    plant: {habit: shrub, form: thicket, height_ft: [1, 4], spread: 1.5}
+    plant: {habit: shrub, form: thicket, height_ft: [1, 5], spread: 1.5}
     leaf: {length_in: [1, 2.25], outline: [elliptic, oblong, ovate], ratio: 2.2, tip: [acute, round], color: yellow-green, underside: [green, rusty], autumn: red}
     flower: {color: [red, pink, orange], type: urn, size_in: 0.22}
     fruit: {color: [black, blue], size_in: 0.3}
@@ -16,7 +16,7 @@ species:
     account:
       look_for: Small, untoothed leaves that glitter with golden resin dots on both sides, and shiny black berries.
       description: This stiff, twiggy shrub forms an even, knee-high to waist-high layer across dry oak ridges and pine barrens, usually mixed with lowbush blueberries. Colonies spread underground and sprout again after light fires.
-      size: Mostly 1 to 3 ft tall, at times 4 ft.
+      size: Mostly 1 to 3 ft tall, at times 5 ft.
       leaves: Alternate, oval and 1 to 2¼ in long, sticky when young, and leaving a yellow smear if pressed on paper. They turn orange to crimson in fall.
       flowers: Slim, five-angled, brick red urns under ¼ in long, in short one-sided clusters in May and June.
       fruit: Nearly ⅓ in wide and usually without any bloom, ripe in July and August. Each holds ten hard, seedlike stones.
@@ -81,17 +81,17 @@ species:
     states: CT DC DE GA MA MD NC NH NJ NY PA RI SC VA
     frequency: common
     plant: {habit: shrub, form: open, height_ft: [2, 6], spread: 1.2}
-    leaf: {length_in: [1, 2.5], outline: [elliptic, obovate, oblong], ratio: 1.9, tip: [round, acute], color: blue-green, underside: [pale, hairy], autumn: orange}
+    leaf: {length_in: [1, 2.5], outline: [elliptic, obovate, oblong], ratio: 1.9, tip: [round, acute, notched], color: blue-green, underside: [pale, hairy], autumn: orange}
     flower: {color: [white, green, pink], type: bell, size_in: 0.17, details: loose}
-    fruit: {color: blue, size_in: 0.33, posture: hanging, details: [crown, bloom, stalked]}
+    fruit: {color: [blue, black], size_in: 0.33, posture: hanging, details: [crown, bloom, stalked]}
     bark: {color: gray-brown, twig: red-brown}
     account:
       look_for: Pale, blunt, bluish green leaves and powder blue berries swinging on long, threadlike stalks.
       description: An airy, wide-branching huckleberry of the Atlantic Coastal Plain. It takes the damp middle ground between black huckleberry on the dry rises and highbush blueberry in the swamps, and its light foliage marks that zone from a distance.
       size: From 2 to 6 ft tall, in loose colonies.
-      leaves: Alternate, thin and untoothed, 1 to 2½ in long. The underside is whitish, sometimes downy, and sprinkled with tiny amber resin dots that the top lacks.
+      leaves: Alternate, thin and untoothed, 1 to 2½ in long, sometimes notched at the tip. The underside is whitish, sometimes downy, and sprinkled with tiny amber resin dots that the top lacks.
       flowers: Greenish white or pinkish, rounded and well under ¼ in long, in sparse drooping clusters from April to June.
-      fruit: About ⅓ in wide and ten-stoned, on a stalk up to 1 in long, ripening in middle to late summer.
+      fruit: Blue or sometimes black, about ⅓ in wide and ten-stoned, on a stalk up to 1 in long, ripening in middle to late summer.
       bark: Smooth and grayish brown on slender trunks.
       twigs: Hairless and reddish, often with a waxy film.
       habitat: Moist sandy woods, pine barrens lowlands, swamp borders and pocosin edges.

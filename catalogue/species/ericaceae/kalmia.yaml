@@ -14,7 +14,7 @@ species:
       poison: Every part is poisonous if swallowed, and the leaves have often killed livestock.
     plant: {habit: shrub, form: thicket, height_ft: [1, 5.5], spread: 1.4}
     leaf: {arrangement: [whorled, opposite], length_in: [1, 2.5], outline: [oblong, elliptic], ratio: 3, tip: [round, acute], stalk: 0.16, color: blue-green, underside: [pale, green, hairy], details: drooping}
-    flower: {color: [magenta, pink, red], size_in: 0.4, cluster: axil, count: 10}
+    flower: {color: [magenta, pink, red, purple], size_in: 0.4, cluster: axil, count: 10}
     fruit: {size_in: 0.15, ratio: 0.8, cluster: axil, posture: hanging}
     bark: {color: gray-brown, twig: tan}
     account:
@@ -22,7 +22,7 @@ species:
       description: A slender, colony-forming evergreen that is equally at home in soggy peat and dry sand, so long as the ground is acid. The fresh leaves stand up in a pale tuft while the older ones hang down, especially in winter.
       size: Usually 1 to 3 ft tall, and only rarely more than 5 ft.
       leaves: Whorled or sometimes paired, oblong, flat and untoothed, 1 to 2½ in long, dull above and lighter below. Southern plants are finely velvety underneath.
-      flowers: Rose to crimson and under ½ in wide, with ten stamens tucked into pockets, mainly in June and July.
+      flowers: Rose, crimson or reddish purple and under ½ in wide, with ten stamens tucked into pockets, mainly in June and July.
       fruit: A small, flattened capsule about ⅛ in wide on a down-curved stalk. Bunches from several years remain along the stem.
       bark: Grayish brown, thin and lightly cracked.
       twigs: Round in cross section, tan and stiffly erect.
@@ -92,7 +92,7 @@ species:
     caution:
       poison: All parts, including the nectar, contain grayanotoxins that can be fatal to people, pets and livestock.
     plant: {habit: [shrub, tree], form: bushy, height_ft: [5, 40], spread: 1.1, density: dense, details: crooked}
-    leaf: {arrangement: [alternate, whorled], length_in: [2, 4.5], outline: [elliptic, lance], ratio: 2.6, tip: acute, stalk: 0.2, color: dark, underside: green, details: [glossy, clustered]}
+    leaf: {arrangement: [alternate, whorled], length_in: [2, 5], outline: [elliptic, lance], ratio: 2.6, tip: acute, stalk: 0.2, color: dark, underside: green, details: [glossy, clustered]}
     flower: {color: [white, pink], size_in: 0.9, cluster: flat, count: 20, eye: wine}
     fruit: {size_in: 0.22, ratio: 0.8, cluster: flat, posture: erect}
     bark: {type: fibrous, color: red-brown, inner: cinnamon, twig: green, relief: fine}
@@ -100,7 +100,7 @@ species:
       look_for: Twisted, shreddy reddish trunks, glossy pointed leaves, and clusters of five-sided pink and white cups.
       description: This evergreen forms dense, crooked thickets on dry slopes from New England to the Gulf. Each flower holds its ten stamens bent back in little pockets until a bee trips them and is showered with pollen.
       size: Usually 5 to 15 ft tall, rarely becoming a tree of 30 to 40 ft in the southern Appalachians.
-      leaves: Alternate but crowded at the twig ends, leathery, flat and untoothed, 2 to 4½ in long and yellow-green beneath. They are often marked with brown spots.
+      leaves: Alternate but crowded at the twig ends, leathery, flat and untoothed, 2 to 5 in long and yellow-green beneath. They are often marked with brown spots.
       flowers: Nearly 1 in wide and flecked with purple, opening from fluted buds on sticky stalks, from April in the South to early July in the North.
       fruit: A round, five-parted capsule just under ¼ in wide that lasts through winter.
       bark: Red-brown, in narrow, flaking ridges that often spiral.
@@ -121,7 +121,7 @@ species:
       poison: The whole plant is highly poisonous to people, sheep and pack animals.
     plant: {habit: shrub, form: mat, height_ft: [0.2, 2], spread: 2.2}
     leaf: {arrangement: opposite, length_in: [0.3, 1.5], outline: [elliptic, oblong, ovate, lance], ratio: 2.4, tip: [round, acute], stalk: 0.05, color: dark, underside: [pale, white-felt], details: [glossy, rolled]}
-    flower: {color: [pink, magenta], size_in: 0.55, cluster: umbel, count: 4, posture: erect}
+    flower: {color: [pink, magenta, purple], size_in: 0.55, cluster: umbel, count: 4, posture: erect}
     fruit: {color: [red-brown, red], size_in: 0.2, cluster: umbel, count: 4, posture: erect}
     bark: {color: gray-brown, twig: red-brown}
     account:
@@ -129,7 +129,7 @@ species:
       description: In high meadows this laurel is only a few inches tall and blooms just behind the melting snow. A lankier form with longer leaves grows in lowland peat bogs of western Washington and Oregon.
       size: Commonly 2 to 8 in tall in the mountains, and up to 2 ft near sea level.
       leaves: Opposite, leathery and untoothed, ⅓ to 1½ in long, shining dark green above and whitish below, with the edges often curled under.
-      flowers: About ½ in wide, with ten dimples that hold the stamens, a few at each stem tip from May to August.
+      flowers: Pink to rose-purple and about ½ in wide, with ten dimples that hold the stamens, a few at each stem tip from May to August.
       fruit: A reddish, globe-shaped capsule under ¼ in wide, topped by a long style.
       bark: Gray-brown on low stems that root in the moss.
       twigs: Smooth and reddish, round or only slightly two-edged.

@@ -63,16 +63,16 @@ species:
     frequency: common
     caution:
       poison: The leaves and flowers contain toxins that affect the heart and nerves.
-    plant: {habit: shrub, form: upright, height_ft: [3, 12], spread: 0.8}
-    leaf: {persistence: deciduous, length_in: [1, 3.5], outline: [obovate, elliptic, oblanceolate], ratio: 2.2, margin: [fine, entire], tip: [acute, taper], color: green, underside: [green, hairy], autumn: orange}
+    plant: {habit: shrub, form: upright, height_ft: [3, 13], spread: 0.8}
+    leaf: {persistence: [deciduous, evergreen], length_in: [1, 4], outline: [obovate, elliptic, oblanceolate], ratio: 2.2, margin: [fine, entire], tip: [acute, taper], color: green, underside: [green, hairy], autumn: orange}
     flower: {color: white, size_in: 0.15, cluster: panicle}
     fruit: {color: [brown, gray], size_in: 0.13, ratio: 0.9, cluster: panicle}
     bark: {type: fibrous, color: gray, twig: tan}
     account:
       look_for: A blueberry look-alike that carries branched clusters of small, hard, round capsules instead of berries.
       description: Its common names come from the old notion that it was a barren, male huckleberry bush. It grows right alongside highbush blueberry, and the dry fruit, present in every season, is the quickest way to tell them apart.
-      size: Typically 3 to 10 ft tall, now and then 12 ft.
-      leaves: Alternate, dull green and 1 to 3½ in long, usually widest just beyond the middle, with teeth so fine that they are easily missed. Fall color is orange to red.
+      size: Typically 3 to 10 ft tall, now and then 13 ft.
+      leaves: Alternate, dull green and 1 to 4 in long, usually widest just beyond the middle, with teeth so fine that they are easily missed. Fall color is orange to red, but some plants are half evergreen.
       flowers: White, globe-shaped and about ⅛ in wide, in clusters up to 6 in long at the ends of last year's twigs from May to July.
       fruit: A gray-brown ball ⅛ in across, marked with five lighter seams.
       bark: Gray, splitting into long, thin, stringy strips.
@@ -89,7 +89,7 @@ species:
     frequency: common
     caution:
       poison: The glossy leaves are poisonous to people and browsing livestock.
-    plant: {habit: shrub, form: arching, height_ft: [3, 12], spread: 1.1, density: dense}
+    plant: {habit: shrub, form: arching, height_ft: [3, 15], spread: 1.1, density: dense}
     leaf: {persistence: evergreen, length_in: [1, 3.5], outline: [elliptic, ovate, obovate], ratio: 2, margin: entire, tip: [acute, taper], veins: faint, color: dark, underside: green, details: [glossy, rolled]}
     flower: {color: [pink, white, red], size_in: 0.32, count: 7}
     fruit: {size_in: 0.2, ratio: 1.05, details: [ribbed, calyx]}
@@ -97,7 +97,7 @@ species:
     account:
       look_for: Very shiny leaves with a distinct vein running just inside the edge, on sharply three-angled twigs.
       description: One of the chief shrubs of southern evergreen swamps, where its interlaced, arching stems fetter anyone who leaves the trail. It often perches on the swollen bases of cypress trees, just above the water.
-      size: Usually 3 to 6 ft tall, stretching to 12 ft in thickets.
+      size: Usually 3 to 6 ft tall, stretching to 15 ft in thickets.
       leaves: Alternate, leathery, hairless and untoothed, 1 to 3½ in long, with a short point and a narrowly rolled rim. New growth is coppery.
       flowers: Pink, sometimes white or nearly red, and about ⅓ in long, dangling in bunches along the leafy stems from February to May.
       fruit: A rounded capsule under ¼ in long, seated in five narrow, spreading sepals.

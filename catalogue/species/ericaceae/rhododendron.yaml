@@ -173,7 +173,7 @@ species:
     caution:
       poison: Though often called honeysuckle, its nectar, flowers and leaves are poisonous.
     plant: {habit: shrub, form: upright, height_ft: [6, 15], spread: 0.8, density: sparse}
-    leaf: {length_in: [1.5, 3.5], outline: [obovate, elliptic, oblanceolate], ratio: 2.5, tip: [acute, round], color: green, underside: hairy}
+    leaf: {length_in: [1.5, 4], outline: [obovate, elliptic, oblanceolate], ratio: 2.5, tip: [acute, round], color: green, underside: hairy}
     flower: {color: [pink, white], size_in: 1.5, count: 11, details: [long-stamens, bare-twig]}
     fruit: {size_in: 0.65, ratio: 3.8, details: [hairy, curved]}
     bark: {color: gray-brown, twig: gray-brown}
@@ -181,8 +181,8 @@ species:
       look_for: Sweet-smelling pale pink trumpets with darker, sticky tubes, opening as the leaves emerge in southern woods.
       description: The common wild azalea of the Deep South, in flower at about the same time as dogwood. It grows tall and airy in shade, with its branches in loose tiers, and swallowtail butterflies carry its pollen on their wings.
       size: Ordinarily 6 to 10 ft tall, with old clumps reaching 15 ft.
-      leaves: Alternate and crowded toward the tips, 1½ to 3½ in long, untoothed, and gray with soft hair on the lower side.
-      flowers: About 1½ in long, with stamens some three times the length of the tube, in heads of 8 to 15 from March to early May.
+      leaves: Alternate and crowded toward the tips, 1½ to 4 in long, untoothed, and gray with soft hair on the lower side.
+      flowers: About 1½ in long, with stamens two or three times the length of the tube, in heads of 8 to 15 from March to early May.
       fruit: A narrow, slightly curved, downy capsule about ⅔ in long.
       bark: Gray to reddish brown, in fine, shallow strips.
       twigs: Softly hairy, with winter buds that are also hoary.
@@ -226,7 +226,7 @@ species:
     caution:
       poison: Despite the name, the leaves are poisonous to people and livestock.
     plant: {habit: shrub, form: bushy, height_ft: [1.5, 6], spread: 1.2}
-    leaf: {persistence: evergreen, length_in: [0.6, 2.5], outline: [elliptic, oblong, ovate], ratio: 2.4, tip: [acute, round], base: round, veins: faint, stalk: 0.18, color: green, underside: pale, scent: strong}
+    leaf: {persistence: evergreen, length_in: [0.6, 3], outline: [elliptic, oblong, ovate, lance], ratio: 2.4, tip: [acute, round], base: round, veins: faint, stalk: 0.18, color: green, underside: pale, scent: strong}
     flower: {color: [white, cream], type: star, size_in: 0.45, count: 20}
     fruit: {size_in: 0.2, ratio: 1.4, count: 10, posture: hanging, details: stalked}
     bark: {color: brown, twig: tan}
@@ -234,7 +234,7 @@ species:
       look_for: Rounded heads of small white flowers over leathery, resin-scented leaves that are pale but not woolly beneath.
       description: A stiff evergreen that edges mountain lakes and wet meadows through much of the West, and also grows in bogs along the Pacific shore. Warm sun draws a sharp, turpentine smell from the foliage.
       size: Generally 1½ to 4 ft tall, to 6 ft near the coast.
-      leaves: Alternate, crowded upward and untoothed, up to 2½ in long, flat or a little rolled. The underside is sprinkled with glistening glands.
+      leaves: Alternate, crowded upward and untoothed, up to 3 in long, flat or a little rolled. The underside is sprinkled with glistening glands.
       flowers: Nearly ½ in wide, with 5 separate petals and about 10 long stamens, between May and August.
       fruit: A short oval capsule under ¼ in long that nods and opens from its stalk end.
       bark: Brown and smooth, flaking somewhat in age.
@@ -252,7 +252,7 @@ species:
     frequency: common
     caution:
       poison: The leaves contain ledol, which can cause cramps and delirium, and deadly bog laurels grow alongside.
-    plant: {habit: shrub, form: mound, height_ft: [1, 4], spread: 1.4}
+    plant: {habit: shrub, form: mound, height_ft: [1, 5], spread: 1.4}
     leaf: {persistence: evergreen, length_in: [0.75, 2.25], outline: [oblong, elliptic, linear], ratio: 3.6, tip: [round, acute], base: round, veins: faint, color: dark, underside: [rusty, white-felt], scent: strong, details: [rolled, clustered]}
     flower: {color: white, type: star, size_in: 0.4, count: 20}
     fruit: {size_in: 0.23, ratio: 2.5, count: 10, posture: hanging, details: stalked}
@@ -260,7 +260,7 @@ species:
     account:
       look_for: Narrow, leathery leaves with rolled edges and a thick coat of rusty wool underneath.
       description: Turning over one leaf settles the identity of this low northern evergreen. It makes deep, springy beds beneath black spruce and tamarack, fragrant when brushed in passing. In winter the leaves turn brownish and hang straight down.
-      size: Usually 1 to 3 ft tall, sometimes 4 ft.
+      size: Usually 1 to 3 ft tall, sometimes 5 ft.
       leaves: Alternate, blunt and ¾ to 2¼ in long, with a finely wrinkled upper surface. The wool is white on the current season's growth and orange-brown afterward.
       flowers: White, five-petaled and under ½ in wide, in domed clusters about 2 in across from May to July.
       fruit: A slender capsule nearly ¼ in long on a hooked stalk, splitting from the base toward the tip.
@@ -281,16 +281,16 @@ species:
     caution:
       poison: All parts are poisonous, disturbing heartbeat and blood pressure if swallowed.
     plant: {habit: [shrub, tree], form: upright, height_ft: [5, 25], spread: 0.95, details: crooked}
-    leaf: {persistence: evergreen, length_in: [3, 8], outline: [oblong, elliptic], ratio: 2.7, tip: [acute, round], veins: faint, stalk: 0.16, color: dark, underside: [green, pale]}
-    flower: {color: [pink, magenta, purple], size_in: 1.7, count: 15, details: null}
+    leaf: {persistence: evergreen, length_in: [3, 8], outline: [oblong, elliptic], ratio: 2.7, tip: [acute, round], veins: faint, stalk: 0.16, color: dark, underside: [green, pale, rusty]}
+    flower: {color: [pink, magenta, purple, white], size_in: 1.7, count: 15, details: null}
     fruit: {size_in: 0.75, ratio: 3, count: 9, details: hairy}
     bark: {type: scaly, color: gray-brown, twig: green, relief: fine}
     account:
       look_for: Large trusses of pink flowers and long, leathery leaves beneath redwoods, Douglas-firs or shore pines.
       description: Washington's state flower is the only big evergreen rhododendron wild on the West Coast. It is leggy and shy-flowering in deep forest, but compact and covered with bloom along roads and in clearings.
       size: Commonly 5 to 15 ft tall, stretching to 25 ft in shade.
-      leaves: Alternate and radiating from the branch ends, 3 to 8 in long, hairless and untoothed, deep green above and lighter below.
-      flowers: Wavy-edged, pale to rosy pink and about 1¾ in wide, with greenish or brown flecks, 10 to 20 in a head from April to July.
+      leaves: Alternate and radiating from the branch ends, 3 to 8 in long, hairless and untoothed, deep green above and lighter or rust-tinged below.
+      flowers: Wavy-edged, pale pink to rose-purple or sometimes white, and about 1¾ in wide, with greenish or brown flecks, 10 to 20 in a head from April to July.
       fruit: A woody capsule ¾ in long with reddish hairs, shedding very fine seed.
       bark: Gray-brown and thinly scaly on leaning trunks.
       twigs: Thick, smooth and green for a year or two, with a large pointed bud.
@@ -306,17 +306,17 @@ species:
     frequency: common
     caution:
       poison: Every part contains grayanotoxins, and a few leaves can kill a pet or a goat.
-    plant: {habit: [shrub, tree], form: thicket, height_ft: [8, 35], spread: 1.2, density: dense, details: crooked}
+    plant: {habit: [shrub, tree], form: thicket, height_ft: [8, 40], spread: 1.2, density: dense, details: crooked}
     leaf: {persistence: evergreen, length_in: [4, 10], outline: [oblong, oblanceolate, elliptic], ratio: 3.5, tip: acute, veins: faint, stalk: 0.15, color: dark, underside: [green, pale, rusty], details: [clustered, glossy, rolled]}
-    flower: {color: [white, pink], size_in: 1.5, count: 18, eye: yellow-green, details: null}
+    flower: {color: [white, pink, lavender], size_in: 1.5, count: 18, eye: yellow-green, details: null}
     fruit: {size_in: 0.55, ratio: 2.7, count: 10, details: stalked}
     bark: {type: scaly, color: red-brown, twig: green, relief: fine}
     account:
       look_for: Very long, dark, leathery leaves in umbrella-like whorls, on twisting stems that crowd a shady stream.
       description: This huge evergreen fills Appalachian ravines with thickets so dark and tangled that settlers called them laurel hells. Its leaves serve as a thermometer, drooping near freezing and curling as tight as pencils in bitter cold.
-      size: Usually 8 to 20 ft tall, occasionally a 35 ft tree in the South.
+      size: Usually 8 to 20 ft tall, occasionally a tree of 30 to 40 ft in the South.
       leaves: Alternate though tightly grouped, 4 to 10 in long, smooth-edged and tapered at each end. The underside is pale green or has a thin tawny film.
-      flowers: White or blush pink with green spots, about 1½ in wide, in round heads on sticky stalks in June and July.
+      flowers: White, blush pink or sometimes purplish, with green spots, about 1½ in wide, in round heads on sticky stalks in June and July.
       fruit: An oblong, glandular capsule about ½ in long that persists for a year.
       bark: Reddish to grayish brown, loosening in thin scales.
       twigs: Stout and green, the big conelike flower bud ringed by narrow, leafy bracts.
@@ -333,17 +333,17 @@ species:
     frequency: common
     caution:
       poison: The foliage and flowers are poisonous and have killed sheep.
-    plant: {habit: shrub, form: upright, height_ft: [3, 10], spread: 1, density: sparse, details: layered}
+    plant: {habit: shrub, form: upright, height_ft: [3, 12], spread: 1, density: sparse, details: layered}
     leaf: {length_in: [1.25, 2.5], outline: [elliptic, obovate], ratio: 2.3, margin: [entire, fine], tip: [acute, round], color: blue-green, underside: [hairy, pale], autumn: orange, scent: faint}
-    flower: {color: [orange, pink, yellow], type: urn, size_in: 0.3, petals: 4, count: 5, posture: hanging, details: null}
+    flower: {color: [orange, pink, yellow, yellow-green], type: urn, size_in: 0.3, petals: 4, count: 5, posture: hanging, details: null}
     fruit: {size_in: 0.25, ratio: 1.6, parts: 4, details: stalked}
     bark: {type: shaggy, color: gray-brown, twig: cinnamon}
     account:
       look_for: Rosettes of dull, bluish, hairy leaves and small salmon-colored urns that give way to dry capsules.
       description: A straggly shrub that grows among huckleberries and mimics their flowers, but never produces a berry. The clammy foliage has a slightly skunky odor, and turns a fine crimson-orange in autumn.
-      size: Usually 3 to 7 ft tall, up to 10 ft in coastal forest.
+      size: Usually 3 to 7 ft tall, up to 12 ft in coastal forest.
       leaves: Alternate but seemingly whorled, thin and 1¼ to 2½ in long, with brownish hairs on top and barely visible teeth. The midrib ends in a tiny pale knob.
-      flowers: Four-lobed and about ⅓ in long, drooping on sticky stalks beneath the new leaves from May to July.
+      flowers: Salmon to greenish yellow, four-lobed and about ⅓ in long, drooping on sticky stalks beneath the new leaves from May to July.
       fruit: An oval, four-parted capsule ¼ in long, held upright when ripe.
       bark: Gray-brown, hanging in loose shreds.
       twigs: Rusty and tacky with fine glandular hair.
@@ -414,17 +414,17 @@ species:
     frequency: common
     caution:
       poison: Its leaves, flowers and nectar are poisonous, a danger to children who take it for honeysuckle.
-    plant: {habit: shrub, form: open, height_ft: [3, 10], spread: 0.9, details: layered}
-    leaf: {length_in: [1.5, 3.5], outline: [elliptic, obovate, oblong], ratio: 2.5, tip: acute, color: green, underside: green, autumn: yellow}
-    flower: {color: [pink, white], size_in: 1.5, count: 9, details: [long-stamens, bare-twig]}
+    plant: {habit: shrub, form: open, height_ft: [3, 16], spread: 0.9, details: layered}
+    leaf: {length_in: [1.25, 4.25], outline: [elliptic, obovate, oblong], ratio: 2.5, tip: acute, color: green, underside: green, autumn: yellow}
+    flower: {color: [pink, white, lavender], size_in: 1.5, count: 9, details: [long-stamens, bare-twig]}
     fruit: {size_in: 0.6, ratio: 3.5, details: hairy}
     bark: {color: gray-brown, twig: brown}
     account:
       look_for: Spidery pink flowers with very long, curving stamens and little scent, on almost leafless branches.
       description: The usual wild azalea of mid-Atlantic oak woods, thin and unnoticed until it blooms. Dutch settlers along the Hudson named it for Pinkster, or Pentecost, which falls near its flowering time there.
-      size: Generally 3 to 6 ft tall, occasionally 10 ft, and often suckering.
-      leaves: Alternate, in tufts at the branch ends, 1½ to 3½ in long. They are green and smooth on both sides apart from bristles on the midrib and the toothless edge.
-      flowers: About 1½ in wide, pale pink with a darker tube that is fuzzy but not sticky, 6 to 12 in a cluster in April and May.
+      size: Generally 3 to 6 ft tall, occasionally 10 ft and rarely 16 ft, and often suckering.
+      leaves: Alternate, in tufts at the branch ends, 1¼ to 4¼ in long. They are green and smooth on both sides apart from bristles on the midrib and the toothless edge.
+      flowers: About 1½ in wide, pale pink, white or purplish pink, with a darker tube that is fuzzy but not sticky, 6 to 12 in a cluster in April and May.
       fruit: A slim, upright capsule a little over ½ in long, with flat-lying hairs.
       bark: Gray-brown and smooth, later finely shredded.
       twigs: Sparsely bristly, tipped with a cluster of hairless buds.

@@ -37,7 +37,7 @@ species:
     states: AL AR FL GA IL IN KS KY LA MO MS NC OK SC TN TX VA
     frequency: common
     plant: {habit: [tree, shrub], form: irregular, height_ft: [6, 30], spread: 0.8, details: crooked}
-    leaf: {persistence: [evergreen, deciduous], length_in: [1, 2.5], outline: [obovate, elliptic, round], ratio: 1.7, margin: [entire, fine], tip: [round, acute], color: dark, underside: [green, hairy], autumn: wine, details: glossy}
+    leaf: {persistence: [evergreen, deciduous], length_in: [1, 2.75], outline: [obovate, elliptic, round], ratio: 1.7, margin: [entire, fine], tip: [round, acute], color: dark, underside: [green, hairy], autumn: wine, details: glossy}
     flower: {color: white, type: bell, size_in: 0.22, count: 9, details: loose}
     fruit: {color: black, size_in: 0.27, count: 6, posture: hanging, details: [crown, stalked]}
     bark: {type: peeling, color: gray-brown, inner: cinnamon, twig: red-brown}
@@ -45,12 +45,12 @@ species:
       look_for: A crooked little tree with flaking, reddish mottled bark, small glossy leaves and shiny black berries on long stalks.
       description: The only native blueberry that reaches tree size. Its contorted, twiggy crown is a regular sight under pines and oaks on poor southern soils. It is evergreen near the Gulf, while farther north the leaves turn maroon and fall during winter.
       size: Usually 6 to 20 ft tall, occasionally 30 ft, with a trunk up to 10 in thick.
-      leaves: Alternate, firm and nearly stalkless, 1 to 2½ in long, oval to almost round, with a tiny point. The edge is smooth or has minute glandular teeth.
+      leaves: Alternate, firm and nearly stalkless, 1 to 2¾ in long, oval to almost round, with a tiny point. The edge is smooth or has minute glandular teeth, and the dull, paler underside may be downy along the main veins.
       flowers: Open white bells under ¼ in long, hanging in profusion among small leafy bracts from March to June.
       fruit: About ¼ in wide, firm and rather dry, ripening in fall and staying until birds take it in winter.
       bark: Thin gray-brown plates come away to show smooth orange and red-brown beneath.
-      twigs: Stiff, slender and brown, spreading at odd angles.
-      habitat: Dry sandy or rocky woods, bluffs, glade margins and coastal hammocks.
+      twigs: Stiff, slender and zigzag, red or green at first and later gray-brown, spreading at odd angles.
+      habitat: Dry sandy or rocky woods, bluffs, glade margins and coastal hammocks. It fruits most heavily in sun.
     similar:
       Vaccinium stamineum: Lower, with dull, pointed leaves that are often whitish beneath, and larger greenish fruit.
       Ilex vomitoria: Has smooth gray bark, scalloped leaves and red berries.
@@ -87,16 +87,16 @@ species:
     synonyms: [Vaccinium formosum, Vaccinium simulatum, Vaccinium australe, Vaccinium constablaei]
     states: AL AR CT DC DE FL GA IL IN KY MA MD ME MI MS NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
-    plant: {habit: shrub, form: upright, height_ft: [5, 13], spread: 0.9, stems: 6}
-    leaf: {length_in: [1.5, 3.25], outline: [elliptic, ovate], ratio: 2.1, margin: [entire, fine], tip: acute, color: green, underside: [green, pale, hairy], autumn: red}
+    plant: {habit: shrub, form: upright, height_ft: [3, 16], spread: 0.9, stems: 6}
+    leaf: {length_in: [1, 3.25], outline: [elliptic, ovate], ratio: 2.1, margin: [entire, fine], tip: acute, color: green, underside: [green, pale, hairy], autumn: red}
     flower: {size_in: 0.37, count: 7}
     fruit: {color: [blue, black], size_in: 0.4, count: 6}
     bark: {type: fibrous, color: gray-brown, inner: red-brown, twig: green}
     account:
       look_for: A head-high wetland shrub with shreddy stems, green or red twigs and clusters of frosted blue, crowned berries.
       description: A many-stemmed, crooked shrub that rings ponds and stands on swamp hummocks throughout the Northeast. Bumblebees shake the pollen from its flowers, and catbirds and waxwings follow in summer. In October it turns a brilliant, long-lasting red.
-      size: Usually 5 to 10 ft tall, sometimes 13 ft.
-      leaves: Alternate, elliptic and very short-stalked, 1½ to 3¼ in long, smooth-edged or finely toothed, with any hair mostly on the veins below.
+      size: Usually 5 to 10 ft tall, sometimes as little as 3 ft or as much as 16 ft.
+      leaves: Alternate, elliptic and very short-stalked, 1 to 3¼ in long, smooth-edged or finely toothed, with any hair mostly on the veins below.
       flowers: White or pink-tinged, barrel-shaped and about ⅜ in long, opening with the young leaves from March to June.
       fruit: Up to ½ in wide and full of tiny seeds, ripening a few at a time from June to August.
       bark: Gray-brown over reddish brown, in long, thin strips.
@@ -138,7 +138,7 @@ species:
     plant: {habit: shrub, form: mat, height_ft: [0.3, 2], spread: 2.6, density: dense}
     leaf: {length_in: [0.6, 2], outline: [obovate, oblanceolate, elliptic], ratio: 1.9, margin: [fine, entire], tip: [round, acute], color: blue-green, underside: pale, autumn: wine}
     flower: {color: pink, size_in: 0.23, cluster: axil, count: 2}
-    fruit: {color: [blue, black], size_in: 0.4, cluster: single, details: bloom}
+    fruit: {color: [blue, black, wine], size_in: 0.4, cluster: single, details: bloom}
     bark: {color: gray-brown, twig: green}
     account:
       look_for: Low meadow carpets of dull, bluish leaves with round pink flowers or large, single, frosted berries.
@@ -146,7 +146,7 @@ species:
       size: Usually 4 to 15 in tall, seldom 2 ft.
       leaves: Alternate and up to 2 in long, broadest beyond the middle and waxy-pale beneath, with faint teeth toward the tip.
       flowers: Almost spherical and about ¼ in long, hanging one to a leaf soon after the snow melts in June or July.
-      fruit: Up to ½ in wide, with a flat circular scar at the end, ripening in August and September.
+      fruit: Blue, sometimes black or maroon, and up to ½ in wide, with a flat circular scar at the end, ripening in August and September.
       bark: Grayish brown on short stems that root as they spread.
       twigs: Greenish, hairless and only weakly angled.
       habitat: Subalpine meadows and openings near timberline, chiefly in the Cascades and Olympics.
@@ -159,15 +159,15 @@ species:
     other_names: [Mayberry]
     states: AL AR FL GA LA MS NC SC TN TX VA
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [4, 12], spread: 0.9}
-    leaf: {length_in: [0.5, 1.25], outline: [elliptic, ovate], ratio: 2, margin: [fine, entire], tip: acute, base: round, color: light, underside: [green, hairy], autumn: red, details: glossy}
+    plant: {habit: shrub, form: bushy, height_ft: [4, 13], spread: 0.9}
+    leaf: {persistence: [deciduous, evergreen], length_in: [0.5, 1.25], outline: [elliptic, ovate], ratio: 2, margin: [fine, entire], tip: acute, base: round, color: light, underside: [green, hairy], autumn: red, details: glossy}
     flower: {color: [pink, white], size_in: 0.25, count: 4, details: bare-twig}
     fruit: {color: [black, blue], size_in: 0.3, count: 3, details: crown}
     bark: {color: gray-brown, twig: green}
     account:
       look_for: A tall, lacy blueberry with thin, bright green zigzag twigs and shiny leaves only about an inch long.
-      description: One of the first shrubs to flower in southern woods, often while it is still winter. The mass of fine green branchlets makes it noticeable even when leafless, and some red foliage may linger until the new year.
-      size: From 4 to 12 ft tall, in arching clumps.
+      description: One of the first shrubs to flower in southern woods, often while it is still winter. The mass of fine green branchlets makes it noticeable even when leafless, and some plants keep their reddened foliage through the winter.
+      size: From 4 to 13 ft tall, in arching clumps.
       leaves: Alternate, thin and finely toothed, ½ to 1¼ in long, green on both surfaces and arranged in flat sprays.
       flowers: Narrow, pale pink urns ¼ in long, in groups of 2 to 6 ahead of the leaves from January to April.
       fruit: Blue-black, usually shiny and about ⅓ in wide, ripe as early as May.
@@ -212,7 +212,7 @@ species:
     plant: {habit: shrub, form: upright, height_ft: [5, 12], spread: 0.75, stems: 4}
     leaf: {length_in: [1.5, 3], outline: [elliptic, ovate], ratio: 2.2, margin: entire, tip: acute, color: dark, underside: hairy, autumn: wine, persistence: [deciduous, evergreen]}
     flower: {size_in: 0.28, count: 6, details: bare-twig}
-    fruit: {color: black, size_in: 0.3, count: 5, details: crown}
+    fruit: {color: [black, purple], size_in: 0.3, count: 5, details: crown}
     bark: {type: fibrous, color: gray-brown, twig: red-brown}
     account:
       look_for: A tall blueberry with fuzzy twigs, dingy-haired leaf undersides and shiny black fruit.
@@ -220,7 +220,7 @@ species:
       size: Between 5 and 12 ft tall, with a few main stems.
       leaves: Alternate, untoothed and 1½ to 3 in long, deep green above and softly coated below with grayish or brownish hair, never waxy.
       flowers: Greenish white urns tinged with pink, a little over ¼ in long, on nearly bare wood from February to May.
-      fruit: About ⅓ in across and lacking any pale bloom, maturing from May to July.
+      fruit: Black or very dark purple, about ⅓ in across and lacking any pale bloom, maturing from May to July.
       bark: Brownish gray, separating into narrow shreds.
       twigs: Dull olive to reddish and densely downy.
       habitat: Acid swamps, seeps, pond edges, wet flatwoods and sometimes drier woods.
@@ -244,7 +244,7 @@ species:
       description: This trailing evergreen weaves dense mats over wet peat and sand, and turns purplish red in cold weather. The nodding flower suggests the head and bill of a crane, which is the likely source of the name.
       size: Upright shoots are 2 to 8 in tall, from runners 3 ft or more long.
       leaves: Alternate, leathery and mostly about ½ in long, flat or barely rolled, and pale on the underside.
-      flowers: Pale pink, with 4 swept-back petals and a dark cone of stamens, from June to August. A leafy shoot continues above them.
+      flowers: Pale pink, with 4 swept-back petals and a dark cone of stamens, from June to August. Each stalk has two tiny green bracts above its middle, and a leafy shoot continues beyond the cluster.
       fruit: Firm, glossy and ½ in or more across, reddening in September and often lasting under the snow.
       bark: Red-brown, with a thin skin that peels from old runners.
       twigs: Tough and slender, rooting at intervals.
@@ -259,17 +259,17 @@ species:
     synonyms: [Vaccinium globulare]
     states: AZ CA CO ID MI MT OR SD UT WA WY
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [1, 6], spread: 1.2}
+    plant: {habit: shrub, form: bushy, height_ft: [1, 10], spread: 1.2}
     leaf: {length_in: [0.75, 2.5], outline: [elliptic, ovate], ratio: 2.1, margin: fine, tip: [taper, acute], color: green, underside: [green, pale], autumn: red}
-    flower: {color: [pink, cream], size_in: 0.24, cluster: axil, count: 2}
+    flower: {color: [pink, cream, white], size_in: 0.24, cluster: axil, count: 2}
     fruit: {color: [purple, black, wine], size_in: 0.42, ratio: 0.9, cluster: single, details: null}
     bark: {color: gray-brown, twig: green}
     account:
       look_for: Thin, pointed, finely toothed leaves and single, shiny purple-black berries with a flat ring on the end.
       description: The best-known huckleberry of the Cascades and northern Rockies, and a mainstay of grizzly and black bears in late summer. It spreads by underground stems and is most vigorous on old burns. A far-flung population lives near Lake Superior.
-      size: Generally 1 to 4 ft tall, sometimes 6 ft.
+      size: Generally 1 to 4 ft tall, sometimes 6 ft and rarely 10 ft.
       leaves: Alternate, nearly hairless and ¾ to 2½ in long, with tiny teeth along the whole edge. They become red to maroon in fall.
-      flowers: Creamy pink or bronze globes about ¼ in long, hidden singly under the young leaves in May and June.
+      flowers: White, creamy pink or bronze globes about ¼ in long, hidden singly under the young leaves in May and June.
       fruit: Up to ½ in wide, usually without bloom and sometimes dark red, from July to September.
       bark: Grayish and shredding on old stems.
       twigs: Yellow-green or sun-reddened, and slightly angled.
@@ -336,7 +336,7 @@ species:
     frequency: common
     plant: {habit: shrub, form: thicket, height_ft: [0.4, 1.5], spread: 2.2}
     leaf: {length_in: [0.5, 1.25], outline: [ovate, elliptic], ratio: 1.7, margin: fine, tip: acute, base: round, color: light, underside: green, autumn: red}
-    flower: {color: [pink, cream], size_in: 0.2, cluster: axil, count: 2}
+    flower: {color: [pink, cream, white], size_in: 0.2, cluster: axil, count: 2}
     fruit: {color: [black, blue, purple, wine], size_in: 0.3, cluster: single, details: null}
     bark: {color: gray-brown, twig: green}
     account:
@@ -344,7 +344,7 @@ species:
       description: In the southern Rockies this is often the only shrub on the floor of the spruce-fir forest, spreading for acres. The same species covers moors in northern Europe. Fruit is scanty in many years.
       size: About 5 to 18 in tall, with open, spreading branches.
       leaves: Alternate, thin, egg-shaped and ½ to 1¼ in long, bright green, with sharp little teeth and noticeable veins beneath.
-      flowers: Waxy pinkish globes less than ¼ in long, nodding from the lowest leaves of new shoots between May and July.
+      flowers: Waxy pink or whitish globes less than ¼ in long, nodding from the lowest leaves of new shoots between May and July.
       fruit: About ⅓ in wide and flat-ended, dark purple or occasionally reddish, in August and September.
       bark: Gray-brown only on the lowest few inches.
       twigs: Sharply ridged, often with minute down in the grooves.
@@ -359,16 +359,16 @@ species:
     synonyms: [Vaccinium alaskaense]
     states: ID MI MT OR SD WA
     frequency: common
-    plant: {habit: shrub, form: open, height_ft: [2, 8], spread: 1}
-    leaf: {length_in: [1, 2], outline: [elliptic, ovate], ratio: 1.7, margin: [entire, fine], tip: round, base: round, color: blue-green, underside: pale, autumn: red}
+    plant: {habit: shrub, form: open, height_ft: [2, 10], spread: 1}
+    leaf: {length_in: [0.6, 2], outline: [elliptic, ovate], ratio: 1.7, margin: [entire, fine], tip: round, base: round, color: blue-green, underside: pale, autumn: red}
     flower: {color: [pink, white, green], size_in: 0.27, cluster: axil, count: 2, details: bare-twig}
     fruit: {color: [blue, black], size_in: 0.37, cluster: single, details: bloom}
     bark: {color: gray, twig: red}
     account:
       look_for: Blunt, smooth-edged oval leaves on angled twigs, with single dusty blue berries on short, curved stalks.
       description: A lanky blueberry of wet, mossy forest in the Northwest, which turns up again around Lake Superior. It flowers while snow is still on the ground nearby. Plants with darker fruit and larger leaves are often separated as Alaska blueberry.
-      size: Commonly 2 to 5 ft tall, reaching 8 ft.
-      leaves: Alternate, thin and 1 to 2 in long, rounded at both ends and pale beneath, with at most a few faint teeth near the base.
+      size: Commonly 2 to 5 ft tall, reaching 10 ft.
+      leaves: Alternate, thin and ⅔ to 2 in long, rounded at both ends and pale beneath, with at most a few faint teeth near the base.
       flowers: Pinkish urns about ¼ in long, opening singly before or with the leaves from April to June.
       fruit: Round and about ⅜ in wide, ending in a shallow ring, and ripe by July at lower elevations.
       bark: Grayish, coming loose in fine strips.
@@ -383,16 +383,16 @@ species:
     other_names: [California huckleberry, Evergreen blueberry]
     states: CA OR WA
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [3, 12], spread: 1, density: dense}
-    leaf: {persistence: evergreen, length_in: [0.75, 1.75], outline: [ovate, lance], ratio: 2.1, margin: [fine, toothed], tip: acute, base: round, veins: faint, color: dark, underside: green, details: glossy}
+    plant: {habit: shrub, form: bushy, height_ft: [3, 15], spread: 1, density: dense}
+    leaf: {persistence: evergreen, length_in: [0.5, 2], outline: [ovate, lance], ratio: 2.1, margin: [fine, toothed], tip: acute, base: round, veins: faint, color: dark, underside: green, details: glossy}
     flower: {color: [pink, white], type: bell, size_in: 0.25, count: 6}
     fruit: {color: [black, purple, blue], size_in: 0.27, count: 6, details: crown}
     bark: {color: red-brown, twig: red}
     account:
       look_for: Small, glossy, saw-edged evergreen leaves in neat flat rows, with bronze new growth and clusters of black berries.
       description: A handsome, dense shrub that seldom strays far from salt air. It is tall and feathery beneath redwoods and tight as a hedge on open dunes, and often shares the ground with salal.
-      size: About 3 to 6 ft tall in sun and as much as 12 ft in shade.
-      leaves: Alternate, stiff, egg-shaped and ¾ to 1¾ in long, sharp-pointed, polished above and lighter green below.
+      size: About 3 to 6 ft tall in sun and as much as 15 ft in shade.
+      leaves: Alternate, stiff, egg-shaped and ½ to 2 in long, sharp-pointed, polished above and lighter green below.
       flowers: Pale pink bells ¼ in long, hanging in short bunches under the branches from March to June.
       fruit: Roughly ¼ in wide, shiny or sometimes bluish with bloom, ripening late and holding into December.
       bark: Reddish to grayish brown and slightly stringy.
@@ -457,16 +457,16 @@ species:
     other_names: [Red bilberry]
     states: CA OR WA
     frequency: common
-    plant: {habit: shrub, form: upright, height_ft: [3, 12], spread: 0.9, density: sparse}
-    leaf: {persistence: [deciduous, evergreen], length_in: [0.4, 1.25], outline: [elliptic, ovate, oblong], ratio: 1.7, margin: [entire, fine], tip: round, base: round, veins: faint, color: light, underside: [green, pale], autumn: red}
+    plant: {habit: shrub, form: upright, height_ft: [3, 16], spread: 0.9, density: sparse}
+    leaf: {persistence: [deciduous, evergreen], length_in: [0.4, 1.25], outline: [elliptic, ovate, oblong], ratio: 1.7, margin: [entire, fine], tip: [round, acute], base: round, veins: faint, color: light, underside: [green, pale], autumn: red}
     flower: {color: [yellow-green, pink], size_in: 0.19, cluster: axil, count: 2}
     fruit: {color: red, size_in: 0.33, cluster: single, posture: hanging, details: null}
     bark: {color: gray-brown, twig: green}
     account:
       look_for: An airy bush of sharply angled, bright green twigs and translucent red berries, often perched on a rotting stump.
       description: Birds drop its seeds on old logs and snags, where it roots in the decaying wood and spreads delicate, level sprays in the forest shade. Young plants trail and keep small, finely toothed evergreen leaves for several years.
-      size: Usually 3 to 8 ft tall, sometimes 12 ft.
-      leaves: Alternate, thin, oval and at most 1¼ in long, smooth-edged on adult branches, and mostly shed in fall.
+      size: Usually 3 to 8 ft tall, rarely as much as 16 ft.
+      leaves: Alternate, thin, oval, blunt or sometimes pointed and at most 1¼ in long, smooth-edged on adult branches, and mostly shed in fall.
       flowers: Greenish or flesh pink globes under ¼ in long, borne singly from April to June.
       fruit: Round, salmon to bright red and about ⅓ in wide, in July and August.
       bark: Gray-brown only at the foot of old stems, and green above.
@@ -507,17 +507,17 @@ species:
     states: AL AR CT DC DE FL GA IL IN KS KY LA MA MD MO MS NC NJ NY OH OK PA RI SC TN TX VA VT WV
     frequency: common
     plant: {habit: shrub, form: open, height_ft: [2, 16], spread: 1.1}
-    leaf: {length_in: [1, 3.25], outline: [elliptic, ovate, oblong], ratio: 2.2, margin: entire, tip: acute, color: green, underside: [pale, hairy, green], autumn: wine}
+    leaf: {length_in: [1, 4], outline: [elliptic, ovate, oblong, obovate], ratio: 2.2, margin: entire, tip: acute, color: green, underside: [pale, hairy, green], autumn: wine}
     flower: {color: [white, green], type: bell, size_in: 0.3, count: 7, details: [long-stamens, loose]}
-    fruit: {color: [green, purple, yellow-green], size_in: 0.45, count: 4, posture: hanging, details: [crown, stalked, bloom]}
+    fruit: {color: [green, purple, yellow-green, yellow, blue, black], size_in: 0.45, count: 4, posture: hanging, details: [crown, stalked, bloom]}
     bark: {type: fibrous, color: gray-brown, inner: red-brown, twig: red-brown}
     account:
       look_for: Flaring white bells with a protruding tuft of yellow stamens, then greenish berries dangling among miniature leaves.
       description: A loosely branched, highly variable relative of the blueberries, found in dry woods through most of the East. Its flowers are open even as buds, and each hangs from a bract that looks like a scaled-down leaf.
       size: Usually 2 to 6 ft tall, though southern plants can reach 16 ft.
-      leaves: Alternate, thin and untoothed, 1 to 3¼ in long, commonly whitened beneath and often downy too.
+      leaves: Alternate, thin and untoothed, 1 to 4 in long, commonly whitened beneath and often downy too.
       flowers: Five-lobed and about ⅓ in wide, on long, thin stalks in leafy sprays from April to June.
-      fruit: Tough-skinned and up to ½ in or so across, green, yellowish or dull purple, dropping as soon as it ripens in late summer.
+      fruit: Tough-skinned and up to ½ in or so across, green, yellowish, dull purple, bluish or black, dropping as soon as it ripens in late summer.
       bark: Gray to reddish brown, splitting into papery strips.
       twigs: Hairy or waxy, and without the tiny warts of true blueberries.
       habitat: Rocky or sandy oak and pine woods, bluffs and sandhills.
@@ -532,17 +532,17 @@ species:
     states: CA ID ME MI MN MT NH NV NY OR UT VT WA WY
     frequency: occasional
     plant: {habit: shrub, form: mound, height_ft: [0.3, 2.5], spread: 2.2, density: dense}
-    leaf: {length_in: [0.4, 1], outline: [obovate, elliptic, round], ratio: 1.6, margin: entire, tip: round, color: blue-green, underside: pale, autumn: wine}
+    leaf: {length_in: [0.4, 1.2], outline: [obovate, elliptic, round], ratio: 1.6, margin: entire, tip: round, color: blue-green, underside: pale, autumn: wine}
     flower: {color: [pink, white], size_in: 0.2, petals: 4, cluster: axil, count: 2}
-    fruit: {color: blue, size_in: 0.28, ratio: 1.1, cluster: axil, count: 2}
+    fruit: {color: [blue, black], size_in: 0.28, ratio: 1.1, cluster: axil, count: 2}
     bark: {color: gray-brown, twig: brown}
     account:
       look_for: Small, round-tipped, toothless blue-green leaves on a low, stiff shrub with brown twigs.
       description: An arctic species that lives two lives in the lower states. In the Northeast it lies flat on windswept summits above treeline, while in the West it stands knee high in wet mountain meadows and coastal bogs.
       size: From 4 in on exposed ridges to 2½ ft in shelter.
-      leaves: Alternate, firm and dull, up to 1 in long, pale and finely net-veined below. They turn a smoky purple in autumn.
+      leaves: Alternate, firm and dull, seldom much over 1 in long, pale and finely net-veined below. They turn a smoky purple in autumn.
       flowers: Pink or white urns under ¼ in long, usually four-lobed, in ones to threes in June and July.
-      fruit: Waxy blue, often slightly longer than wide, and about ¼ in across by August.
+      fruit: Waxy blue to blue-black, often slightly longer than wide, and about ¼ in across by August.
       bark: Gray-brown, thinly shredding on gnarled stems.
       twigs: Round and woody to the tip, never green or angled.
       habitat: Alpine tundra, peaty lake margins, fens and cold, rocky shores.

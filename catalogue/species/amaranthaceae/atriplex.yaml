@@ -9,14 +9,14 @@ species:
     other_names: [Chamiso, Chamiza, Wingscale]
     states: AZ CA CO ID KS MT ND NE NM NV OK OR SD TX UT WA WY
     frequency: common
-    plant: {form: bushy, height_ft: [2, 8], spread: 1.3}
+    plant: {form: bushy, height_ft: [2, 15], spread: 1.3}
     leaf: {length_in: [0.4, 2], outline: [linear, oblanceolate, oblong], ratio: 6.5, tip: [round, acute], base: wedge, stalk: 0}
     fruit: {type: winged, also: dry, color: [tan, yellow-green, yellow], size_in: 0.55, ratio: 1, cluster: spike, parts: 4}
     bark: {color: gray-brown, type: scaly, twig: light-gray}
     account:
       look_for: A gray, narrow-leaved, unscented shrub loaded with papery fruits that each have four wings.
       description: The most widespread woody saltbush, at home from the hot deserts to the northern plains. Its shape varies from low and tidy to tall and straggling. Plants are usually male or female, but some change sex after a hard winter or a drought.
-      size: Commonly 2 to 6 ft tall, up to 8 ft, and as wide or wider.
+      size: Commonly 2 to 6 ft tall, up to 15 ft on the best sites, and as wide or wider.
       leaves: Alternate, stalkless and strap-shaped, about ½ to 2 in long, with smooth edges. A gray, branlike scurf coats both sides, and most stay on through winter.
       flowers: Tiny and without petals, from spring to late summer. Males form yellowish beads along branched spikes; females are greenish.
       fruit: About ½ in across, with four wings set at right angles, ripening from yellow-green to straw color in heavy masses that last into winter.
@@ -34,14 +34,14 @@ species:
     states: AZ CA CO ID MT ND NM NV OR TX UT WY
     frequency: common
     plant: {form: mound, height_ft: [1, 3], spread: 1.4, density: dense, thorns: always}
-    leaf: {length_in: [0.3, 1], outline: [ovate, round, elliptic], ratio: 1.3, tip: [round, acute], base: round, stalk: 0.15}
+    leaf: {length_in: [0.3, 1], outline: [ovate, round, elliptic], ratio: 1.3, tip: [round, acute], base: round, stalk: 0.15, scent: faint}
     fruit: {type: winged, also: dry, color: [tan, pink, yellow-green], size_in: 0.4, ratio: 1.1, cluster: axil, parts: 2}
     bark: {color: gray-brown, twig: tan}
     account:
       look_for: A low, rounded, spiny gray bush with small roundish leaves crowded like fish scales.
       description: Shadscale covers vast stretches of Great Basin valley floor too dry and salty for sagebrush. The evenly spaced mounds look drab for most of the year, then flush pink and rose as fruit and foliage age in fall. Whole stands may die after a run of unusually wet years.
       size: From 1 to 3 ft tall and somewhat broader.
-      leaves: Alternate, egg-shaped to nearly round and ⅓ to 1 in long, on very short stalks. They are untoothed, unscented and mealy gray on both faces.
+      leaves: Alternate, egg-shaped to nearly round and ⅓ to 1 in long, on very short stalks. They are untoothed and mealy gray on both faces, and can smell of fish when crushed.
       flowers: Small yellowish or greenish knots among the upper leaves in spring and early summer, with the sexes on different plants.
       fruit: One seed pressed between two leaflike, mostly smooth-edged bracts up to ½ in long, turning pinkish and then tan.
       bark: Dull gray-brown and cracked on the short, gnarled base.
@@ -109,7 +109,7 @@ species:
     states: AZ CA NV UT
     frequency: common
     plant: {form: mound, height_ft: [3, 12], spread: 1.5, density: dense, thorns: sometimes}
-    leaf: {length_in: [0.5, 2], outline: [triangle, ovate, oblong], ratio: 1.4, margin: [entire, wavy], tip: [round, acute], base: flat, veins: three, stalk: 0.2, color: blue-green}
+    leaf: {length_in: [0.5, 2], outline: [triangle, ovate, oblong, diamond], ratio: 1.4, margin: [entire, wavy], tip: [round, acute], base: flat, veins: three, stalk: 0.2, color: blue-green}
     fruit: {type: wafer, also: dry, color: [tan, brown, yellow-green], size_in: 0.16, ratio: 1, cluster: panicle, posture: hanging}
     bark: {color: gray, twig: light-gray}
     account:
@@ -117,7 +117,7 @@ species:
       description: The largest native saltbush builds tangled thickets that reach right to the ground and shelter quail and rabbits. It marks places where groundwater is within reach. Coastal plants have larger leaves and keep them all year, while desert plants may go bare in drought.
       size: Usually 3 to 10 ft tall, at times 12 ft, and often half again as wide.
       leaves: Alternate, ½ to 2 in long and distinctly stalked, triangular to oblong with a squared or arrowhead base and a fine silvery scurf.
-      flowers: Minute and yellowish, in large branching sprays from midsummer into fall.
+      flowers: Minute and yellowish, in large branching sprays from spring into fall.
       fruit: Flat, lens-shaped discs less than ¼ in wide, so numerous that they bend the branch tips.
       bark: Gray, becoming rough and fissured on thick old stems.
       twigs: Pale, rounded and widely spreading, sometimes ending in a spine.

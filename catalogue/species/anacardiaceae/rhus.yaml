@@ -36,7 +36,7 @@ species:
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MO MS NC NE NH NJ NY OH OK PA RI SC TN TX VA VT WI WV
     frequency: common
     plant: {habit: [shrub, tree], form: thicket, height_ft: [5, 30], spread: 1.1}
-    leaf: {type: pinnate, length_in: [6, 12], leaflets: [7, 21], leaflet_in: 2.5, outline: [lance, oblong, elliptic], ratio: 2.8, margin: [entire, toothed], tip: [acute, taper], base: oblique, color: dark, underside: [hairy, pale], autumn: red, details: [winged-stalk, glossy]}
+    leaf: {type: pinnate, length_in: [6, 12], leaflets: [7, 23], leaflet_in: 2.5, outline: [lance, oblong, elliptic], ratio: 2.8, margin: [entire, toothed], tip: [acute, taper], base: oblique, color: dark, underside: [hairy, pale], autumn: red, details: [winged-stalk, glossy]}
     flower: {color: [yellow-green, cream, yellow], type: star, size_in: 0.12, cluster: panicle, petals: 5}
     fruit: {color: [wine, red, brown], size_in: 0.16, cluster: panicle, posture: hanging}
     bark: {type: lenticelled, color: gray-brown, twig: red-brown}
@@ -44,7 +44,7 @@ species:
       look_for: Shiny leaflets joined by narrow green wings that run along the leaf's central stalk.
       description: A colony-forming shrub of poor, dry ground, often only head high in the North but a small, crooked tree in the South. It is the last of the eastern sumacs to bloom, and its sap is watery where theirs is milky.
       size: Typically 5 to 15 ft tall, occasionally 30 ft.
-      leaves: Alternate, 6 to 12 in long, with 7 to 21 leaflets that are smooth-edged or have a stray tooth. They look varnished above, are downy beneath and turn deep crimson.
+      leaves: Alternate, 6 to 12 in long, with 7 to 23 leaflets that are smooth-edged or have a stray tooth. They look varnished above, are downy beneath and turn deep crimson.
       flowers: Greenish yellow, in broad pyramids 4 to 8 in long from July to September.
       fruit: Dull dark red, short-haired and about ⅙ in wide, in clusters that sag and turn brown over winter.
       bark: Gray-brown with raised reddish pores, flaking a little on old trunks.
@@ -61,7 +61,7 @@ species:
     states: AL AR AZ CA CO CT DC DE FL GA IA ID IL IN KS KY LA MA MD ME MI MN MO MS MT NC ND NE NH NJ NM NV NY OH OK OR PA RI SC SD TN TX UT VA VT WA WI WV WY
     frequency: common
     plant: {habit: [shrub, tree], form: thicket, height_ft: [4, 20], spread: 1.3}
-    leaf: {type: pinnate, length_in: [12, 20], leaflets: [11, 31], leaflet_in: 3.2, outline: [lance, oblong], ratio: 3.8, margin: toothed, tip: [taper, acute], base: round, color: green, underside: pale, autumn: red, details: red-stalk}
+    leaf: {type: pinnate, length_in: [12, 24], leaflets: [11, 31], leaflet_in: 3.2, outline: [lance, oblong], ratio: 3.8, margin: toothed, tip: [taper, acute], base: round, color: green, underside: pale, autumn: red, details: red-stalk}
     flower: {color: [yellow-green, cream, yellow], type: star, size_in: 0.15, cluster: panicle, petals: 5, posture: erect}
     fruit: {color: [red, red-brown], size_in: 0.16, cluster: panicle, posture: erect}
     bark: {type: lenticelled, color: gray-brown, twig: purple}
@@ -69,7 +69,7 @@ species:
       look_for: Stout, hairless twigs with a waxy film, long feathery leaves and upright cones of red fruit.
       description: This sumac spreads by its roots into dome-shaped thickets, the oldest stems in the middle and the youngest at the rim. Each stem forks only a few times and carries its leaves at the top. Few native shrubs range so widely.
       size: Generally 4 to 15 ft tall, now and then a 20 ft tree.
-      leaves: Alternate, 12 to 20 in long, with 11 to 31 saw-toothed leaflets that are whitish beneath. They turn scarlet early in fall.
+      leaves: Alternate, 12 to 24 in long, with 11 to 31 saw-toothed leaflets that are whitish beneath. They turn scarlet early in fall.
       flowers: Yellowish green, massed in erect clusters 5 to 10 in tall from late May to July. A whole thicket is usually of one sex.
       fruit: Crimson, about ⅙ in wide and coated with very short, sticky hairs, lasting well into winter.
       bark: Thin and brownish gray, roughened by small warts.
@@ -111,19 +111,19 @@ species:
     states: NM OK TX
     frequency: common
     plant: {habit: [tree, shrub], form: round, height_ft: [8, 30], spread: 1, stems: 2}
-    leaf: {type: pinnate, length_in: [5, 9], leaflets: [9, 21], leaflet_in: 2, outline: [lance, linear], ratio: 5, margin: [entire, toothed], tip: taper, base: oblique, color: green, underside: [pale, hairy], autumn: red, details: [winged-stalk, glossy]}
+    leaf: {type: pinnate, length_in: [5, 12], leaflets: [7, 21], leaflet_in: 2, outline: [lance, linear], ratio: 5, margin: [entire, toothed], tip: taper, base: oblique, color: green, underside: [pale, hairy], autumn: red, details: [winged-stalk, glossy]}
     flower: {color: [cream, white, yellow-green], type: star, size_in: 0.12, cluster: panicle, petals: 5, posture: erect}
     fruit: {color: [red, red-brown], size_in: 0.19, cluster: panicle}
     bark: {type: lenticelled, color: gray, twig: red-brown}
     account:
-      look_for: Slim, sickle-shaped leaflets on a barely winged stalk, flaming red among the junipers in November.
-      description: A small, airy tree of Texas limestone country that moves quickly onto cleared or burned land. It suckers less than the eastern sumacs and often stands alone or in a loose grove.
-      size: About 8 to 20 ft tall, at most 30 ft.
-      leaves: Alternate, 5 to 9 in long, with 9 to 21 shiny, curved leaflets seldom more than ½ in wide and rarely toothed.
-      flowers: Creamy, in 4 to 6 in pyramids that stand above the foliage in July and August.
-      fruit: Dark red, downy and under ¼ in wide, in heavy fall clusters visited by quail and turkeys.
+      look_for: Slim, sickle-shaped leaflets on a narrowly winged stalk, flaming red among the junipers in November.
+      description: A small, airy tree of Texas limestone country that moves quickly onto cleared or burned land. It suckers less than the eastern sumacs and often stands alone or in a loose grove. Older guides treat it as a narrow-leaved variety of winged sumac. Deer browse the foliage.
+      size: About 8 to 20 ft tall, at most 30 ft, with a short trunk and spreading limbs.
+      leaves: Alternate, 5 to 12 in long, with 7 to 21 shiny, curved leaflets seldom more than ½ in wide and rarely toothed. The undersides are paler and lightly downy.
+      flowers: Creamy to greenish yellow, in 4 to 6 in pyramids that stand above the foliage in July and August.
+      fruit: Dark red, downy and up to ¼ in wide, in heavy fall clusters visited by quail and turkeys. The clusters last into winter.
       bark: Pale gray-brown with corky dots, becoming scaly at the base.
-      twigs: Green to reddish, losing their down by the second year.
+      twigs: Green to reddish, losing their down by the second year. Small, round, hairy buds sit in horseshoe-shaped leaf scars.
       habitat: Rocky limestone hills, prairies and fencerows, chiefly on the Edwards Plateau.
     similar:
       Rhus copallinum: Leaflets are broader and straighter, with wide wings between them.
@@ -134,16 +134,16 @@ species:
     other_names: [Desert sumac, Correosa]
     states: AZ NM OK TX
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [3, 15], spread: 1.3, density: dense, thorns: sometimes}
-    leaf: {type: pinnate, length_in: [0.5, 1.5], leaflets: [5, 9], leaflet_in: 0.3, outline: [elliptic, oblong], ratio: 2.3, margin: entire, tip: [round, acute], base: wedge, veins: faint, color: green, underside: hairy, scent: faint, details: winged-stalk}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 15], spread: 1.3, density: dense, thorns: sometimes}
+    leaf: {type: pinnate, length_in: [0.5, 2], leaflets: [5, 9], leaflet_in: 0.3, outline: [elliptic, oblong], ratio: 2.3, margin: entire, tip: [round, acute], base: wedge, veins: faint, color: green, underside: hairy, scent: faint, details: winged-stalk}
     flower: {color: [white, cream], type: cup, size_in: 0.12, cluster: head, petals: 5, details: bare-twig}
     fruit: {color: [orange, red], size_in: 0.25, cluster: head, count: 7}
     bark: {color: dark-gray, twig: gray}
     account:
       look_for: Miniature feather-shaped leaves with winged stalks on a stiff desert bush with fuzzy orange-red fruit.
       description: A densely branched, rounded shrub that could pass for an acacia until it fruits. Its thickets line dry streambeds across the Chihuahuan Desert and give cover to quail and rabbits.
-      size: Ordinarily 3 to 8 ft tall, up to 15 ft where runoff collects.
-      leaves: Alternate, just ½ to 1½ in long, with 5 to 9 dull, hairy leaflets about the size of rice grains.
+      size: Ordinarily 3 to 8 ft tall, or a scrubby 15 ft tree where runoff collects.
+      leaves: Alternate, just ½ to 2 in long, with 5 to 9 dull, hairy leaflets about the size of rice grains.
       flowers: Greenish white, in little knots along the bare branches from March to May.
       fruit: Round, sticky-haired and ¼ in wide, coloring in late spring and summer.
       bark: Dark gray, smooth at first and scaly on the oldest stems.
@@ -184,16 +184,16 @@ species:
     states: AR AZ CA CO IA ID KS MT ND NE NM NV OK OR SD TX UT WA WY
     frequency: common
     plant: {habit: shrub, form: mound, height_ft: [2, 8], spread: 1.4, density: dense}
-    leaf: {type: [trifoliate, palmate-lobed], length_in: [0.75, 2.5], leaflets: [3, 3], leaflet_in: 0.9, lobes: [3, 3], lobe_tip: round, sinus: 0.7, outline: [wedge, obovate, diamond], ratio: 1.25, margin: [scalloped, coarse], tip: round, base: wedge, color: green, underside: [green, pale, hairy], autumn: orange, scent: strong}
-    flower: {color: [yellow, cream], type: cup, size_in: 0.1, cluster: head, petals: 5, details: bare-twig}
+    leaf: {type: [trifoliate, palmate-lobed], length_in: [0.75, 3], leaflets: [3, 3], leaflet_in: 0.9, lobes: [3, 3], lobe_tip: round, sinus: 0.7, outline: [wedge, obovate, diamond], ratio: 1.25, margin: [scalloped, coarse], tip: round, base: wedge, color: green, underside: [green, pale, hairy], autumn: orange, scent: strong}
+    flower: {color: [yellow, cream, white], type: cup, size_in: 0.1, cluster: head, petals: 5, details: bare-twig}
     fruit: {color: [red, orange], size_in: 0.25, cluster: head, count: 6}
     bark: {color: gray, twig: red-brown}
     account:
       look_for: Three small, round-lobed, stalkless leaflets with a rank smell, and sticky orange-red fruit.
       description: The western counterpart of fragrant sumac, and often treated as a variety of it. It makes dense, rounded clumps on dry hillsides. The long, supple shoots that follow fire are prized by Native basket weavers. Grouse and quail take the fruit in winter.
       size: From 2 to 8 ft tall, tallest along streams.
-      leaves: Alternate, ¾ to 2½ in long, with a fan-shaped end leaflet that is usually three-lobed. Some canyon-country plants have a single lobed blade. Fall color is yellow to red.
-      flowers: Pale yellow specks in short clusters, opening ahead of the leaves between March and June.
+      leaves: Alternate, ¾ to 3 in long, with a fan-shaped end leaflet that is usually three-lobed. Some canyon-country plants have a single lobed blade. Fall color is yellow to red.
+      flowers: Pale yellow or whitish specks in short clusters, opening ahead of the leaves between March and June.
       fruit: Slightly flattened, ¼ in wide and tacky with short hairs, ripening in summer.
       bark: Gray and fairly smooth, splitting a little near the ground.
       twigs: Slender, downy and reddish brown, tipped in winter with scaly flower spikes.

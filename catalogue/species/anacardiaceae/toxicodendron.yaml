@@ -22,7 +22,7 @@ species:
       description: The plant that every West Coast walker must know. It forms dense thickets in sun, scattered knee-high shoots in shade, and vines that climb oaks and redwoods by clinging roots. Leaf size and shape change from one patch to the next.
       size: As a shrub 2 to 13 ft tall; as a vine it climbs 50 ft or more.
       leaves: Alternate, 2 to 7 in long, with 3 or rarely 5 leaflets that may be lobed, wavy or smooth-edged. They open bronze and often redden by July.
-      flowers: Small greenish white stars in loose, drooping sprays from April to June.
+      flowers: Small greenish white stars in loose, drooping sprays from March to June.
       fruit: Creamy, finely lined and under ¼ in wide, with a papery skin when dry.
       bark: Smooth and gray-brown, with black marks where sap has dried.
       twigs: Thornless and upswept, with many stubby side shoots that give it away in winter.
@@ -96,16 +96,16 @@ species:
     caution:
       touch: The sap of leaves and leafless stalks alike causes a blistering rash. Wash skin and boots soon after walking through it.
       poison: Berries and leaves are poisonous, and burning the plant makes harmful smoke.
-    plant: {habit: shrub, form: thicket, height_ft: [0.5, 4], spread: 1.8, density: sparse}
+    plant: {habit: shrub, form: thicket, height_ft: [0.5, 10], spread: 1.8, density: sparse}
     leaf: {type: [trifoliate, pinnate], length_in: [5, 14], leaflets: [3, 3], leaflet_in: 3.5, outline: [ovate, round, diamond], ratio: 1.3, margin: [coarse, entire, wavy, toothed], tip: [acute, taper], base: round, color: green, underside: green, autumn: orange, details: [glossy, drooping]}
     fruit: {color: [cream, white, yellow, green], size_in: 0.25, posture: erect, details: ribbed}
     bark: {color: gray, twig: tan}
     account:
       look_for: Low, unbranched stems topped by long-stalked leaves of three broad, slightly folded leaflets.
       description: The poison ivy of the West and the far North spreads underground into patches and does not climb or grow aerial roots. In winter a colony is a stand of short gray sticks bearing knots of pale berries.
-      size: Commonly 6 in to 3 ft tall, occasionally 4 ft.
+      size: Commonly 6 in to 3 ft tall, on rare occasions as much as 10 ft.
       leaves: Alternate, 5 to 14 in long including the hairless stalk. The glossy leaflets droop, have a few irregular teeth or none, and turn gold to red.
-      flowers: Greenish cream, in compact clusters close to the stem in May and June.
+      flowers: Greenish cream, in compact clusters close to the stem from April to August, latest in the North.
       fruit: Yellowish white, ¼ in wide and grooved like a tiny pumpkin, in tight upright bunches.
       bark: Gray and smooth, free of rootlets.
       twigs: Straight and tan, ending in a woolly brown bud.
@@ -124,17 +124,17 @@ species:
     caution:
       touch: Any part causes a severe, blistering rash all year round. Do not grab its stems for balance in a swamp, and wash at once after contact.
       poison: The fruit, leaves and smoke are all poisonous.
-    plant: {habit: [shrub, tree], form: open, height_ft: [6, 25], spread: 0.8, stems: 3, density: sparse}
+    plant: {habit: [shrub, tree], form: open, height_ft: [6, 30], spread: 0.8, stems: 3, density: sparse}
     leaf: {type: pinnate, length_in: [7, 15], leaflets: [7, 13], leaflet_in: 3, outline: [elliptic, oblong, obovate], ratio: 2.2, margin: [entire, wavy], tip: [taper, acute], base: wedge, color: green, underside: [pale, green], autumn: orange, details: [red-stalk, glossy]}
-    fruit: {size_in: 0.2, posture: hanging}
+    fruit: {color: [white, cream, gray, tan, green], size_in: 0.2, posture: hanging}
     bark: {type: lenticelled, color: light-gray, twig: tan}
     account:
       look_for: Smooth-edged leaflets angled upward along a red stalk, on a gray, sparsely branched shrub in wet ground.
       description: A lanky, handsome plant that few people meet unless they leave the boardwalk. Its brilliant early fall color tempts leaf collectors. The harmless sumacs differ in having dense clusters of red fruit and growing on dry land.
-      size: From 6 to 25 ft tall, with trunks rarely over 5 in thick.
-      leaves: Alternate, 7 to 15 in long, with 7 to 13 hairless, abruptly pointed leaflets and no wings between them. They turn orange and scarlet.
+      size: From 6 to 25 ft tall, now and then near 30 ft, with trunks rarely over 5 in thick.
+      leaves: Alternate, 7 to 15 in long, with 7 to 13 nearly hairless, abruptly pointed leaflets and no wings between them. They turn orange and scarlet.
       flowers: Yellow-green, in slender, arching sprays up to 8 in long from May to July.
-      fruit: Glossy, ivory and about ⅕ in wide, dangling in loose strings long after the leaves drop.
+      fruit: Glossy, ivory or grayish and about ⅕ in wide, dangling in loose strings long after the leaves drop.
       bark: Pale gray and smooth, with crosswise pores and black sap stains.
       twigs: Stout, hairless and tan, peppered with dark dots and marked by large shield-shaped leaf scars.
       habitat: Bogs, fens, seepage swamps and pocosins.

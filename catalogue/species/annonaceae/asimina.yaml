@@ -71,9 +71,9 @@ species:
     account:
       look_for: Very large, drooping, smooth-edged leaves, widest near the tip, on slim trunks growing in a patch.
       description: A tropical-looking understory tree and the northernmost member of its family. Root suckers build groves that may be a single plant. Deer leave it alone, so it is spreading in many heavily browsed forests, and zebra swallowtail caterpillars feed on the foliage.
-      size: Usually 10 to 30 ft tall, up to 40 ft, with a trunk seldom over 8 in thick.
-      leaves: Alternate, thin and 6 to 12 in long, narrowing gradually to a short stalk. They smell like green pepper or motor oil and turn clear yellow.
-      flowers: Nodding, veiny bells about 1½ in wide with six petals, changing from green to maroon in April and May.
+      size: Usually 10 to 30 ft tall, up to 40 ft, with a trunk seldom over 1 ft thick.
+      leaves: Alternate, thin and 6 to 12 in long, narrowing gradually to a short stalk. They smell like green pepper or motor oil and turn clear yellow. Rusty down coats the undersides as they unfold.
+      flowers: Nodding, veiny bells about 1½ in wide with six petals, changing from green to maroon in April and May. They open just before or with the leaves.
       fruit: Oblong, heavy and 2 to 6 in long, yellow-green and then blackening in September, with several big brown seeds.
       bark: Thin, smooth and gray-brown, with pale blotches and small warts.
       twigs: Brown, ending in a flat, dark, velvety bud like an artist's paintbrush. Flower buds are round.

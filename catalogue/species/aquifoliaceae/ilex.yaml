@@ -65,14 +65,14 @@ species:
     caution:
       poison: The berries are mildly poisonous to people and pets.
     plant: {habit: [tree, shrub], form: oval, height_ft: [12, 40], spread: 0.5}
-    leaf: {persistence: evergreen, length_in: [1.5, 5], outline: [oblanceolate, elliptic, oblong, obovate], ratio: 2.9, margin: [entire, fine], tip: [acute, round, bristle], stalk: 0.12, color: dark, underside: [green, hairy], details: [glossy, rolled]}
+    leaf: {persistence: evergreen, length_in: [1.5, 6], outline: [oblanceolate, elliptic, oblong, obovate], ratio: 2.9, margin: [entire, fine], tip: [acute, round, bristle], stalk: 0.12, color: dark, underside: [green, hairy], details: [glossy, rolled]}
     fruit: {color: [red, orange, yellow], size_in: 0.25, count: 6}
     bark: {color: gray, twig: gray-brown}
     account:
       look_for: A swamp evergreen with flat, narrow, nearly toothless leaves and heavy bunches of small red berries in winter.
       description: This holly has no prickly foliage to give it away, so the fruit and pale, lichen-patched trunk are the best clues. It is commonest in Florida, where it fringes cypress domes, and keeps close to the coast farther north and west.
       size: Usually 12 to 30 ft tall, at most about 40 ft, with a trunk up to 1 ft thick.
-      leaves: Alternate, leathery and 1½ to 5 in long, usually widest above the middle. The edge is smooth or has a few tiny sharp teeth near the tip, and the midrib is often hairy below.
+      leaves: Alternate, leathery and 1½ to 6 in long, usually widest above the middle. The edge is smooth or has a few tiny sharp teeth near the tip, and the midrib is often hairy below.
       flowers: Small, white and four-petaled, in stalked, branching clusters from March to June.
       fruit: About ¼ in wide, red or less often orange or yellow, carried on female trees from fall to early spring.
       bark: Gray, thin and smooth, commonly blotched with white or pink lichens.
@@ -119,7 +119,7 @@ species:
     caution:
       poison: Holly berries can cause vomiting, and these should be treated as no exception.
     plant: {habit: [shrub, tree], form: upright, height_ft: [5, 16], spread: 0.7, stems: 5, density: dense}
-    leaf: {persistence: evergreen, length_in: [1.5, 3.5], outline: [elliptic, obovate], ratio: 2, margin: [entire, fine, spiny], tip: [acute, bristle], veins: faint, stalk: 0.12, color: dark, underside: green, details: glossy}
+    leaf: {persistence: evergreen, length_in: [1.5, 3.5], outline: [elliptic, obovate, oblanceolate], ratio: 2, margin: [entire, fine, spiny], tip: [acute, bristle], veins: faint, stalk: 0.12, color: dark, underside: green, details: glossy}
     flower: {color: white}
     fruit: {color: [black, purple], size_in: 0.35, count: 2}
     bark: {color: gray-brown, twig: brown}
@@ -127,8 +127,8 @@ species:
       look_for: Glossy evergreen leaves with a few tiny outward-pointing bristles on the edge, and soft, shiny black fruit.
       description: The taller, broader-leaved partner of inkberry, and usually a step farther into the swamp. It spreads by underground runners into thickets that are hard to push through, and resprouts quickly after a fire.
       size: Commonly 5 to 10 ft tall, sometimes a small tree of 16 ft.
-      leaves: Alternate, leathery, elliptic and 1½ to 3½ in long, with a short point. Some are wholly smooth-edged. The paler underside is peppered with minute dark dots.
-      flowers: White and about ¼ in wide, with 5 to 9 petals, busy with bees in April and May.
+      leaves: Alternate, leathery and 1½ to 3½ in long, elliptic or widest above the middle, with a short point. Some are wholly smooth-edged. The paler underside is peppered with minute dark dots.
+      flowers: White and about ¼ in wide, with 5 to 9 petals, busy with bees from April to June.
       fruit: Juicy and about ⅓ in across, ripening in late summer and falling before winter sets in.
       bark: Grayish brown and smooth even on the largest stems.
       twigs: Brown, minutely downy and sometimes a little sticky when new.
@@ -145,15 +145,15 @@ species:
     caution:
       poison: The berries cause vomiting and diarrhea if swallowed.
     plant: {habit: [tree, shrub], form: vase, height_ft: [7, 30], spread: 0.85, stems: 4, thorns: sometimes}
-    leaf: {persistence: deciduous, length_in: [1.25, 3], outline: [oblanceolate, obovate, elliptic], ratio: 2.6, margin: [scalloped, fine], tip: [round, acute], stalk: 0.15, color: green, underside: [green, hairy], autumn: yellow, details: clustered}
+    leaf: {arrangement: [alternate, whorled], persistence: deciduous, length_in: [0.75, 3], outline: [oblanceolate, obovate, elliptic], ratio: 2.6, margin: [scalloped, fine], tip: [round, acute], stalk: 0.15, color: green, underside: [green, hairy], autumn: yellow, details: clustered}
     fruit: {color: [red, orange], size_in: 0.28, count: 3}
     bark: {color: light-gray, twig: light-gray}
     account:
       look_for: Blunt, spoon-shaped, shallowly scalloped leaves bunched on spurs, and silvery twigs loaded with red berries all winter.
       description: An ordinary-looking understory tree in summer that becomes the brightest thing in the river bottoms once its leaves drop. It usually has several leaning trunks and a tangle of stiff, level branches. Waxwings, robins and mockingbirds strip the fruit late in the season.
       size: Usually 7 to 20 ft tall, reaching 30 ft, with trunks seldom over 6 in thick.
-      leaves: Alternate on long shoots but mostly clustered, 1¼ to 3 in long, widest at or above the middle and narrowing gradually to the stalk. They stay green late, then turn dull yellow.
-      flowers: Small and greenish white, usually with 4 petals, appearing with the leaves from March to May. Only female plants set fruit.
+      leaves: Alternate on long shoots but mostly in clusters that can look whorled, ¾ to 3 in long, widest at or above the middle and narrowing gradually to the stalk. They stay green late, then turn dull yellow.
+      flowers: Small and greenish white, usually with 4 or 5 petals, appearing with the leaves from March to May. Only female plants set fruit.
       fruit: Glossy red or orange and about ¼ in wide, single or a few together on short stalks, from September until spring.
       bark: Pale gray, thin and smooth or slightly warty.
       twigs: Rigid and light gray, with many short spurs that can look like blunt thorns.
@@ -171,7 +171,7 @@ species:
     caution:
       poison: The black berries can sicken children and pets.
     plant: {habit: shrub, form: thicket, height_ft: [3, 10], spread: 1.2, density: dense}
-    leaf: {persistence: evergreen, length_in: [0.75, 2], outline: [oblanceolate, obovate, elliptic], ratio: 2.8, margin: [scalloped, entire, fine], tip: [round, acute], veins: faint, stalk: 0.13, color: dark, underside: green, details: glossy}
+    leaf: {persistence: evergreen, length_in: [0.75, 2.5], outline: [oblanceolate, obovate, elliptic], ratio: 2.8, margin: [scalloped, entire, fine], tip: [round, acute], veins: faint, stalk: 0.13, color: dark, underside: green, details: glossy}
     flower: {color: [white, cream]}
     fruit: {color: black, size_in: 0.27, count: 1}
     bark: {color: gray-brown, twig: green}
@@ -179,7 +179,7 @@ species:
       look_for: Small, flat, shiny evergreen leaves with one to three blunt teeth on each side near the tip, and black berries.
       description: With saw palmetto, this holly makes up much of the waist-high cover under southern pines. It spreads by runners and returns within months of a burn. Older plants become bare-legged, with foliage only at the top.
       size: Mostly 3 to 6 ft tall, up to 10 ft where fire is kept out.
-      leaves: Alternate, leathery and spineless, ¾ to 2 in long and widest above the middle, with scattered pinpoint dots on the lighter underside.
+      leaves: Alternate, leathery and spineless, ¾ to 2½ in long and widest above the middle, with scattered pinpoint dots on the lighter underside.
       flowers: Creamy white, with 5 to 8 small petals, from March in Florida to July in New England.
       fruit: Firm, ink black and about ¼ in wide, usually single, staying on the plant until the next spring.
       bark: Smooth and greenish gray to gray-brown, with pale pores.
@@ -276,7 +276,7 @@ species:
       poison: The crimson berries may cause vomiting and cramps.
     plant: {habit: shrub, form: upright, height_ft: [3, 12], spread: 0.8, stems: 7}
     leaf: {persistence: deciduous, length_in: [1, 2.5], outline: [elliptic, oblong], ratio: 2.1, margin: [entire, fine], tip: [bristle, round, acute], base: round, stalk: 0.25, color: blue-green, underside: [pale, green], autumn: yellow, details: [red-stalk, clustered]}
-    flower: {color: [yellow-green, yellow]}
+    flower: {color: [yellow-green, yellow, white]}
     fruit: {color: red, size_in: 0.27, count: 1, stalk_color: wine, details: stalked}
     bark: {color: gray, twig: purple}
     account:
@@ -284,7 +284,7 @@ species:
       description: A twiggy northern shrub that forms part of the tall hedge around nearly every sphagnum bog in its range. It looks so unlike other hollies that it was kept in a genus of its own until recently.
       size: Typically 3 to 10 ft tall, sometimes 12 ft, in many-stemmed clumps.
       leaves: Alternate or crowded on short shoots, thin, matte and 1 to 2½ in long. The edge is smooth or rarely has a few small teeth, and the blunt tip ends in a tiny abrupt point.
-      flowers: Yellowish and easily missed, with 4 or 5 very narrow petals, as the leaves expand in May.
+      flowers: Yellowish or whitish and easily missed, with 4 or 5 very narrow petals, as the leaves expand in May.
       fruit: Dull crimson and about ¼ in wide, on a stalk about 1 in long, in July and August.
       bark: Ashy gray and smooth, flecked with lighter pores.
       twigs: Thin and purplish when young, graying in their second year.
@@ -351,17 +351,17 @@ species:
     frequency: common
     caution:
       poison: The showy berries cause nausea and vomiting in people and pets.
-    plant: {habit: shrub, form: bushy, height_ft: [4, 16], spread: 1}
+    plant: {habit: shrub, form: bushy, height_ft: [4, 20], spread: 1}
     leaf: {persistence: deciduous, length_in: [1.5, 4], outline: [elliptic, obovate, lance], ratio: 2.3, margin: [fine, toothed], tip: [taper, acute], stalk: 0.15, color: dark, underside: [hairy, green]}
-    fruit: {color: red, size_in: 0.26, count: 4}
+    fruit: {color: [red, orange], size_in: 0.26, count: 4}
     bark: {type: lenticelled, color: dark-gray, twig: gray-brown}
     account:
       look_for: Bare dark twigs lined with tight clusters of brilliant red berries in a late fall swamp.
       description: The most widespread native holly is a plain green bush until its leaves drop, when the female plants can be picked out from across a marsh. It suckers into broad clumps, and robins and bluebirds visit well into winter.
-      size: Usually 4 to 10 ft tall and as wide, sometimes reaching 16 ft.
+      size: Usually 4 to 10 ft tall and as wide, sometimes reaching 20 ft.
       leaves: Alternate, pointed and sharply toothed but not spiny, 1½ to 4 in long. Sunken veins give the top a quilted look and are usually hairy beneath. Frost turns the foliage blackish.
-      flowers: Greenish white, ¼ in wide and nearly stalkless, with 5 to 8 petals, mainly in June and July.
-      fruit: Glossy, about ¼ in across and set so close that the berries seem to circle the twig. The stones inside are smooth.
+      flowers: Greenish white, ¼ in wide and nearly stalkless, with 5 to 8 petals, from April in the South to July in the North.
+      fruit: Glossy red or orange-red, about ¼ in across and set so close that the berries seem to circle the twig. The stones inside are smooth.
       bark: Dark gray and smooth, marked with short pale dashes.
       twigs: Slender and olive to gray-brown, with tiny blunt buds.
       habitat: Swamps, pond shores, wet thickets and roadside ditches on acid soil.
@@ -377,20 +377,20 @@ species:
     frequency: common
     caution:
       poison: The translucent berries cause nausea, vomiting and diarrhea.
-    plant: {habit: [shrub, tree], form: bushy, height_ft: [8, 28], spread: 0.8, stems: 4, density: dense}
-    leaf: {persistence: evergreen, length_in: [0.5, 1.5], outline: [elliptic, ovate, oblong], ratio: 1.9, margin: [scalloped, fine], tip: round, base: round, veins: faint, stalk: 0.1, color: dark, underside: green, details: glossy}
-    fruit: {color: red, size_in: 0.23, count: 4}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [8, 30], spread: 0.8, stems: 4, density: dense}
+    leaf: {persistence: evergreen, length_in: [0.5, 2], outline: [elliptic, ovate, oblong], ratio: 1.9, margin: [scalloped, fine], tip: round, base: round, veins: faint, stalk: 0.1, color: dark, underside: green, details: glossy}
+    fruit: {color: [red, orange, yellow], size_in: 0.23, count: 4}
     bark: {color: light-gray, twig: gray}
     account:
       look_for: Little glossy oval leaves with scalloped edges on stiff gray twigs, and clusters of translucent red berries.
       description: A dense, twiggy evergreen that sea wind shears into sloping hedges behind southern beaches. Inland, especially in eastern Texas, it fills the understory of woods that have gone unburned. Clipped and weeping forms are common in towns.
-      size: Mostly 8 to 20 ft tall with several trunks, occasionally 28 ft.
-      leaves: Alternate, leathery and blunt, ½ to 1½ in long, with low rounded teeth from base to tip and no spines.
-      flowers: White, four-petaled and under ¼ in wide, massed along the previous year's growth from March to May.
-      fruit: Shiny and nearly ¼ in across, crowding the branches of female plants from October through winter.
+      size: Mostly 8 to 20 ft tall with several trunks, occasionally 30 ft. A trunk is seldom more than 6 in thick.
+      leaves: Alternate, leathery and blunt, ½ to 1½ in long or rarely 2 in, with low rounded teeth from base to tip and no spines. They are paler beneath and last two or three years.
+      flowers: White, four-petaled and under ¼ in wide, massed along the previous year's growth from March to May. Each plant is either male or female.
+      fruit: Shiny, red or orange-red and nearly ¼ in across, crowding the branches of female plants from October through winter. Each holds four grooved stones. An occasional plant bears yellow fruit.
       bark: Whitish gray and smooth, often mottled by lichens.
       twigs: Purplish and downy when new, soon gray and rigid, branching almost at right angles.
-      habitat: Dunes, maritime forests, salt marsh edges, fencerows and sandy pine or post oak woods.
+      habitat: Dunes, maritime forests, salt marsh edges, fencerows and sandy pine or post oak woods. It grows tallest on rich bottomland.
     similar:
       Ilex decidua: Thinner, longer leaves taper to the base and fall in winter.
       Ilex glabra: Leaves are toothed only near the tip, and the fruit is black.

@@ -16,12 +16,12 @@ species:
     account:
       look_for: A clublike stem ringed with sharp prickles, under an umbrella of enormous twice-divided leaves.
       description: What look like leafy branches are single leaves, the largest of any temperate tree in the country. When they drop, little remains but a group of spiny poles rising from shared roots. Only older stems fork.
-      size: Usually 10 to 20 ft tall, reaching 35 ft in the South.
-      leaves: Alternate, 2 to 5 ft long and nearly as wide, with dozens of toothed, egg-shaped leaflets on jointed, prickly stalks. They turn yellow or bronze-purple.
-      flowers: Tiny and creamy white, in little balls gathered into a foamy mass up to 3 ft across, from July to September.
+      size: Usually 10 to 20 ft tall, reaching 35 ft in the South, with a trunk up to 8 in thick.
+      leaves: Alternate, 2 to 5 ft long and nearly as wide, with dozens of toothed, egg-shaped leaflets on jointed, prickly stalks. They turn yellow or bronze-purple. Each leaflet is 2 to 4 in long, bluish green above and paler below. Some leaves divide a third time.
+      flowers: Tiny and creamy white, in little balls gathered into a foamy mass 1 to 2 ft long or more, from July to September.
       fruit: Juicy, purple-black and ¼ in wide, on vivid pink stalks. Migrating thrushes strip the clusters quickly.
       bark: Gray-brown, becoming shallowly furrowed and losing some of its prickles.
-      twigs: As thick as a thumb, with narrow leaf scars that reach halfway around, each edged by a row of spines.
+      twigs: As thick as a thumb, with narrow leaf scars that reach halfway around, each edged by a row of spines. Small buds lie pressed against the straw-colored surface.
       habitat: Forest gaps, wood edges and stream banks on moist, well-drained soil.
     similar:
       Zanthoxylum clava-herculis: Leaves are only once divided and smell of citrus, and the trunk bears corky cones.

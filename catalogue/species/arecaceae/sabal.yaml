@@ -58,7 +58,7 @@ species:
     states: AL AR FL GA LA MS NC OK SC TX
     frequency: common
     plant: {habit: shrub, form: palmetto, height_ft: [3, 10], spread: 1.2}
-    leaf: {length_in: [24, 48], stalk: 1.1, sinus: 0.65, color: blue-green, underside: [green, pale]}
+    leaf: {length_in: [12, 60], stalk: 1.1, sinus: 0.65, color: blue-green, underside: [green, pale]}
     flower: {posture: erect}
     fruit: {size_in: 0.33, posture: erect}
     bark: {color: gray-brown}
@@ -66,7 +66,7 @@ species:
       look_for: Stiff, nearly flat blue-green fans on smooth stalks that rise straight from wet ground.
       description: The most widespread native palm, ranging from the Outer Banks to central Texas and the corner of Oklahoma. It can cover acres of bottomland and is most striking in winter, when the hardwoods overhead are bare. In Louisiana and Texas some plants raise a short trunk.
       size: Ordinarily 3 to 7 ft tall, or about 10 ft where a trunk develops.
-      leaves: Fans 2 to 4 ft across with few or no threads. The midrib is very short, and a deep central gap often parts the blade in two.
+      leaves: Fans 1 to 5 ft across with few or no threads. The midrib is very short, and a deep central gap often parts the blade in two.
       flowers: White and tiny, on a slender upright stalk that overtops the foliage from May to July.
       fruit: Glossy black, thin-fleshed and about ⅓ in wide, lasting into winter.
       bark: The stem is normally buried. Where it emerges, it is rough with old leaf bases.

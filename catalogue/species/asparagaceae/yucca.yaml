@@ -67,10 +67,10 @@ species:
     account:
       look_for: A fountain of thin, flexible, white-edged leaves on a straw-skirted trunk, under a very tall flower stalk.
       description: The common tall yucca of southwestern grasslands, with foliage that looks more like coarse grass than daggers. At White Sands it lengthens its stem fast enough to keep its crown above the moving dunes.
-      size: Trunks are 4 to 15 ft tall, rarely 20 ft, and the flower stalk adds as much as 7 ft.
+      size: Trunks are 4 to 15 ft tall, rarely 20 ft, and the flower stalk can add 10 ft or more.
       leaves: Pale green, 1 to 3 ft long and mostly about ¼ in wide, shedding fine, curly white threads.
-      flowers: White bells up to 2 in long, on the branched upper half of a long bare pole in May and June.
-      fruit: An upright woody capsule 2 to 3 in long that splits three ways and spills flat black seeds.
+      flowers: White bells up to 2 in long, on the branched upper half of a long bare pole from April to July.
+      fruit: An upright woody capsule 1½ to 3 in long that splits three ways and spills flat black seeds.
       bark: Concealed by straw-colored dead leaves, except at the gray, furrowed base.
       twigs: Old plants have a few short arms, with last year's dry stalks still standing.
       habitat: Desert grassland, sandy flats, washes and gypsum dunes, from 1,500 to 6,000 ft.
@@ -155,17 +155,17 @@ species:
     states: NM TX
     frequency: common
     plant: {height_ft: [5, 23], spread: 0.55, stems: 2, details: skirt}
-    leaf: {length_in: [18, 50], ratio: 17, color: yellow-green, details: threads}
+    leaf: {length_in: [14, 50], ratio: 17, color: yellow-green, details: threads}
     flower: {size_in: 2.2}
     fruit: {type: berry, also: pod, color: [brown, green, black], size_in: 3.5, ratio: 2.8, posture: hanging}
     bark: {color: brown}
     account:
       look_for: Untidy heads of long, stiff, trough-shaped daggers on shaggy trunks that poke above the brush.
       description: The common tree yucca from the South Texas coast to southern New Mexico, and among the first plants there to bloom each year. Western plants, long called Torrey yucca, have more fibers on their leaves. Aplomado falcons nest in the crowns on the coastal prairie.
-      size: Usually 5 to 15 ft tall, and sometimes over 20 ft.
-      leaves: Thick, slightly rough and yellowish to bluish green, 1½ to 4 ft long and 1 to 3 in wide, ending in a hard spine.
-      flowers: Cream globes or bells about 2 in long, opening from purplish buds in a heavy cluster between February and April.
-      fruit: Fleshy and sausage-shaped, 3 to 4 in long, darkening as it hangs.
+      size: Usually 5 to 15 ft tall, and sometimes over 20 ft, with one to eight trunks about 6 in thick.
+      leaves: Thick, slightly rough and yellowish to bluish green, 14 to 50 in long and 1 to 3 in wide, ending in a hard spine. The toothless edges fray into coarse, straight, light brown fibers.
+      flowers: Cream globes or bells about 2 in long, opening from purplish buds in a heavy cluster between February and April. The cluster sits partly down among the leaves.
+      fruit: Fleshy and sausage-shaped, usually 3 to 4 in long but up to 7 in, darkening as it hangs. It holds black seeds and never splits open.
       bark: Red-brown and fissured under a ragged coat of dry leaves.
       twigs: Stems of uneven height carry one head or a few.
       habitat: Thorn scrub, coastal clay dunes, limestone hills and desert grassland, up to about 5,000 ft.

@@ -58,14 +58,14 @@ species:
     states: CA
     frequency: common
     plant: {form: bushy, height_ft: [2, 8], spread: 1.1}
-    leaf: {type: [pinnate-lobed, simple, heath], persistence: [deciduous, evergreen], length_in: [0.5, 3], outline: [obovate, linear], ratio: 2.5, tip: [round, acute], lobes: [3, 5], lobe_tip: [round, pointed], sinus: 0.95, color: gray-green, details: [clustered, rolled]}
+    leaf: {type: [pinnate-lobed, simple, heath], persistence: [deciduous, evergreen], length_in: [0.5, 4], outline: [obovate, linear], ratio: 2.5, tip: [round, acute], lobes: [3, 5], lobe_tip: [round, pointed], sinus: 0.95, color: gray-green, details: [clustered, rolled]}
     flower: {color: [yellow, yellow-green, red]}
     bark: {color: gray-brown, type: fibrous, twig: light-gray}
     account:
       look_for: Soft, gray-green plumes of threadlike, powerfully fragrant leaves on coastal hillsides.
       description: This shrub gives coastal sage scrub much of its color and smell. It is lush and feathery after winter rains, then withers to gray wisps in the dry season. The threatened California gnatcatcher often nests in it.
       size: Usually 2 to 5 ft tall, up to 8 ft, but pressed low on windy bluffs.
-      leaves: Alternate and ½ to 3 in long, divided into a few hairlike lobes with rolled edges. Bunches of shorter, undivided leaves sit at their bases.
+      leaves: Alternate and ½ to 4 in long, divided into a few hairlike lobes with rolled edges. Bunches of shorter, undivided leaves sit at their bases.
       flowers: Nodding, beadlike, yellowish or reddish heads along the upper stems from late summer into winter.
       fruit: Dust-fine brown seeds, shaken from the dry heads by wind.
       bark: Brownish gray and stringy near the base.
@@ -104,16 +104,16 @@ species:
     other_names: [Sand sage, Threadleaf sagebrush]
     states: AZ CO KS NE NM NV OK SD TX UT WY
     frequency: common
-    plant: {form: broom, height_ft: [2, 5], spread: 1.1}
-    leaf: {type: [simple, heath, tip-lobed], persistence: [evergreen, deciduous], length_in: [0.75, 3], outline: linear, ratio: 25, tip: acute, lobes: [3, 3], lobe_tip: pointed, sinus: 0.9, color: blue-green, details: clustered}
+    plant: {form: broom, height_ft: [2, 6], spread: 1.1}
+    leaf: {type: [simple, heath, tip-lobed], persistence: [evergreen, deciduous], length_in: [0.75, 3], outline: linear, ratio: 25, tip: acute, lobes: [3, 3], lobe_tip: pointed, sinus: 0.9, color: blue-green, scent: faint, details: clustered}
     flower: {color: [yellow, cream]}
     bark: {color: dark-gray, type: fibrous, twig: light-gray}
     account:
-      look_for: A feathery, silvery blue shrub of deep sand, with sweet-smelling leaves as fine as thread.
+      look_for: A feathery, silvery blue shrub of deep sand, with lightly scented leaves as fine as thread.
       description: This is a dependable sign of sandy soil, covering rolling dune country across the southern High Plains. Its roots hold the sand against the wind, and it sprouts quickly after fire. Lesser prairie-chickens nest in its shelter.
-      size: Mostly 2 to 4 ft tall, sometimes 5 ft, with a soft, rounded outline.
+      size: Mostly 2 to 4 ft tall, sometimes 6 ft, with a soft, rounded outline.
       leaves: Alternate and often bunched, ¾ to 3 in long. The lower ones are commonly split into three threads, and some last through winter.
-      flowers: Very small, woolly, pale yellow heads, crowded in long leafy plumes from August to October.
+      flowers: Very small, woolly, pale yellow heads, crowded in long leafy plumes from August to early winter.
       fruit: Hairless seeds no bigger than sand grains, ripening in autumn.
       bark: Dark gray to blackish, shredding on old stems.
       twigs: Wandlike, finely gray-haired and gently arching, in motion with every breeze.
@@ -128,7 +128,7 @@ species:
     states: AZ CA CO ID MT NM NV OR UT WY
     frequency: common
     plant: {form: mound, height_ft: [0.4, 2], spread: 1.6, density: dense}
-    leaf: {type: [tip-lobed, simple], length_in: [0.2, 0.8], outline: wedge, ratio: 2.7, margin: [entire, coarse], tip: round, lobes: [3, 3], lobe_tip: round, sinus: 0.2, color: gray-green, underside: [hairy, white-felt], details: clustered}
+    leaf: {type: [tip-lobed, simple], length_in: [0.2, 0.8], outline: wedge, ratio: 2.7, margin: [entire, coarse], tip: round, lobes: [3, 3], lobe_tip: round, sinus: 0.2, color: dark, underside: [hairy, white-felt], details: clustered}
     flower: {color: [yellow, brown]}
     fruit: {cluster: spike}
     bark: {color: dark-brown, type: fibrous, twig: tan}
@@ -136,10 +136,10 @@ species:
       look_for: A low, dark, dull green sagebrush bristling with last year's thin brown flower stalks.
       description: Stands of this dwarf show from afar as dusky patches within paler big sagebrush. They pick out shallow, stony soil, especially over limestone. Pronghorn, deer and sheep rely on it where wind keeps the winter range free of snow. It does not sprout again after a fire.
       size: Usually 5 to 16 in tall, rarely 2 ft, with spreading branches.
-      leaves: Evergreen, pungent and about ¼ to ¾ in long, wedge-shaped with three rounded teeth. A lens shows dark gland dots through the thin hair.
-      flowers: Narrow, shiny, nearly hairless yellowish brown heads in slender spikes from August to October.
+      leaves: Evergreen, pungent and about ¼ to ¾ in long, wedge-shaped with three rounded teeth. A lens shows dark gland dots through the thin hair. Those on the flower stalks are unlobed.
+      flowers: Narrow, shiny, nearly hairless yellowish brown heads in slender spikes from July to November.
       fruit: Tiny smooth seeds, shed from reddish brown stalks that stand into the next year.
-      bark: Dark brown to nearly black, and stringy.
+      bark: Dark gray or brown to nearly black, and stringy.
       twigs: Short and rigid, soon losing their down.
       habitat: Dry ridges, gravelly benches and pinyon-juniper openings, mostly at 5,000 to 8,000 ft.
     similar:
@@ -185,7 +185,7 @@ species:
       description: Budsage keeps a different calendar from other sagebrushes. It is one of the first desert shrubs to turn green in late winter, and by early summer it has flowered, browned and gone dormant. It usually grows mixed with shadscale and winterfat. Pronghorn and jackrabbits seek out the early shoots.
       size: Commonly 4 to 12 in tall, at most about 20 in.
       leaves: Alternate and up to ¾ in long, divided like fingers into 3 to 5 parts that are themselves cleft into narrow lobes.
-      flowers: Round, budlike yellow heads in short leafy spikes from April to June.
+      flowers: Round, budlike yellow heads in short leafy spikes from March to June.
       fruit: Minute, long-hairy seeds that fall still enclosed in the head.
       bark: Gray-brown and fibrous on a thick, stubby base.
       twigs: White-hairy when new. The old flower stalks harden into slender spines.
@@ -200,14 +200,14 @@ species:
     synonyms: [Seriphidium tridentatum, Artemisia vaseyana]
     states: AZ CA CO ID MT ND NE NM NV OR SD UT WA WY
     frequency: common
-    plant: {habit: [shrub, tree], form: bushy, height_ft: [2, 13], spread: 1.1, details: crooked}
-    leaf: {type: [tip-lobed, simple], length_in: [0.4, 1.75], outline: [wedge, oblanceolate], ratio: 4, margin: [entire, coarse], tip: round, lobes: [3, 3], lobe_tip: round, sinus: 0.18, details: clustered}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [2, 15], spread: 1.1, details: crooked}
+    leaf: {type: [tip-lobed, simple], length_in: [0.25, 2], outline: [wedge, oblanceolate], ratio: 4, margin: [entire, coarse], tip: round, lobes: [3, 3], lobe_tip: round, sinus: 0.18, details: clustered}
     bark: {color: gray-brown, type: fibrous, twig: light-gray, relief: coarse}
     account:
       look_for: A silver-gray, sharply fragrant shrub with a shaggy trunk and narrow wedge-shaped leaves that end in three blunt teeth.
       description: The signature plant of the interior West, whose smell fills the air after rain. It is tallest in deep valley soil, low and rounded on dry plains, and flat-topped in the mountains. Sage grouse live on its leaves all winter. Fire kills it, and it must return from seed.
-      size: Usually 2 to 6 ft tall, occasionally treelike and 13 ft along drainages.
-      leaves: Alternate or bunched, about ½ to 1¾ in long and silky on both sides. Larger spring leaves drop in summer, while the smaller ones last through winter.
+      size: Usually 2 to 6 ft tall, occasionally treelike and 15 ft along drainages.
+      leaves: Alternate or bunched, ¼ to 2 in long and silky on both sides. Larger spring leaves drop in summer, while the smaller ones last through winter.
       flowers: Tiny dull yellow heads in upright plumes above the foliage from August to October.
       fruit: Brown, speck-sized seeds that scatter in late fall, leaving the dry stalks standing.
       bark: Gray-brown, peeling in long strips from twisted stems.

@@ -12,14 +12,14 @@ species:
     frequency: common
     caution:
       poison: The leaves and seeds are poisonous and have harmed livestock.
-    plant: {habit: [shrub, tree], form: bushy, height_ft: [5, 16], spread: 0.9}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 20], spread: 0.9}
     leaf: {persistence: [deciduous, evergreen], length_in: [1, 3], outline: [diamond, obovate, elliptic], ratio: 1.8, margin: [coarse, toothed, entire], tip: [acute, round], stalk: 0.15, color: gray-green}
     fruit: {size_in: 0.5}
     bark: {type: furrowed, color: gray-brown, twig: green, relief: fine}
     account:
       look_for: A gray-green shrub with coarsely toothed, wedge-based leaves, smothered in silky white fluff in fall.
       description: One of the few eastern members of the aster family to reach tree size. Once mainly a plant of the shore, it has followed highways and cleared land far inland. Only female bushes turn white; the males fade to tan.
-      size: Usually 5 to 10 ft tall with several stems, sometimes 16 ft.
+      size: Usually 3 to 10 ft tall with several stems, sometimes 20 ft.
       leaves: Alternate, thickish and 1 to 3 in long, dotted with resin. Lower ones have a few large teeth above the middle and upper ones none. They last into winter in the South.
       flowers: Small, rayless, creamy heads in broad leafy clusters from August to November.
       fruit: Tiny seeds with bright white bristles, bundled like paintbrushes ½ in long.
@@ -35,14 +35,14 @@ species:
     other_names: [Poverty weed, New Deal weed, Jara dulce]
     states: NM TX
     frequency: common
-    plant: {form: upright, height_ft: [3, 14], spread: 0.75, density: sparse}
+    plant: {form: upright, height_ft: [3, 15], spread: 0.75, density: sparse}
     leaf: {persistence: [deciduous, evergreen], length_in: [1, 3], outline: [linear, lance], ratio: 14, margin: [entire, toothed], tip: acute, veins: faint, stalk: 0.03, color: green}
     fruit: {size_in: 0.4}
     bark: {type: furrowed, color: gray-brown, twig: green}
     account:
       look_for: A tall, wispy, willowlike shrub of neglected ground, bending under silvery plumes in fall.
       description: It earned its names by overrunning abandoned Texas farmland in the 1930s, and it still springs up on any scraped lot or road cut. Migrating monarchs stop at the flowers. Some botanists treat it as a narrow-leaved form of willow baccharis.
-      size: Commonly 3 to 10 ft tall, up to 14 ft, with ascending branches.
+      size: Commonly 3 to 10 ft tall, up to 15 ft, with ascending branches.
       leaves: Alternate, 1 to 3 in long and mostly under ⅕ in wide, gland-dotted, with smooth edges or a few small teeth.
       flowers: Greenish white rayless heads in large, loose sprays from August to November, the sexes on separate plants.
       fruit: Silky tufts nearly ½ in long that drift off on the wind.
@@ -58,16 +58,16 @@ species:
     other_names: [Coyote bush, Chaparral broom]
     states: CA OR
     frequency: common
-    plant: {form: mound, height_ft: [0.7, 12], spread: 1.4, density: dense}
-    leaf: {persistence: evergreen, length_in: [0.3, 1.5], outline: [obovate, wedge, oblanceolate], ratio: 1.8, margin: [coarse, toothed, entire], tip: round, stalk: 0.04, color: green}
+    plant: {form: mound, height_ft: [0.7, 15], spread: 1.4, density: dense}
+    leaf: {persistence: evergreen, length_in: [0.3, 2], outline: [obovate, wedge, oblanceolate], ratio: 1.8, margin: [coarse, toothed, entire], tip: round, stalk: 0.04, color: green}
     flower: {color: [cream, white, yellow]}
     fruit: {size_in: 0.35}
     bark: {type: furrowed, color: gray-brown, twig: green}
     account:
       look_for: A dense, bright green coastal shrub with small, stiff, blunt leaves edged by a few teeth.
       description: Usually the first shrub to invade ungrazed grassland near the Pacific, it stays green when the hills turn brown. On exposed headlands it lies flat as a mat. Its late bloom draws swarms of small wasps, flies and butterflies.
-      size: Typically 3 to 8 ft tall, up to 12 ft; seaside mats may be under 1 ft.
-      leaves: Alternate, evergreen and ⅓ to 1½ in long, widest toward the tip, and slightly sticky and resin-scented in warm weather.
+      size: Typically 3 to 8 ft tall, up to 15 ft; seaside mats may be under 1 ft.
+      leaves: Alternate, evergreen and ⅓ to 2 in long, widest toward the tip, and slightly sticky and resin-scented in warm weather.
       flowers: Small rayless heads from August to December, yellowish cream on male bushes and white on females.
       fruit: Downy tufts about ⅓ in long that coat female plants like shed fur.
       bark: Gray-brown and finely fissured.
@@ -110,7 +110,7 @@ species:
     synonyms: [Baccharis emoryi]
     states: AZ CA CO KS NM NV OK TX UT
     frequency: occasional
-    plant: {form: upright, height_ft: [3, 12], spread: 0.9}
+    plant: {form: upright, height_ft: [3, 13], spread: 0.9}
     leaf: {persistence: [deciduous, evergreen], length_in: [1, 2.75], outline: [oblanceolate, oblong, linear], ratio: 5, margin: [toothed, coarse, entire], tip: [acute, round], stalk: 0.05, color: gray-green}
     flower: {size_in: 0.3}
     fruit: {size_in: 0.45}
@@ -118,7 +118,7 @@ species:
     account:
       look_for: A much-branched shrub of salty river flats, with narrow, sparsely toothed leaves and white seed silk in fall.
       description: This baccharis lines sandy rivers from the southern plains to the Grand Canyon, commonly beside saltgrass and tamarisk. It is twiggier than mule fat, and its flower clusters are pyramid-shaped instead of flat. Cattle seldom browse it, so it tends to thicken on grazed bottomland where young willows and cottonwoods disappear.
-      size: From 3 to 9 ft tall as a rule, occasionally 12 ft.
+      size: From 3 to 9 ft tall as a rule, occasionally 13 ft.
       leaves: Alternate, firm and 1 to 2¾ in long, broadest beyond the middle, with a few widely spaced teeth. The larger ones show three veins.
       flowers: Whitish rayless heads with reddish-tipped bracts, in leafy clusters from midsummer to November.
       fruit: Gleaming tufts nearly ½ in long, borne only by female plants.

@@ -32,15 +32,15 @@ species:
     states: AZ CA NV UT
     frequency: common
     plant: {form: mound, height_ft: [1, 5], spread: 1.5, density: dense}
-    leaf: {length_in: [1, 3.5], outline: [ovate, lance, triangle], ratio: 1.7, tip: [acute, round], stalk: 0.35, color: silver, underside: white-felt, scent: faint, details: clustered}
+    leaf: {length_in: [1, 4], outline: [ovate, lance, triangle], ratio: 1.7, tip: [acute, round], stalk: 0.35, color: silver, underside: white-felt, scent: faint, details: clustered}
     flower: {color: yellow, type: daisy, size_in: 1.4, petals: 13, eye: orange, cluster: panicle, count: 5, posture: erect}
     bark: {color: gray-brown, twig: white}
     account:
       look_for: A neat dome of silvery leaves with a halo of yellow daisies held above it on bare, branching stalks.
       description: After a wet winter brittlebush gilds entire desert mountainsides. Leaves grown in moist weather are large and greenish, those of drier months smaller and whiter, and in severe drought all are shed. Its fragrant resin was burned as incense in mission churches.
       size: Usually 1 to 3 ft tall, up to 5 ft, from a short trunk.
-      leaves: Alternate, felted and 1 to 3½ in long, egg-shaped and crowded toward the stem tips.
-      flowers: Heads about 1½ in wide with golden or sometimes purple-brown centers, chiefly from February to May.
+      leaves: Alternate, felted and 1 to 4 in long, egg-shaped and crowded toward the stem tips.
+      flowers: Heads about 1½ in wide with golden or sometimes purple-brown centers, chiefly from February to May and again after summer rain.
       fruit: Thin, wedge-shaped seeds with hairy rims and no parachute.
       bark: Gray-brown and rough, beaded with amber resin where wounded.
       twigs: Stout and white-woolly, snapping cleanly.

@@ -72,7 +72,7 @@ species:
       description: Most goldenbushes have small heads and bloom in fall, so this one is easy to name in season. It brightens juniper and Joshua tree country and the dry inner Coast Ranges, sometimes flowering so heavily that the foliage is hidden.
       size: Generally 1½ to 4 ft tall, up to 5 ft.
       leaves: Alternate, crowded and ½ to 2 in long, slightly narrowed toward the base and dotted with aromatic glands.
-      flowers: Heads 1 to 2 in across, with about a dozen or more rays around a yellow center, from March to May.
+      flowers: Heads ¾ to 2 in across, with up to 18 rays around a yellow center, from March to May.
       fruit: Silky seeds under bright white bristles that soon fall away.
       bark: Gray-brown and fibrous on old wood.
       twigs: Erect and sticky, green at first and then tan.
@@ -87,16 +87,16 @@ species:
     synonyms: [Chrysothamnus nauseosus]
     states: AZ CA CO ID KS MT ND NE NM NV OK OR SD TX UT WA WY
     frequency: common
-    plant: {form: broom, height_ft: [1, 8], spread: 1.2, density: dense}
-    leaf: {type: [simple, heath], persistence: [deciduous, evergreen], length_in: [0.75, 3], ratio: 20, color: gray-green, underside: [hairy, white-felt, green], scent: strong}
+    plant: {form: broom, height_ft: [0.5, 8], spread: 1.2, density: dense}
+    leaf: {type: [simple, heath], persistence: [deciduous, evergreen], length_in: [0.4, 3], ratio: 20, color: gray-green, underside: [hairy, white-felt, green], scent: faint}
     flower: {size_in: 0.45, cluster: flat}
     fruit: {size_in: 0.4, cluster: flat}
     bark: {color: gray-brown, type: fibrous, twig: light-gray}
     account:
       look_for: A rounded sheaf of flexible, felt-covered stems and narrow leaves, capped with gold in early fall.
       description: This is the yellow shrub that lines western highways in September. Its many forms range from nearly white to yellow-green, but all have matted wool on the twigs that a fingernail will scrape away. The sap contains a little true rubber.
-      size: Usually 2 to 5 ft tall, with dwarf forms of 1 ft and giants of 8 ft.
-      leaves: Alternate, ¾ to 3 in long and seldom over ⅛ in wide, untwisted, with an odor that some find fruity and others foul.
+      size: Usually 2 to 5 ft tall, with dwarf forms of 6 in and giants of 8 ft.
+      leaves: Alternate, about ½ to 3 in long and seldom over ⅛ in wide, untwisted, often with an odor that some find fruity and others foul.
       flowers: Narrow rayless heads of five florets, packed in domed clusters from August to October and busy with butterflies.
       fruit: Fluffy, straw-colored tufts that keep the bush pale well into winter.
       bark: Gray-brown, fibrous and somewhat shredding.

@@ -20,7 +20,7 @@ species:
       description: Scattered singly through sagebrush, it is easily taken for a small rabbitbrush, but it flowers some weeks earlier and has little smell. It sprouts strongly from the roots after a burn and may then be plentiful for years.
       size: Usually 8 in to 2 ft tall, seldom 3 ft, and freely branched.
       leaves: Alternate, ⅓ to 1½ in long and silver-felted, with a visible midrib and often smaller leaves bunched at the base.
-      flowers: Rayless heads about ½ in long, each enclosed by four or five equal woolly bracts, clustered at the tips from June to September.
+      flowers: Rayless heads about ½ in long, each enclosed by four equal woolly bracts, clustered at the tips from May to October.
       fruit: Seeds bearing a thick tuft of cream bristles. The dry bracts spread open and linger afterward.
       bark: Gray and shredding on old stems.
       twigs: White with felt, broken by a smoother streak below each leaf.
@@ -58,8 +58,10 @@ species:
     other_names: [Spiny horsebrush, Cottonthorn, Catclaw horsebrush]
     states: CA CO ID MT NM NV OR UT WY
     frequency: occasional
+    caution:
+      poison: The shoots and buds are poisonous and can damage the liver in sheep.
     plant: {height_ft: [1.5, 4], spread: 1.4, thorns: always}
-    leaf: {type: [heath, simple], length_in: [0.15, 0.75], outline: [linear, oblanceolate], ratio: 7, tip: [round, acute], color: green, underside: green, details: [clustered, fleshy]}
+    leaf: {type: [heath, simple], length_in: [0.15, 1], outline: [linear, oblanceolate], ratio: 7, tip: [round, acute], color: green, underside: green, details: [clustered, fleshy]}
     flower: {size_in: 0.6, cluster: axil}
     fruit: {color: [white, cream], size_in: 0.55, cluster: axil, details: hairy}
     bark: {color: gray, twig: white}
@@ -67,8 +69,8 @@ species:
       look_for: Chalk-white felted stems set with short, backward-curving spines and tufts of small green leaves.
       description: This stiff shrub forms small colonies in the cold deserts, spreading from its roots. In early summer the ripening heads make it look as though wool had snagged on every thorn. The white branches are just as distinctive when leafless.
       size: Usually 1½ to 3 ft tall, occasionally 4 ft, with arching limbs.
-      leaves: The main leaves harden into spines. In their angles grow bunches of narrow, fleshy, hairless leaves up to ¾ in long.
-      flowers: Pale yellow rayless heads of 5 to 8 florets, on stout stalks along the stems from April to June.
+      leaves: The main leaves harden into spines. In their angles grow bunches of narrow, fleshy, hairless leaves up to 1 in long.
+      flowers: Pale to bright yellow rayless heads of 5 to 8 florets, on stout stalks along the stems from April to June.
       fruit: Seeds hidden in long, soft white hair, forming cottony balls about ½ in wide.
       bark: Gray where the felt has worn off old wood.
       twigs: Evenly woolly, with hooked spines mostly ¼ to ¾ in long.

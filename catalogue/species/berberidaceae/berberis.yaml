@@ -108,7 +108,7 @@ species:
     synonyms: [Mahonia nervosa]
     states: CA ID OR WA
     frequency: common
-    plant: {form: thicket, height_ft: [1, 3], spread: 1.8}
+    plant: {form: thicket, height_ft: [0.5, 6], spread: 1.8}
     leaf: {arrangement: [alternate, whorled], length_in: [10, 24], outline: [ovate, lance], ratio: 2.2, base: oblique, veins: three, stalk: 0.2, leaflets: [9, 21], leaflet_in: 2.2, color: dark, underside: green, autumn: wine, details: clustered}
     flower: {count: 40, posture: erect}
     fruit: {color: [blue, purple], size_in: 0.38, ratio: 1.1, posture: erect, details: bloom}
@@ -116,9 +116,9 @@ species:
     account:
       look_for: A low rosette of long, fernlike leaves made of many leathery, spine-toothed leaflets.
       description: With salal and sword fern, this evergreen covers the floor of Douglas-fir forests west of the Cascade crest. It spreads by underground stems and endures deep shade. Plants exposed to winter sun flush red or purple.
-      size: Generally 1 to 2 ft tall, seldom 3 ft, in wide patches.
+      size: Generally 6 in to 2 ft tall in wide patches, with a few colonies reaching 6 ft.
       leaves: From 10 to 24 in long, with 9 to 21 flat, only slightly shiny leaflets. Three or more veins run from the base of each.
-      flowers: Yellow and about ⅓ in wide, in erect, narrow clusters up to 8 in long at the center of the rosette, from April to June.
+      flowers: Yellow and about ⅓ in wide, in erect, narrow clusters up to 8 in long at the center of the rosette, from March to June.
       fruit: Strings of powdery blue berries a little over ⅓ in wide, ripening in August and September.
       bark: Yellowish brown, on a short and usually unbranched stem.
       twigs: The stem tip is ringed by stiff, pointed bud scales about 1 in long that persist for years.
@@ -194,7 +194,7 @@ species:
       size: Typically 3 to 6 ft tall, occasionally 10 ft.
       leaves: Alternate, with three stalkless leaflets 1 to 2½ in long, each cut into three to seven spiny points and often marbled with pale veins.
       flowers: Saffron yellow, honey-scented and under ½ in wide, in small clusters along the branches from February to April.
-      fruit: Bright red berries about ⅓ in across, ripe from late April to June.
+      fruit: Bright red berries about ⅓ in across, ripe from late April to July.
       bark: Gray to dark brown and flaking, over yellow wood.
       twigs: Stiff and thornless, reddish when new.
       habitat: Limestone hills, mesquite brush, open juniper woods and desert grassland, up to about 6,500 ft.

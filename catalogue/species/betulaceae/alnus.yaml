@@ -10,16 +10,16 @@ species:
     synonyms: [Alnus viridis, Alnus crispa, Alnus sinuata]
     states: CA ID MA ME MI MN MT NC NH NY OR PA TN VT WA WI WY
     frequency: common
-    plant: {habit: [shrub, tree], form: thicket, height_ft: [3, 30], spread: 1.3, stems: 9}
-    leaf: {length_in: [1.5, 4], outline: [ovate, elliptic, round], ratio: 1.3, margin: [fine, double], tip: [acute, round], base: round, stalk: 0.2, color: green, underside: [green, hairy], scent: faint, details: glossy}
+    plant: {habit: [shrub, tree], form: thicket, height_ft: [3, 40], spread: 1.3, stems: 9}
+    leaf: {length_in: [1, 5], outline: [ovate, elliptic, round], ratio: 1.3, margin: [fine, double], tip: [acute, round], base: round, stalk: 0.2, color: green, underside: [green, hairy], scent: faint, details: glossy}
     flower: {color: [yellow, yellow-green], size_in: 3.5, details: null}
     fruit: {also: winged, size_in: 0.6, ratio: 1.7, count: 4, details: stalked}
     bark: {type: lenticelled, color: gray, twig: red-brown}
     account:
       look_for: Shiny, finely toothed leaves, pointed buds, and little woody cones on thin stalks as long as themselves.
       description: A sprawling alder of cold places, with springy stems that lie flat under snow and rise again in spring. The taller western form, Sitka alder, fills avalanche tracks with nearly impassable tangles.
-      size: Usually 3 to 12 ft tall; Sitka alder can become a bushy tree of 30 ft.
-      leaves: Alternate, broadly oval and 1½ to 4 in long, sticky when young and green on both sides. The teeth are fine and sharp, and doubled on western plants.
+      size: Usually 3 to 12 ft tall; Sitka alder can become a bushy tree of 30 to 40 ft.
+      leaves: Alternate, broadly oval and 1 to 5 in long, sticky when young and green on both sides. The teeth are fine and sharp, and doubled on western plants.
       flowers: Yellowish male catkins 2 to 5 in long open with the new leaves from May to July, later than those of other mountain alders.
       fruit: Egg-shaped cones about ⅝ in long, in loose clusters, shedding tiny nutlets with two broad, filmy wings.
       bark: Thin, smooth and gray, dotted with warty pale pores.
@@ -107,18 +107,18 @@ species:
     other_names: [California alder, Sierra alder]
     states: CA ID MT NV OR WA
     frequency: common
-    plant: {habit: tree, form: oval, height_ft: [35, 90], spread: 0.55}
-    leaf: {length_in: [2, 4], outline: [ovate, elliptic, diamond], ratio: 1.6, margin: [fine, double], tip: [acute, round], base: wedge, stalk: 0.2, color: dark, underside: [green, hairy]}
+    plant: {habit: tree, form: oval, height_ft: [35, 115], spread: 0.55}
+    leaf: {length_in: [1.5, 4], outline: [ovate, elliptic, diamond], ratio: 1.6, margin: [fine, double], tip: [acute, round], base: wedge, stalk: 0.2, color: dark, underside: [green, hairy]}
     flower: {color: [yellow-green, yellow], size_in: 3.5}
     fruit: {size_in: 0.6, ratio: 1.7, count: 4}
     bark: {type: scaly, color: light-gray, inner: red-brown, twig: gray-brown, details: scars}
     account:
       look_for: A pale-trunked streamside tree with tiny woody cones and flat-edged, finely toothed leaves.
       description: The common alder of California's interior and southern canyons, and a dependable sign of water that flows all year. Seedlings spring up together on gravel scoured by floods, so the trees often stand in even-aged rows along the channel. They grow fast and rarely live a century.
-      size: Typically 35 to 70 ft tall, up to 90 ft, with one or several trunks 1 to 2 ft thick.
-      leaves: Alternate, oval to somewhat diamond-shaped and 2 to 4 in long, dark green above and yellow-green and finely downy beneath. The edge is not rolled under. They drop in late fall with little change of color.
+      size: Typically 35 to 80 ft tall, rarely 115 ft, with one or several trunks 1 to 2 ft thick.
+      leaves: Alternate, oval to somewhat diamond-shaped and 1½ to 4 in long, dark green above and yellow-green and finely downy beneath. The edge is not rolled under. They drop in late fall with little change of color.
       flowers: Slender greenish yellow male catkins up to 4 in long hang in bunches from leafless branches between January and April.
-      fruit: Cones ½ to ¾ in long, green in summer and brown by fall, when siskins and goldfinches pick out the wingless nutlets.
+      fruit: Cones ½ to ¾ in long, green in summer and brown by fall, when siskins and goldfinches pick out the narrow-rimmed nutlets.
       bark: Whitish gray with dark eye-shaped branch scars, breaking into brown scales low on older trunks.
       twigs: Green at first, then grayish brown, with stalked, dark red buds.
       habitat: Banks of permanent creeks and rivers in foothills and mountains, up to about 8,000 ft.
@@ -133,7 +133,7 @@ species:
     states: CA ID MT OR WA
     frequency: common
     plant: {habit: tree, form: oval, height_ft: [40, 110], spread: 0.45, bare_trunk: 0.35}
-    leaf: {length_in: [3, 6], outline: [ovate, elliptic], ratio: 1.55, margin: [double, coarse, scalloped], tip: acute, base: wedge, stalk: 0.17, color: dark, underside: [pale, rusty], details: rolled}
+    leaf: {length_in: [2, 6], outline: [ovate, elliptic], ratio: 1.55, margin: [double, coarse, scalloped], tip: acute, base: wedge, stalk: 0.17, color: dark, underside: [pale, rusty], details: rolled}
     flower: {color: [red-brown, red, yellow], size_in: 5}
     fruit: {size_in: 0.9, ratio: 1.7, count: 4, also: winged}
     bark: {type: mottled, color: light-gray, inner: white, twig: red-brown, relief: fine}
@@ -141,7 +141,7 @@ species:
       look_for: Smooth trunks blotched white with lichen, and bluntly toothed leaves whose very edges are rolled under.
       description: The most abundant broadleaf tree of the Pacific Northwest lowlands. It seeds thickly into ground bared by logging, slides or floods, enriches the soil with nitrogen, and gives way to conifers after 60 to 80 years. From a distance its pale groves are often taken for birch.
       size: Usually 40 to 80 ft tall, reaching 110 ft on river flats, with a trunk 1 to 2½ ft thick.
-      leaves: Alternate, broadly elliptic and 3 to 6 in long, with a straight vein running to each large tooth. They are deep green above and grayish beneath, with rusty hairs on the veins, and fall while still greenish.
+      leaves: Alternate, broadly elliptic and 2 to 6 in long, with a straight vein running to each large tooth. They are deep green above and grayish beneath, with rusty hairs on the veins, and fall while still greenish.
       flowers: Male catkins 4 to 6 in long tint whole hillsides reddish in February and March, before leaf-out.
       fruit: Barrel-shaped woody cones up to 1¼ in long, releasing narrow-winged nutlets through fall and winter.
       bark: Thin and ash gray under its lichens and moss. Wounds turn a vivid rusty red, which gives the tree its name.

@@ -85,7 +85,7 @@ species:
     states: AL CT DE GA KY MA MD ME MS NC NH NJ NY OH PA RI SC TN VA VT WV
     frequency: common
     plant: {habit: tree, form: oval, height_ft: [40, 80], spread: 0.65}
-    leaf: {length_in: [2.5, 5], outline: [ovate, oblong], ratio: 1.75, margin: [fine, double], tip: [taper, acute], base: heart, stalk: 0.18, color: dark, underside: green, scent: faint, details: glossy}
+    leaf: {length_in: [2, 5], outline: [ovate, oblong], ratio: 1.75, margin: [fine, double], tip: [taper, acute], base: heart, stalk: 0.18, color: dark, underside: [green, hairy], scent: faint, details: glossy}
     flower: {size_in: 3.5, details: bare-twig}
     fruit: {size_in: 1.1, ratio: 2.1, posture: erect}
     bark: {type: lenticelled, color: dark-gray, twig: red-brown}
@@ -93,7 +93,7 @@ species:
       look_for: Dark, cherry-like bark that does not peel, and twigs that smell strongly of wintergreen when scratched.
       description: An Appalachian birch that few beginners recognize as one, since it has no papery bark. It seeds quickly into openings and has spread where chestnut, oak and hemlock have died. In October it is among the purest golds in the woods. Many trunks carry sunken, target-shaped cankers.
       size: Commonly 40 to 60 ft tall, up to 80 ft in coves, with a trunk 1 to 2 ft thick.
-      leaves: Alternate, often in twos on older spurs, egg-shaped and 2½ to 5 in long. They have a slightly heart-shaped base, fine sharp teeth and small tufts of hair in the vein angles beneath.
+      leaves: Alternate, often in twos on older spurs, egg-shaped and 2 to 5 in long. They have a slightly heart-shaped base, fine sharp teeth and silky hairs along the veins beneath.
       flowers: Male catkins wait out the winter at the twig tips, then lengthen to 3 or 4 in and turn golden in April or May.
       fruit: An erect, oblong cone ¾ to 1½ in long with hairless scales, ripe in early fall.
       bark: Glossy red-brown to nearly black, lined with thin horizontal pores; on old trees it splits into thick, irregular gray plates.
@@ -108,16 +108,16 @@ species:
     other_names: [Red birch, Water birch]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD MN MO MS NC NH NJ NY OH OK PA SC TN TX VA WI WV
     frequency: common
-    plant: {habit: tree, form: oval, height_ft: [40, 80], spread: 0.7, stems: 3, details: drooping}
-    leaf: {length_in: [1.5, 3.5], outline: [diamond, ovate, triangle], ratio: 1.4, margin: [double, coarse], tip: acute, base: wedge, stalk: 0.2, color: green, underside: [pale, hairy]}
+    plant: {habit: tree, form: oval, height_ft: [40, 100], spread: 0.7, stems: 3, details: drooping}
+    leaf: {length_in: [1.5, 4], outline: [diamond, ovate, triangle], ratio: 1.4, margin: [double, coarse], tip: [acute, taper], base: wedge, stalk: 0.2, color: green, underside: [pale, hairy]}
     flower: {size_in: 2.5, details: bare-twig}
     fruit: {size_in: 1.2, ratio: 2.5, posture: erect, details: hairy}
     bark: {type: peeling, color: tan, inner: cinnamon, twig: red-brown, relief: coarse, details: curls}
     account:
       look_for: Ragged, papery bark in layers of salmon, cream and cinnamon, on a tree leaning over a river.
       description: The only birch of the southern lowlands, and the only native one to ripen its seed in spring, just as falling floodwater uncovers fresh mud. The trunk often forks low into several arching limbs. It stands heat well and is widely planted in yards and parking lots, usually in clumps of three.
-      size: Most are 40 to 70 ft tall, a few 80 ft, with trunks 1 to 3 ft thick.
-      leaves: Alternate, roughly diamond-shaped and 1½ to 3½ in long, deeply double-toothed above a broad, untoothed wedge at the base. They are whitish beneath, with downy veins and stalks, and turn dull yellow.
+      size: Most are 40 to 70 ft tall, a few 100 ft, with trunks 1 to 3 ft thick.
+      leaves: Alternate, roughly diamond-shaped and 1½ to 4 in long, deeply double-toothed above a broad, untoothed wedge at the base. They are whitish beneath, with downy veins and stalks, and turn dull yellow.
       flowers: Reddish brown male catkins 2 to 3 in long swing in twos and threes in March and April.
       fruit: An upright, downy cone 1 to 1½ in long that breaks up in May or June.
       bark: Shaggy with pinkish curls on young trunks and upper limbs, thickening to dark gray scales at the base of old trees.
@@ -133,19 +133,19 @@ species:
     synonyms: [Betula fontinalis]
     states: AZ CA CO ID MT ND NE NM NV OR SD UT WA WY
     frequency: common
-    plant: {habit: [tree, shrub], form: vase, height_ft: [10, 35], spread: 0.85, stems: 6, details: drooping}
-    leaf: {length_in: [0.8, 2.3], outline: [ovate, round], ratio: 1.25, margin: [double, toothed], tip: [acute, round], base: round, stalk: 0.3, color: green, underside: green}
+    plant: {habit: [tree, shrub], form: vase, height_ft: [10, 40], spread: 0.85, stems: 6, details: drooping}
+    leaf: {length_in: [0.75, 2.75], outline: [ovate, round, diamond], ratio: 1.25, margin: [double, toothed], tip: [acute, round], base: round, stalk: 0.3, color: green, underside: green}
     flower: {size_in: 2}
     fruit: {size_in: 1.1, ratio: 3, posture: hanging}
     bark: {type: lenticelled, color: red-brown, twig: red-brown}
     account:
       look_for: A streamside clump of glossy, copper-brown stems marked with pale horizontal dashes.
       description: The common birch of the Rockies and Great Basin grows as a fountain of slim trunks whose fine branches droop at the tips. In dry country its thickets trace the course of creeks far down into the sagebrush, giving cover to songbirds and shade to trout. It sprouts again quickly after floods or cutting by beavers.
-      size: Usually 10 to 25 ft tall, sometimes 35 ft, with stems seldom more than 8 in thick.
-      leaves: Alternate, broadly egg-shaped and ¾ to 2¼ in long, with sharp, uneven teeth and only four or five pairs of side veins. They are sticky when young and canary yellow in fall.
+      size: Usually 10 to 25 ft tall, sometimes 40 ft, with stems seldom more than 8 in thick.
+      leaves: Alternate, broadly egg-shaped and ¾ to 2¾ in long, with sharp, uneven teeth and only two to six pairs of side veins. They are sticky when young and canary yellow in fall.
       flowers: Yellow-brown male catkins about 2 in long open as the buds break, from April to June.
       fruit: A soft, hanging or spreading cone about 1 in long that falls apart into broad-winged seeds.
-      bark: Dark reddish bronze and polished, like that of a cherry, and not peeling.
+      bark: Dark reddish bronze to nearly black and polished, like that of a cherry, and not peeling.
       twigs: Thin and flexible, roughened by reddish resin glands.
       habitat: Banks of mountain and foothill streams, springs and moist canyon floors, up to about 9,000 ft.
     similar:
@@ -158,16 +158,16 @@ species:
     other_names: [White birch, Canoe birch]
     states: CO CT IA ID IL IN MA MD ME MI MN MT ND NE NH NJ NY OH OR PA RI SD VT WA WI WV WY
     frequency: common
-    plant: {habit: tree, form: oval, height_ft: [40, 80], spread: 0.5}
-    leaf: {length_in: [2, 4], outline: ovate, ratio: 1.45, margin: [double, toothed], tip: [acute, taper], base: round, stalk: 0.28, color: green, underside: [green, hairy]}
+    plant: {habit: tree, form: oval, height_ft: [40, 100], spread: 0.5}
+    leaf: {length_in: [2, 5], outline: [ovate, triangle], ratio: 1.45, margin: [double, toothed], tip: [acute, taper], base: round, stalk: 0.28, color: green, underside: [green, hairy]}
     flower: {size_in: 3.5}
     fruit: {size_in: 1.5, ratio: 4, posture: hanging}
     bark: {type: peeling, color: white, inner: orange, twig: red-brown, details: [curls, scars]}
     account:
       look_for: Chalk-white bark that peels in papery sheets, showing pale orange underneath.
       description: The emblem of the North Woods, whose waterproof bark covered the canoes and lodges of Native peoples. It springs up in bright groves after fire or logging and is usually overtopped within a century. Bark stripped from a living tree never grows back white, but leaves a black band for life.
-      size: Usually 40 to 70 ft tall, at times 80 ft, with one or a few trunks 1 to 2 ft thick.
-      leaves: Alternate, egg-shaped and 2 to 4 in long, double-toothed except near the rounded base, with nine or fewer pairs of side veins. Fall color is bright yellow.
+      size: Usually 40 to 70 ft tall, at times 100 ft, with one or a few trunks 1 to 2 ft thick.
+      leaves: Alternate, egg-shaped and 2 to 5 in long, double-toothed except near the rounded base, with nine or fewer pairs of side veins. Fall color is bright yellow.
       flowers: Tan male catkins, in twos and threes at the twig ends, reach 3 to 4 in during April and May.
       fruit: A slim, dangling cone 1 to 2 in long that disintegrates into two-winged seeds and scales shaped like bird tracks.
       bark: Creamy white with fine dark horizontal lines, blackening at the foot of old trees. Saplings are red-brown.
@@ -209,17 +209,17 @@ species:
     states: CA CT IA ID IL IN MA ME MI MN MT ND NH NJ NY OH OR SD VT WA WI
     frequency: occasional
     plant: {habit: shrub, form: upright, height_ft: [3, 13], spread: 0.9, stems: 9}
-    leaf: {length_in: [0.8, 2], outline: [obovate, round, elliptic], ratio: 1.35, margin: [scalloped, coarse], tip: round, base: wedge, stalk: 0.16, color: green, underside: [pale, hairy, green], autumn: orange}
+    leaf: {length_in: [0.8, 2], outline: [obovate, round, elliptic], ratio: 1.35, margin: [scalloped, coarse], tip: [round, acute], base: wedge, stalk: 0.16, color: green, underside: [pale, hairy, green], autumn: orange}
     flower: {size_in: 0.8}
-    fruit: {size_in: 0.7, ratio: 2.6, posture: erect}
+    fruit: {size_in: 0.6, ratio: 2.6, posture: erect}
     bark: {type: lenticelled, color: dark-brown, twig: red-brown}
     account:
       look_for: A head-high wetland shrub with small, fan-shaped leaves edged in big blunt teeth, and short upright cones.
       description: This shrubby birch forms wide, twiggy colonies among sedges and tamaracks around the Great Lakes, and is local farther east and west. In spite of its name it prefers mineral-rich fens to acid bogs. It crosses with paper and yellow birch to make taller hybrids.
       size: Usually 3 to 9 ft tall, occasionally 13 ft, with many finger-thick stems.
-      leaves: Alternate, firm and ¾ to 2 in long, broadest near the rounded tip. The pale underside shows a fine net of veins and is often downy.
+      leaves: Alternate, firm and ¾ to 2 in long, broadest near the rounded or bluntly pointed tip. The pale underside shows a fine net of veins and is often downy.
       flowers: Brownish catkins less than 1 in long open in May along with the leaves.
-      fruit: An erect cylinder about ¾ in long, packed with narrow-winged nutlets by late summer.
+      fruit: An erect cylinder ⅓ to ¾ in long, packed with narrow-winged nutlets by late summer.
       bark: Dark red-brown and close, flecked with light pores.
       twigs: Finely hairy, sometimes with a scattering of small yellow glands.
       habitat: Limy fens, sedge meadows, conifer swamps and peaty lakeshores.

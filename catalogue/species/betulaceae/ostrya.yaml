@@ -33,20 +33,20 @@ species:
     other_names: [Ironwood, American hophornbeam, Hophornbeam, Leverwood]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NE NH NJ NY OH OK PA RI SC SD TN TX VA VT WI WV WY
     frequency: common
-    plant: {habit: tree, form: oval, height_ft: [20, 55], spread: 0.7}
-    leaf: {length_in: [2.5, 5], outline: [elliptic, ovate, oblong], ratio: 2, tip: taper, stalk: 0.08, underside: [hairy, green]}
+    plant: {habit: tree, form: oval, height_ft: [20, 60], spread: 0.7}
+    leaf: {length_in: [2, 5], outline: [elliptic, ovate, oblong], ratio: 2, tip: [taper, acute], stalk: 0.08, underside: [hairy, green]}
     flower: {size_in: 2}
     fruit: {size_in: 1.8, ratio: 1.9}
     bark: {type: shaggy, color: gray-brown, inner: brown, twig: red-brown, relief: fine}
     account:
       look_for: Bark shredded into narrow strips, as if a cat had clawed it, and drooping fruit clusters that look like hops.
       description: A trim understory tree of upland woods, with a straight trunk and slender, level branches. It grows slowly and makes some of the hardest wood in the eastern forest. Young trees often keep their withered tan leaves well into winter, when grouse feed on the buds and catkins.
-      size: Generally 20 to 40 ft tall, seldom 55 ft, with a trunk 6 to 12 in thick.
-      leaves: Alternate, oval, long-pointed and 2½ to 5 in long, thin and soft to the touch, with fine double teeth. Some side veins fork near the edge.
+      size: Generally 20 to 40 ft tall, seldom 60 ft, with a trunk 6 to 12 in thick.
+      leaves: Alternate, oval, long-pointed and 2 to 5 in long, thin and soft to the touch, with fine double teeth. Some side veins fork near the edge.
       flowers: Stiff male catkins stand in threes at the twig tips all winter, like a bird's toes, then relax to 2 in long in April or May.
       fruit: Overlapping, cream-colored papery sacs in a cluster 1½ to 2½ in long, browning by late summer. Each holds a flat nutlet.
       bark: Gray-brown, in thin vertical strips that come loose at both ends; smooth and reddish on saplings.
-      twigs: Wiry and shiny brown, with pointed, finely grooved buds.
+      twigs: Wiry and brown, downy at first and later shiny, with pointed, finely grooved buds.
       habitat: Dry to moist slopes, ridges and bluffs under oaks and maples, especially over limestone.
     similar:
       Carpinus caroliniana: Bark is smooth, gray and sinewy, and each nutlet sits on an open three-lobed wing.

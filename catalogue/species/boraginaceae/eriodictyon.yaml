@@ -9,14 +9,14 @@ species:
     other_names: [Yerba santa, Mountain balm]
     states: CA OR
     frequency: common
-    plant: {habit: shrub, form: upright, height_ft: [2, 8], spread: 0.9, density: sparse}
+    plant: {habit: shrub, form: upright, height_ft: [2, 9], spread: 0.9, density: sparse}
     leaf: {length_in: [2, 6], outline: [lance, oblong], ratio: 4.5, margin: [toothed, entire, wavy], tip: acute, color: dark, underside: [white-felt, pale, hairy], scent: strong, details: [glossy, rolled]}
     flower: {color: [lavender, white, purple]}
     bark: {color: gray-brown, twig: green}
     account:
       look_for: Narrow, sticky leaves that look varnished, the older ones often blackened by sooty mold.
       description: A leggy, sweetly resinous shrub with its foliage bunched toward the top. It runs underground to form colonies, and its seeds lie in the soil until a fire or a bulldozer clears the ground.
-      size: Erect stems stand 2 to 8 ft tall.
+      size: Erect stems stand 2 to 9 ft tall.
       leaves: Alternate, leathery and lance-shaped, 2 to 6 in long and usually toothed. The underside shows a fine net of veins over pale felt.
       flowers: Lavender to white trumpets ½ in long, on coiled branches at the stem tips from May to July.
       fruit: A four-parted capsule about ⅛ in long with minute dark seeds.

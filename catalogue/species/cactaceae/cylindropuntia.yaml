@@ -92,20 +92,20 @@ species:
     frequency: common
     caution:
       touch: The spines are barbed, and minute bristles on the joints and fruit work into the skin.
-    plant: {height_ft: [3, 10], spread: 1, bare_trunk: 0.2, stems: 1}
+    plant: {height_ft: [3, 15], spread: 1, bare_trunk: 0.2, stems: 1}
     leaf: {color: gray-green}
     flower: {color: [magenta, pink, purple], size_in: 2.5, eye: yellow}
-    fruit: {type: berry, color: [yellow], size_in: 1.4, ratio: 1.2, details: warty}
+    fruit: {type: berry, color: [yellow, yellow-green], size_in: 1.4, ratio: 1.2, details: warty}
     bark: {color: dark-gray}
     account:
       look_for: Whorls of ropelike, spiny joints tipped with magenta flowers or knobby yellow fruit.
       description: The hardiest tall cactus, ranging north onto the plains of Colorado and Kansas and multiplying on heavily grazed range. In freezing weather its joints sag and turn purplish. Dead stems weather to hollow wooden tubes with a lattice of slots.
-      size: Ordinarily 3 to 7 ft tall, sometimes 10 ft, on a short trunk.
+      size: Ordinarily 3 to 8 ft tall, sometimes 15 ft, on a short trunk.
       leaves: Fleshy pegs about ½ in long that drop from new growth by summer, leaving clusters of pale or pinkish spines up to 1 in long.
       flowers: Brilliant reddish purple and 2 to 3 in across, from May to July.
-      fruit: Spineless, 1 to 1¾ in long and hollowed at the top. It lasts all winter and can pass for blossoms at a distance.
+      fruit: Yellow or yellow-green, spineless, 1 to 1¾ in long and hollowed at the top. It lasts all winter and can pass for blossoms at a distance.
       bark: Dark gray and flaky on old trunks.
-      twigs: Joints are 4 to 12 in long and about 1 in thick, with raised ridges that look braided.
+      twigs: Joints are firmly attached, 4 to 16 in long and about 1 in thick, with raised ridges that look braided.
       habitat: Shortgrass prairie, desert grassland and pinyon-juniper foothills, mostly from 2,500 to 7,500 ft.
     similar:
       Cylindropuntia acanthocarpa: Fruit is dry and spiny, and the flowers are yellow to brick red.

@@ -85,7 +85,7 @@ export function fibrous(surface: Surface): Pattern {
 }
 
 export function striped(surface: Surface): Pattern {
-  const { color, relief, random } = surface;
+  const { color, inner, relief, random } = surface;
   const stripes = lattice(surface, 170 * Math.sqrt(relief), 440, 0.35).map((at) =>
     gash(surface, at, random.between(500, 1000), random.between(16, 38), 100),
   );
@@ -94,11 +94,11 @@ export function striped(surface: Surface): Pattern {
       ...grain(surface, 60, 90, 50),
       wash(
         stripes.map((strip) => strip(-2.2, 2.2)),
-        darker(color, 0.22),
+        darker(color, 0.12),
       ),
       wash(
         stripes.map((strip) => strip(-1, 1)),
-        lighter(color, 0.75),
+        inner,
       ),
     ],
   };

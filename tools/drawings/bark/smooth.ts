@@ -17,6 +17,10 @@ import type { Pattern } from './trunk';
 
 const PALE = 0.48;
 
+/** Pores are dark on pale bark, and pale on dark bark. */
+const contrasting = (color: string) =>
+  hsl(color).l > PALE ? darker(color, 0.7) : lighter(color, 0.5);
+
 /** The faint clouding that any thin bark has. */
 function clouding(surface: Surface): Part {
   const { color, random } = surface;
@@ -38,7 +42,7 @@ function lenticels(surface: Surface, count: number, opacity: number): Mark {
     const start = anywhere(surface);
     return lens(start, step(start, 90, relief * random.between(50, 230)), random.between(8, 19));
   });
-  return wash(dashes, hsl(color).l > PALE ? darker(color, 0.72) : lighter(color, 0.5), {
+  return wash(dashes, contrasting(color), {
     opacity,
     rounded: true,
   });

@@ -15,7 +15,15 @@ import { tiered } from './forms/tiered';
 import { tree } from './forms/tree';
 import { wands } from './forms/wands';
 import { yucca } from './forms/yucca';
-import { bears, hasSingleNeedles, pose, type Form, type Sitter } from './sitter';
+import {
+  bears,
+  hasSingleNeedles,
+  isLeafless,
+  isShrub,
+  pose,
+  type Form,
+  type Sitter,
+} from './sitter';
 import { stage } from './stage';
 
 /** A narrow tree carries short needles and flat sprays on boughs, and other foliage in clumps. */
@@ -55,9 +63,12 @@ export function drawHabit(subject: Subject): Drawing {
   const sitter = pose(subject);
   const { part, flowerSites = [] } = FORMS[sitter.form](sitter);
   const flowers = blossom(sitter, flowerSites);
-  const opening =
+  const notes = [
     flowers.length > 0
       ? 'A typical outline, flecked with the color of its flowers.'
-      : 'A typical outline.';
-  return { svg: stage([...part, ...flowers], sitter), caption: `${opening} ${sitter.figure.note}` };
+      : 'A typical outline.',
+    ...(isShrub(sitter) && !isLeafless(sitter) ? ['Leaves are not to scale.'] : []),
+    sitter.figure.note,
+  ];
+  return { svg: stage([...part, ...flowers], sitter), caption: notes.join(' ') };
 }

@@ -3,6 +3,7 @@ import {
   FOLIAGE,
   FRAME,
   lerp,
+  mix,
   seededRandom,
   shaded,
   sunlit,
@@ -70,8 +71,14 @@ const SHRUB_FORMS: Partial<Record<Form, Form>> = {
   weeping: 'arching',
 };
 
+/** From afar, mottled bark takes on the color of its patches. */
+const woodColor = ({ bark }: Subject) =>
+  bark.type === 'mottled' && bark.inner
+    ? mix(WOOD[bark.color], WOOD[bark.inner], 0.65)
+    : WOOD[bark.color];
+
 export function pose(subject: Subject): Sitter {
-  const { plant, leaf, bark, id } = subject;
+  const { plant, leaf, id } = subject;
   const random = seededRandom(id);
   const form = (isShrub(subject) && SHRUB_FORMS[plant.form]) || plant.form;
   const feet = lerp(...plant.height_ft, TYPICAL);
@@ -93,7 +100,7 @@ export function pose(subject: Subject): Sitter {
     width: height * spread,
     figure,
     green,
-    wood: WOOD[bark.color],
+    wood: woodColor(subject),
     random,
   };
 }

@@ -22,7 +22,7 @@ const DULL: Color[] = ['green', 'yellow-green', 'brown', 'red-brown', 'tan', 'gr
 /** On a taller tree, flowers are too far off to see. */
 const TALLEST_FT = 32;
 /** Shared out among the flecks, so that simple ones are more numerous. */
-const LOBES_IN_ALL = 140;
+const LOBES_IN_ALL = 128;
 
 /** A flower or a cluster from afar: a scalloped spot. */
 interface Fleck {
@@ -70,7 +70,7 @@ export function blossom(sitter: Sitter, sites: Point[]): Part {
   const color = blossomColor(sitter);
   if (!color || sites.length === 0) return [];
   const { flower, feet, height, random } = sitter;
-  const size = clamp(22 + (((flower.size_in ?? 0) + 0.5) / 12 / feet) * height * 0.5, 26, 56);
+  const size = clamp(27 + (((flower.size_in ?? 0) + 0.5) / 12 / feet) * height * 0.5, 31, 60);
   const fleck = FLECKS[flower.cluster];
   const outline = scalloped(fleck);
   const count = Math.min(sites.length, Math.round(LOBES_IN_ALL / fleck.lobes));

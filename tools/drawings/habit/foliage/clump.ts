@@ -1,6 +1,8 @@
 import { radians, type Path, type Point, type Random } from '../../canvas';
 import type { Texture } from './texture';
 
+const { atan2, cos, PI, sin } = Math;
+
 /** A mass of foliage at the end of a limb. */
 export interface Clump {
   at: Point;
@@ -29,10 +31,12 @@ const SOLID_CORE = 0.88;
 const HIDDEN_STRIDE = 6;
 const FLAT_UNDERSIDE = 0.82;
 
-function isHidden(x: number, y: number, covers: Clump[], aspect: number): boolean {
+export function isHidden(x: number, y: number, covers: Clump[], aspect: number): boolean {
   for (const { at, radius } of covers) {
-    if ((x - at.x) ** 2 / aspect + (y - at.y) ** 2 * aspect < (SOLID_CORE * radius) ** 2)
-      return true;
+    const across = x - at.x;
+    const up = y - at.y;
+    const core = SOLID_CORE * radius;
+    if ((across * across) / aspect + up * up * aspect < core * core) return true;
   }
   return false;
 }
@@ -47,33 +51,37 @@ export function raggedOutline(
   // A rounded tooth reaches only halfway to its point.
   const toothLength = texture.toothLength * (leafy ? 2 : 1);
   const stretch = Math.sqrt(aspect);
-  const count = 2 * Math.max(5, Math.round((Math.PI * radius) / toothGap));
+  const count = 2 * Math.max(5, Math.round((PI * radius) / toothGap));
   const lean = radians(tilt);
   const scatter = radians(texture.scatter);
-  const sin = Math.sin(lean);
-  const cos = Math.cos(lean);
-  const broadPhase = random.jitter(Math.PI);
-  const finePhase = random.jitter(Math.PI);
+  const leanSin = sin(lean);
+  const leanCos = cos(lean);
+  const broadPhase = random.jitter(PI);
+  const finePhase = random.jitter(PI);
   const outline: Path = [];
   for (let index = 0; index < count; index++) {
-    const angle = (2 * Math.PI * (index + random.jitter(0.4))) / count;
+    const isNotch = index % 2 === 0;
+    const angle = (2 * PI * (index + (isNotch ? random.jitter(0.5) : 0))) / count;
     const reach =
-      radius *
-      (0.94 + 0.13 * Math.sin(3 * angle + broadPhase) + 0.12 * Math.sin(7 * angle + finePhase));
-    const rise = Math.cos(angle);
-    const run = Math.sin(angle);
+      radius * (0.94 + 0.13 * sin(3 * angle + broadPhase) + 0.12 * sin(7 * angle + finePhase));
+    const rise = cos(angle);
+    const run = sin(angle);
     const across = run * reach * stretch;
     const up = (rise * reach * (rise < 0 ? FLAT_UNDERSIDE : 1)) / stretch;
-    const x = at.x + across * cos + up * sin;
-    const y = at.y - across * sin + up * cos;
+    const x = at.x + across * leanCos + up * leanSin;
+    const y = at.y - across * leanSin + up * leanCos;
     if (index % HIDDEN_STRIDE !== 0 && isHidden(x, y, covers, aspect)) continue;
-    const isNotch = index % 2 === 0;
-    const tooth = toothLength * (isNotch ? random.between(-0.3, 0) : random.between(0.4, 1.15));
-    const heading = lean + Math.atan2(run, rise + lift) + random.jitter(scatter);
+    if (isNotch) {
+      const depth = toothLength * random.between(0, 0.3);
+      outline.push({ x: x - run * depth, y: y - rise * depth, sharp: true });
+      continue;
+    }
+    const tooth = toothLength * random.between(0.4, 1.15);
+    const heading = lean + atan2(run, rise + lift) + random.jitter(scatter);
     outline.push({
-      x: x + Math.sin(heading) * tooth,
-      y: y + Math.cos(heading) * tooth,
-      sharp: isNotch || !leafy,
+      x: x + sin(heading) * tooth,
+      y: y + cos(heading) * tooth,
+      sharp: !leafy,
     });
   }
   return outline;

@@ -2,8 +2,9 @@ import { sort } from 'd3-array';
 import { distance, headingOf, ORIGIN, point, step, type Part, type Point } from '../../canvas';
 import { bears, byDensity, isConifer, isLeafless, isShrub, type Sitter } from '../sitter';
 import { paintWood, type Limb } from '../wood/paint-wood';
-import { REAR, type Clump } from './clump';
+import { isHidden, REAR, type Clump } from './clump';
 import { paintMasses, strayLeaves, THREE_TONES, type Coats } from './masses';
+import { needleTufts } from './needles';
 import { bladeLength, paintLeaves, sprigs } from './sprigs';
 import { textureOf } from './texture';
 
@@ -20,6 +21,8 @@ const BEHIND_LEAVES: Coats = {
   rear: [{ size: 0.92, shift: 0, light: -0.42 }],
   front: [{ size: 0.8, shift: 0, light: -0.28 }],
 };
+
+const BEHIND_NEEDLES: Coats = { rear: BEHIND_LEAVES.rear, front: THREE_TONES.front.slice(0, 2) };
 
 export const showsLeaves = (sitter: Sitter): boolean =>
   isShrub(sitter) &&
@@ -55,11 +58,17 @@ function paintCrown(sitter: Sitter, clumps: Clump[], wood: Part): Part {
   if (showsLeaves(sitter))
     return [
       ...paintDepths(sitter, clumps, wood),
-      ...paintSprigs(sitter, clumps, byDensity(sitter, 270, 285, 295)),
+      ...paintSprigs(sitter, clumps, byDensity(sitter, 265, 280, 285)),
     ];
   const texture = textureOf(sitter);
+  if (bears(sitter, 'bundle')) {
+    return [
+      ...paintMasses(sitter, clumps, wood, texture, BEHIND_NEEDLES),
+      ...needleTufts(sitter, clumps, texture),
+    ];
+  }
   const masses = paintMasses(sitter, clumps, wood, texture, THREE_TONES);
-  if (!texture.leafy) return masses;
+  if (!texture.leafy || isConifer(sitter) || bears(sitter, 'heath')) return masses;
   return [
     ...masses,
     ...(isShrub(sitter)
@@ -70,10 +79,13 @@ function paintCrown(sitter: Sitter, clumps: Clump[], wood: Part): Part {
 
 /** Clothes limbs in foliage: leaf by leaf on a shrub seen close, and else in masses. */
 export function clothe(sitter: Sitter, clumps: Clump[], limbs: Limb[]): Portrait {
+  const { aspect } = textureOf(sitter);
+  const inFront = clumps.filter(({ layer }) => layer !== REAR);
+  const inView = limbs.filter(({ spine }) =>
+    spine.some(({ x, y }) => !isHidden(x, y, inFront, aspect)),
+  );
   return {
-    part: paintCrown(sitter, clumps, paintWood(limbs, sitter.wood)),
-    flowerSites: clumps
-      .filter(({ layer }) => layer !== REAR)
-      .map(({ at, radius }) => step(at, sitter.random.jitter(80), 0.4 * radius)),
+    part: paintCrown(sitter, clumps, paintWood(showsLeaves(sitter) ? limbs : inView, sitter.wood)),
+    flowerSites: inFront.map(({ at, radius }) => step(at, sitter.random.jitter(80), 0.4 * radius)),
   };
 }

@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { distance, lines, point, series, step, wash, type Mark, type Part } from '../../canvas';
+import { lines, point, series, step, wash, type Mark, type Part } from '../../canvas';
 import type { Sitter } from '../sitter';
 import { FRONT, raggedOutline, REAR, type Clump } from './clump';
 import type { Texture } from './texture';
@@ -20,18 +20,27 @@ export interface Coats {
 export const THREE_TONES: Coats = {
   rear: [
     { size: 1, shift: 0, light: -0.44 },
-    { size: 0.6, shift: 0.3, light: -0.27 },
+    { size: 0.6, shift: 0.3, light: -0.28 },
   ],
   front: [
-    { size: 1, shift: 0, light: -0.32 },
-    { size: 0.76, shift: 0.24, light: -0.06 },
-    { size: 0.42, shift: 0.5, light: 0.17 },
+    { size: 1, shift: 0, light: -0.28 },
+    { size: 0.76, shift: 0.24, light: -0.02 },
+    { size: 0.42, shift: 0.5, light: 0.22 },
   ],
 };
 
-const LIGHT_PER_LAYER = 0.025;
 /** A big crown gets coarser teeth rather than more points than this around its clumps. */
 const MOST_POINTS = 1450;
+
+/** The clumps near enough to hide part of one, in its own layer or before it. */
+const overlapping = (clump: Clump, clumps: Clump[]) =>
+  clumps.filter(
+    (other) =>
+      other !== clump &&
+      other.layer >= clump.layer &&
+      (other.at.x - clump.at.x) ** 2 + (other.at.y - clump.at.y) ** 2 <
+        1.5 * (clump.radius + other.radius) ** 2,
+  );
 
 function paintLayer(
   sitter: Sitter,
@@ -44,13 +53,9 @@ function paintLayer(
   const members = clumps
     .filter((clump) => clump.layer === layer)
     .map((clump) => ({
-      ...clump,
-      neighbors: clumps.filter(
-        (other) =>
-          other !== clump &&
-          other.layer >= layer &&
-          distance(other.at, clump.at) < 3 * clump.radius,
-      ),
+      at: clump.at,
+      radius: clump.radius,
+      neighbors: overlapping(clump, clumps),
     }));
   return coats.map(({ size, shift, light }) => {
     const outlines = members.map(({ at, radius, neighbors }) =>
@@ -65,7 +70,7 @@ function paintLayer(
         sitter.random,
       ),
     );
-    return wash(outlines, crownTone(sitter, light + layer * LIGHT_PER_LAYER), { rounded: true });
+    return wash(outlines, crownTone(sitter, light), { rounded: true });
   });
 }
 

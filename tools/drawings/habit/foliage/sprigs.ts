@@ -48,9 +48,11 @@ export const bladeLength = (sitter: Sitter): number =>
 export function bladeOf(sitter: Sitter): Blade {
   const { ratio = 2, tip, outline } = sitter.leaf;
 
+  // Where no masses stand behind them, leaves alone must make the crown.
+  const smallest = sitter.form === 'open' || sitter.form === 'arching' ? 78 : 56;
   const slimness = clamp(ratio, 1.3, 6);
   const length =
-    clamp(14.5 * Math.sqrt(bladeLength(sitter)), 54, isFeathered(sitter) ? 100 : 160) *
+    clamp(14.5 * Math.sqrt(bladeLength(sitter)), smallest, isFeathered(sitter) ? 100 : 160) *
     (slimness / 2) ** 0.35;
   const width = length / slimness;
   if (bears(sitter, 'palmate-lobed'))
@@ -75,7 +77,8 @@ export function leafAt({ at, heading }: Station, blade: Blade, { random }: Sitte
     heading: heading + random.jitter(14),
     scale: random.between(0.82, 1.15),
   });
-  return [corner(at), ...blade.outline.map(setDown), corner(at)];
+  const node = corner(at);
+  return [node, ...blade.outline.map(setDown), node];
 }
 
 /** Where the leaves or leaflets of a sprig sit: how far along it in leaf lengths, and at what angle. */

@@ -3,6 +3,7 @@ import {
   bears,
   grows,
   hasSingleNeedles,
+  isConifer,
   isLeafless,
   isShrub,
   leafLength,
@@ -36,12 +37,12 @@ const BROAD: Texture = {
 };
 const LAYERED: Texture = { ...BROAD, aspect: 2.7, tilt: 4 };
 const DROOPING: Texture = {
-  aspect: 1.15,
-  tilt: 30,
-  toothLength: 42,
-  toothGap: 18,
-  lift: -1.3,
-  scatter: 20,
+  aspect: 1.45,
+  tilt: 26,
+  toothLength: 36,
+  toothGap: 17,
+  lift: -1.2,
+  scatter: 28,
 };
 const WEEPING: Texture = { ...DROOPING, aspect: 0.6, tilt: -8, toothLength: 60 };
 const BRISTLY: Texture = {
@@ -61,12 +62,13 @@ const FEATHERY: Texture = {
   scatter: 25,
 };
 const FLAMING: Texture = {
-  aspect: 0.8,
+  aspect: 0.92,
   tilt: 32,
-  toothLength: 34,
-  toothGap: 14,
-  lift: 1.1,
-  scatter: 20,
+  toothLength: 30,
+  toothGap: 12,
+  lift: 1.2,
+  scatter: 18,
+  leafy: true,
 };
 const TWIGGY: Texture = {
   aspect: 1.2,
@@ -84,10 +86,15 @@ export function textureOf(sitter: Sitter): Texture {
   if (bears(sitter, 'bundle'))
     return {
       ...BRISTLY,
-      aspect: sitter.form === 'tiered' ? 2.5 : clamp(2.1 - longest / 20, 1.3, 2),
-      toothLength: 32 + 1.3 * longest,
+      aspect: sitter.form === 'tiered' ? 2.5 : clamp(2.5 - longest / 16, 1.3, 2.3),
+      toothLength: 22 + 0.7 * longest,
     };
-  if (sitter.form === 'mat') return { ...BRISTLY, toothLength: 46, lift: 1.3 };
+  if (sitter.form === 'mat') {
+    const isNeedled = isConifer(sitter) || bears(sitter, 'heath');
+    return isNeedled
+      ? { ...BRISTLY, toothLength: 46, lift: 1.3 }
+      : { ...FINE, aspect: 1.6, toothLength: 40 };
+  }
   if (bears(sitter, 'scale', 'spray', 'heath')) return FLAMING;
   if (isLeafless(sitter)) return TWIGGY;
   if (grows(sitter, 'drooping')) return { ...DROOPING, leafy: !hasSingleNeedles(sitter) };

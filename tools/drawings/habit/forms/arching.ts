@@ -11,18 +11,20 @@ import {
   darker,
   WEIGHT,
 } from '../../canvas';
-import { paintDepths, type Portrait } from '../foliage';
-import { REAR } from '../foliage/clump';
+import { clothe, paintDepths, showsLeaves, type Portrait } from '../foliage';
+import { anyFrontLayer, REAR } from '../foliage/clump';
 import { bladeOf, leafAt, paintLeaves } from '../foliage/sprigs';
 import { bears, byDensity, type Sitter } from '../sitter';
 
+/** Above this height, small leaves are drawn in masses. */
+const TREELIKE_FT = 9;
 const CANES = 16;
 const LEAVES_PER_CANE = 19;
 
 /** A fountain of canes that bow under their leaves. */
 export function arching(sitter: Sitter): Portrait {
   const { width, height, random } = sitter;
-  const blade = bladeOf(sitter);
+
   const canes = series(CANES, (lean, index) => {
     const reach =
       sideOf(index) *
@@ -40,6 +42,22 @@ export function arching(sitter: Sitter): Portrait {
       10,
     );
   });
+  const sitesAt = (...shares: number[]) =>
+    canes.flatMap((cane) => shares.map((share) => along(cane)(share + random.jitter(0.07)).at));
+  const radius = Math.sqrt(width * height) * byDensity(sitter, 0.045, 0.058, 0.07);
+  if (sitter.feet > TREELIKE_FT && !showsLeaves(sitter)) {
+    const clumps = sitesAt(0.56, 0.76, 0.95).map((at) => ({
+      at,
+      radius: radius * random.between(0.9, 1.4),
+      layer: anyFrontLayer(random),
+    }));
+    return clothe(
+      sitter,
+      clumps,
+      canes.map((spine) => ({ spine, baseWidth: 20, tipWidth: 10 })),
+    );
+  }
+  const blade = bladeOf(sitter);
   const mostLeaves = LEAVES_PER_CANE * (bears(sitter, 'palmate-lobed') ? 0.6 : 1);
   const leaves = canes.flatMap((cane) => {
     const stationAt = along(cane);
@@ -55,10 +73,7 @@ export function arching(sitter: Sitter): Portrait {
       },
     );
   });
-  const sitesAt = (...shares: number[]) =>
-    canes.flatMap((cane) => shares.map((share) => along(cane)(share + random.jitter(0.07)).at));
-  const radius = Math.sqrt(width * height) * byDensity(sitter, 0.04, 0.056, 0.07);
-  const depths = sitesAt(0.36, 0.58).map((at) => ({ at, radius, layer: REAR }));
+  const depths = sitesAt(0.42, 0.64).map((at) => ({ at, radius, layer: REAR }));
   const wood = [lines(canes, darker(twigColor(sitter), 0.25), { weight: WEIGHT.bold + 2 })];
   return {
     part: [...paintDepths(sitter, depths, wood), ...paintLeaves(sitter, leaves)],

@@ -1,5 +1,6 @@
 import {
   between,
+  clamp,
   headingOf,
   lerp,
   lines,
@@ -42,25 +43,28 @@ function whisk(sitter: Sitter, base: Point, tip: Point): Path[] {
 export function broom(sitter: Sitter): Portrait {
   const { width, height, green, random } = sitter;
   const foot = isShrub(sitter) ? 0 : 0.2 * height;
+  const lumps = random.jitter(Math.PI);
   const whisks = series(byDensity(sitter, 66, 86, 96), (share, index) => {
-    const angle = lerp(-78, 78, (index * GOLDEN_SHARE) % 1);
-    const out = lerp(1, 0.5, share ** 1.5) * random.between(0.93, 1.03);
+    const angle = lerp(-84, 84, (index * GOLDEN_SHARE) % 1);
+    const out =
+      lerp(0.97, 0.22, share ** 1.9) *
+      (random.between(0.93, 1.03) + 0.06 * Math.sin(lumps + angle / 9));
     const tip = point(
       (Math.sin(radians(angle)) * out * width) / 2,
-      lerp(foot + 0.2 * height, height, Math.cos(radians(angle)) * out),
+      lerp(foot + 0.25 * height, height, Math.cos(radians(angle)) * out),
     );
     const base = step(tip, 0.6 * headingOf(ORIGIN, tip), -0.28 * height);
     const tone = Math.round(
       lerp(
         -0.6,
         LIGHTS.length - 1,
-        0.6 * share + 0.7 * exposure(sitter, tip) + random.jitter(0.25),
+        0.35 * share + 0.95 * exposure(sitter, tip) + random.jitter(0.25),
       ),
     );
     return {
       base,
       tip,
-      tone: Math.max(0, Math.min(LIGHTS.length - 1, tone)),
+      tone: clamp(tone, 0, LIGHTS.length - 1),
       switches: whisk(sitter, base, tip),
     };
   });
@@ -78,7 +82,7 @@ export function broom(sitter: Sitter): Portrait {
   return {
     part: [...greenery.slice(0, 1), ...paintWood(limbs, sitter.wood), ...greenery.slice(1)],
     flowerSites: whisks
-      .slice(0, 0.6 * whisks.length)
+      .slice(0, 0.65 * whisks.length)
       .map(({ tip }) => tip)
       .sort((left, right) => left.x - right.x),
   };

@@ -19,7 +19,7 @@ const bushOf =
     const clumps = fillEnvelope(sitter, {
       ...shape,
       foot: shape.foot * sitter.height,
-      clumps: showsLeaves(sitter) ? Math.round(0.62 * shape.clumps) : shape.clumps,
+      clumps: showsLeaves(sitter) ? Math.round(0.67 * shape.clumps) : shape.clumps,
       cover: shape.cover * byDensity(sitter, 0.68, 1, 1.25),
     });
     const stems = Math.max(FEWEST_STEMS, sitter.plant.stems ?? shape.stems);
@@ -38,7 +38,7 @@ const bushOf =
 export const bushy = bushOf({
   profile: [0.72, 0.95, 1, 0.98, 0.88, 0.7, 0.4],
   foot: 0.07,
-  clumps: 46,
+  clumps: 42,
   cover: 1.25,
   unevenness: 0.08,
   window: 0.36,
@@ -50,7 +50,7 @@ export const bushy = bushOf({
 export const mound = bushOf({
   profile: [1, 1, 0.96, 0.88, 0.76, 0.58, 0.3],
   foot: 0.01,
-  clumps: 48,
+  clumps: 45,
   cover: 1.6,
   unevenness: 0.02,
   window: 0.22,

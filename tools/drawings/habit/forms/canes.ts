@@ -37,7 +37,7 @@ function growCane(sitter: Sitter, { root, tip, bare }: Cane, shoots: number, rad
   const clumps = series(Math.max(2, Math.round(shoots * stature)), (share, index): Clump => {
     const { at, heading } = stationAt(lerp(1, bare, share * random.between(0.8, 1.1)));
     const size = radius * lerp(0.6, 1, stature) * random.between(0.8, 1.25);
-    if (index === 0) return { at, radius: 0.75 * size, layer: anyFrontLayer(random) };
+    if (index === 0) return { at, radius: 0.85 * size, layer: anyFrontLayer(random) };
     const side = sideOf(index + Math.round(tip.y));
     const end = step(at, heading + side * random.between(30, 55), size * random.between(0.8, 1.4));
     limbs.push({
@@ -56,14 +56,22 @@ function growCane(sitter: Sitter, { root, tip, bare }: Cane, shoots: number, rad
   return { limbs, clumps };
 }
 
-function clotheCanes(sitter: Sitter, canes: Cane[], cover: number): Portrait {
-  const clumps = showsLeaves(sitter) ? 44 : 52;
-  const area = sitter.width * sitter.height * cover * byDensity(sitter, 0.65, 1, 1.25);
+function clotheCanes(
+  sitter: Sitter,
+  canes: Cane[],
+  cover: number,
+  undergrowth: Clump[] = [],
+): Portrait {
+  // Without sprigs to bridge them, clumps must be large enough to run together.
+  const [clumps, fullness] = showsLeaves(sitter) ? [44, 1] : [50, 1.35];
+  const area = sitter.width * sitter.height * cover * fullness * byDensity(sitter, 0.7, 1, 1.15);
   const radius = Math.sqrt(area / clumps / Math.PI);
-  const grown = canes.map((cane) => growCane(sitter, cane, clumps / canes.length, radius));
+  const grown = canes.map((cane) =>
+    growCane(sitter, cane, (clumps - undergrowth.length / 2) / canes.length, radius),
+  );
   return clothe(
     sitter,
-    grown.flatMap((cane) => cane.clumps),
+    [...undergrowth, ...grown.flatMap((cane) => cane.clumps)],
     grown.flatMap((cane) => cane.limbs),
   );
 }
@@ -91,7 +99,7 @@ export function upright(sitter: Sitter): Portrait {
 /** A colony: separate stems all along the ground, the youngest at the edges. */
 export function thicket(sitter: Sitter): Portrait {
   const { width, height, random } = sitter;
-  const canes = series(13, (share, index): Cane => {
+  const canes = series(width > 1.25 * height ? 13 : 9, (share, index): Cane => {
     const across = 2 * share - 1 + random.jitter(0.05);
     const age = index % 2 ? random.between(0.88, 1) : random.between(0.5, 0.78);
     return {
@@ -100,8 +108,14 @@ export function thicket(sitter: Sitter): Portrait {
         width * (0.43 * across + random.jitter(0.05)),
         height * age * (0.98 - 0.36 * Math.abs(across) ** 3),
       ),
-      bare: random.between(0.15, 0.42),
+      bare: random.between(0.22, 0.5),
     };
   });
-  return clotheCanes(sitter, canes, 1.3);
+  const radius = Math.sqrt(width * height) * byDensity(sitter, 0.07, 0.095, 0.11);
+  const fartherStems = series(8, (share, index) => ({
+    at: point(width * lerp(-0.33, 0.33, share), height * (index % 2 ? 0.52 : 0.27)),
+    radius,
+    layer: REAR,
+  }));
+  return clotheCanes(sitter, canes, 1.35, fartherStems);
 }

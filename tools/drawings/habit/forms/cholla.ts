@@ -69,8 +69,8 @@ function paintJoints({ random }: Sitter, joints: Joint[], girth: number, color: 
 export function cholla(sitter: Sitter): Portrait {
   const { width, height, plant, green, wood, random } = sitter;
   const foot = height * Math.max(0.08, plant.bare_trunk ?? 0.2);
-  const girth = byDensity(sitter, 46, 58, 80);
-  const length = byDensity(sitter, 200, 175, 140);
+  const girth = byDensity(sitter, 54, 62, 80);
+  const length = byDensity(sitter, 185, 170, 140);
   const starts = series(Math.min(6, plant.stems ?? 1), (share) =>
     point((share - 0.5) * 0.2 * width, foot),
   );

@@ -9,8 +9,8 @@ const SOIL = '#e2d8b4';
 const GOLDEN_ANGLE = 137.5;
 /** A mat is seen from a standing height, so its round patch looks this much less deep than wide. */
 const FORESHORTENING = 0.52;
-const CUSHIONS = 60;
-const RUNNERS = 11;
+const CUSHIONS = 50;
+const RUNNERS = 6;
 
 /** A low carpet, with runners creeping out from under its edge. */
 export function mat(sitter: Sitter): Portrait {
@@ -24,26 +24,32 @@ export function mat(sitter: Sitter): Portrait {
     );
   const spiral = (count: number) =>
     series(count, (share, index) =>
-      onPatch(index * GOLDEN_ANGLE + random.jitter(14), 0.84 * Math.sqrt(share)),
+      onPatch(index * GOLDEN_ANGLE + random.jitter(14), 0.8 * Math.sqrt(share)),
     );
 
   const runners = series(RUNNERS, (share) => {
     const heading = lerp(70, 260, share) + random.jitter(8);
     return {
       spine: bowKnots(
-        onPatch(heading - 12, 0.5),
-        onPatch(heading, random.between(0.95, 1.08)),
+        onPatch(heading + random.jitter(40), 0.6),
+        onPatch(heading, random.between(0.94, 1.02)),
         random.jitter(0.25),
       ),
       baseWidth: 14,
       tipWidth: 8,
     };
   });
-  const cushions = spiral(showsLeaves(sitter) ? 0.7 * CUSHIONS : CUSHIONS).map((at) => ({
-    at: point(at.x, at.y + 0.02 * width),
-    radius: width * byDensity(sitter, 0.044, 0.052, 0.058) * random.between(0.8, 1.2),
-    layer: Math.round(lerp(FRONT, REAR, 0.42 + (at.y - middle.y) / depth)),
-  }));
+  const offshoots = runners.flatMap(({ spine }) => spine.slice(-1));
+  const cushions = [...spiral(showsLeaves(sitter) ? 0.7 * CUSHIONS : CUSHIONS), ...offshoots].map(
+    (at) => ({
+      at: point(at.x, at.y + 0.01 * width),
+      radius:
+        width *
+        byDensity(sitter, 0.044, 0.052, 0.058) *
+        (offshoots.includes(at) ? 0.5 : random.between(0.8, 1.2)),
+      layer: Math.round(lerp(FRONT, REAR, 0.42 + (at.y - middle.y) / depth)),
+    }),
+  );
   const patch = series(18, (share) => onPatch(340 * share, random.between(1, 1.18)));
   const soil = wash([patch.map((at) => step(at, 180, 0.06 * depth))], SOIL, {
     rounded: true,

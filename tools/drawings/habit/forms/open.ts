@@ -52,7 +52,7 @@ export function open(sitter: Sitter): Portrait {
       )
     : paintLeaves(
         sitter,
-        sprigs(sitter, byDensity(sitter, 400, 440, 470), (_, index) => sites[index % sites.length]),
+        sprigs(sitter, byDensity(sitter, 380, 410, 440), (_, index) => sites[index % sites.length]),
       );
   return { part: [...paintWood(limbs, sitter.wood), ...greenery], flowerSites: tips };
 }

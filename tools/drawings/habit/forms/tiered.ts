@@ -13,8 +13,8 @@ export function tiered(sitter: Sitter): Portrait {
   const foot = height * (plant.bare_trunk ?? 0.3);
   const boughs = series(byDensity(sitter, 7, 8, 10), (level) =>
     SIDES.map((side) => ({
-      y: lerp(foot, 0.9 * height, level ** 0.9) + random.jitter(0.04 * height),
-      reach: ((side * width) / 2) * (1 - 0.62 * level ** 2) * random.between(0.35, 1.1),
+      y: lerp(foot, 0.88 * height, level ** 0.9) + random.jitter(0.04 * height),
+      reach: ((side * width) / 2) * (1 - 0.74 * level ** 2.6) * random.between(0.35, 1.1),
     })),
   ).flat();
   const pads = boughs.flatMap(({ y, reach }) =>

@@ -57,12 +57,12 @@ export function tree(sitter: Sitter): Portrait {
   const foot =
     sitter.height * Math.min(0.85, Math.max(leastBare, sitter.plant.bare_trunk ?? bareTrunk));
   const isNeedled = bears(sitter, 'bundle');
-  const airiness = isNeedled || isLeafless(sitter) ? 0.66 : 1;
+  const airiness = isNeedled || isLeafless(sitter) ? 0.58 : 1;
   const clumps = fillEnvelope(sitter, {
     profile,
     foot,
     unevenness: isNeedled ? Math.max(0.14, unevenness) : unevenness,
-    clumps: isConifer(sitter) && sitter.width > 0.55 * sitter.height ? 68 : 45,
+    clumps: isConifer(sitter) && sitter.width > 0.55 * sitter.height ? 60 : 45,
     cover: byDensity(sitter, 0.85, 1.35, 1.8) * airiness,
     window: byDensity(sitter, 0.6, 0.46, 0.22),
   });

@@ -91,12 +91,10 @@ function clustered({ width, height, plant, random }: Sitter, radius: number) {
 
 /** Rosettes of swords on stout stems. */
 export function yucca(sitter: Sitter): Portrait {
-  const radius = clamp(
-    1.3 * leafLength(sitter),
-    160,
-    (0.32 * sitter.height) / (sitter.plant.stems ?? 1) ** 0.3,
-  );
-  const { limbs, heads } = (grows(sitter, 'crooked') ? branched : clustered)(sitter, radius);
+  const isBranched = grows(sitter, 'crooked');
+  const crowding = (isBranched ? 2 * BRANCHED_HEADS : (sitter.plant.stems ?? 1)) ** 0.35;
+  const radius = clamp(1.3 * leafLength(sitter), 160, (0.32 * sitter.height) / crowding);
+  const { limbs, heads } = (isBranched ? branched : clustered)(sitter, radius);
   const crowns = heads.flatMap((center) => {
     const stem = limbs.find(({ spine }) => spine.at(-1)?.x === center.x);
     const thatch =

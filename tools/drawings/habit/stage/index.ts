@@ -4,7 +4,7 @@ import { FIGURE_UNITS } from './figures';
 import { ground } from './ground';
 
 /** A small figure must be found, and a large one must not outshine the plant. */
-const FIGURE_COLORS = { small: '#8e4630', large: '#d9cdae' };
+export const FIGURE_COLORS = { small: '#8e4630', large: '#d9cdae' };
 const LARGE_FIGURE = 0.2 * FRAME;
 const ELBOW_ROOM = 50;
 const LEAST_GROUND = 0.24 * FRAME;
@@ -24,7 +24,7 @@ export function stage(plant: Part, { figure, feet, height, width, form, random }
   const stature = (figure.feet / feet) * height;
   const isLarge = stature > LARGE_FIGURE || figure.feet <= 1;
   const breadth = stature * figure.clearance;
-  const beside = leftEdgeBelow(plant, stature) - (isLarge ? 0.4 * breadth : breadth + ELBOW_ROOM);
+  const beside = leftEdgeBelow(plant, stature) - (isLarge ? 0.5 * breadth : breadth + ELBOW_ROOM);
   const at = point(Math.min(beside, -0.3 * width), 0);
   const standing = place(
     [wash(figure.outlines, FIGURE_COLORS[isLarge ? 'large' : 'small'], { rounded: true })],

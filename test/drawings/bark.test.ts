@@ -1,0 +1,52 @@
+import { cross, mean, median } from 'd3-array';
+import sharp from 'sharp';
+import { readSpecies } from '../../tools/catalogue/read-species';
+import { traitSchemas } from '../../tools/catalogue/traits';
+import { drawBark } from '../../tools/drawings/bark';
+import { expectPhoneSafe } from './phone-safe';
+
+const species = readSpecies('catalogue');
+const trees = species.filter(({ plant }) => plant.habit[0] === 'tree');
+const TYPES = traitSchemas.bark.shape.type.unwrap().options;
+const barkOf = (bark) =>
+  drawBark({ ...trees[0], bark: traitSchemas.bark.parse({ color: 'gray', ...bark }) }).svg;
+
+async function brightness(svg, left) {
+  const strip = { left, top: 0, width: 100, height: 1000 };
+  return mean(await sharp(Buffer.from(svg)).extract(strip).removeAlpha().raw().toBuffer());
+}
+
+test('every tree has a small bark drawing that phones can decode', () => {
+  const pictures = trees.map((tree) => drawBark(tree).svg);
+  pictures.forEach(expectPhoneSafe);
+  expect(median(pictures, ({ length }) => length)).toBeLessThan(22_000);
+});
+
+test('a plant that is usually a shrub has none, nor has bark of no recorded type', () => {
+  expect(species.filter((record) => !trees.includes(record) && drawBark(record))).toEqual([]);
+  expect(drawBark({ ...trees[0], bark: { ...trees[0].bark, type: undefined } })).toBeUndefined();
+});
+
+test('each type has its own picture, which is the same every time', () => {
+  const draw = () => TYPES.map((type) => barkOf({ type }));
+  expect(new Set(draw()).size).toBe(TYPES.length);
+  expect(draw()).toEqual(draw());
+});
+
+test('every type can be drawn in any relief, and shows any detail', () => {
+  for (const [type, relief] of cross(TYPES, ['fine', 'coarse'])) {
+    const plain = barkOf({ type, relief });
+    for (const details of ['scars', 'curls', 'thorns', 'blisters', 'fluted']) {
+      const svg = barkOf({ type, relief, details });
+      expectPhoneSafe(svg);
+      expect(svg === plain).toBe(type === 'ribbed' && details === 'thorns');
+    }
+  }
+});
+
+test('the trunk is lit from the left, in its recorded color', async () => {
+  const gray = barkOf({ type: 'smooth' });
+  const white = barkOf({ type: 'smooth', color: 'white' });
+  expect(await brightness(gray, 280)).toBeGreaterThan((await brightness(gray, 700)) + 25);
+  expect(await brightness(white, 280)).toBeGreaterThan((await brightness(gray, 280)) + 50);
+});

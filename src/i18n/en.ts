@@ -80,6 +80,7 @@ export const en = {
     notSure: 'Not sure',
     startOver: 'Start over',
     narrow: 'Narrow further',
+    stillPossible: 'Look without touching. Still possible: {{names}}.',
     otherQuestions: 'Other questions',
     nothingToAsk: 'No question can narrow this further.',
     match_one: 'species matches',
@@ -95,7 +96,12 @@ export const en = {
     unknownHint: 'This species is no longer in the guide. Your records of it are kept.',
     rare: 'Rare',
     frequency: { common: 'Common', occasional: 'Occasional', scarce: 'Scarce' },
-    caution: { touch: 'Do not touch', poison: 'Poisonous' },
+    caution: {
+      touch: 'Do not touch',
+      poison: 'Poisonous',
+      irritant: 'May irritate skin',
+      animals: 'Harmful to animals',
+    },
     sections: {
       look_for: 'Look for',
       description: 'Description',

@@ -58,6 +58,10 @@ export const ACCOUNT_SECTIONS = [
 ] as const;
 export type AccountSection = (typeof ACCOUNT_SECTIONS)[number];
 
+/** Gravest first. Only `touch` is also shown on tiles and rows. */
+export const CAUTIONS = ['touch', 'poison', 'irritant', 'animals'] as const;
+export type Caution = (typeof CAUTIONS)[number];
+
 export interface LookAlike {
   id: number;
   difference: string;
@@ -66,7 +70,7 @@ export interface LookAlike {
 /** The rest of a species, read when its page opens. */
 export interface SpeciesDetail {
   account: Record<AccountSection | 'look_for', string>;
-  caution: { touch?: string; poison?: string };
+  caution: Partial<Record<Caution, string>>;
   similar: LookAlike[];
   pictures: Picture[];
 }

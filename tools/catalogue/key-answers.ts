@@ -6,6 +6,8 @@ import type { LeafTraits, PlantTraits, Traits } from './traits';
 
 /** From this length over width, any blade looks narrow; below it, any looks oval. */
 const NARROW_RATIO = 3;
+/** Sizes are judged by eye, and ranges are for ordinary plants. */
+const LEEWAY = 1.25;
 
 /** The bands that a range reaches into, starting with the one that holds `usual`. */
 function bandsOver<T>(bands: seenAs.Band<T>[], least: number, usual: number, most: number): T[] {
@@ -22,7 +24,7 @@ function leafLengths({ length_in }: LeafTraits): AnswerTo<'leaf_length'>[] {
 
 /** Any plant may be young, so height only rules out species that never grow so tall. */
 const heights = ({ height_ft: [least, most] }: PlantTraits) =>
-  bandsOver(seenAs.HEIGHT_FEET, 0, Math.sqrt(least * most), most);
+  bandsOver(seenAs.HEIGHT_FEET, 0, Math.sqrt(least * most), most * LEEWAY);
 
 function needles(leaf: LeafTraits): AnswerTo<'needles'>[] {
   if (leaf.type.includes('bundle')) return leaf.bundle.flatMap((n) => seenAs.BUNDLE[n - 1] ?? []);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FREQUENCIES, type Group } from '~/lib/species';
+import { CAUTIONS, FREQUENCIES, type Group } from '~/lib/species';
 import { tidyLine } from '~/lib/text';
 import { traitSchemas } from './traits';
 
@@ -15,7 +15,7 @@ export const recordSchema = z.strictObject({
   frequency: z.enum(FREQUENCIES),
   rare: z.boolean().default(false),
   ...traitSchemas,
-  caution: z.strictObject({ touch: line.optional(), poison: line.optional() }).default({}),
+  caution: z.partialRecord(z.enum(CAUTIONS), line).default({}),
   account: z.strictObject({
     look_for: line,
     description: line,

@@ -4,6 +4,7 @@ import { t } from '~/i18n';
 import { openQuestions } from '~/lib/key/narrowing';
 import type { FurtherQuestion } from '~/lib/key/questions';
 import { answerQuestion, skipQuestion, useKey, useKeyMatches } from '~/stores/key';
+import { useNameOf } from '../species/Names';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { RowCard } from '../ui/Card';
@@ -17,6 +18,7 @@ import { wordingOf } from './wording';
 export function FurtherQuestions({ onPickQuestion }: { onPickQuestion: () => void }) {
   const { matches, answers } = useKeyMatches();
   const skipped = useKey((key) => key.skipped);
+  const nameOf = useNameOf();
   const [picked, setPicked] = useState<FurtherQuestion>();
 
   const open = openQuestions(matches, answers);
@@ -24,6 +26,8 @@ export function FurtherQuestions({ onPickQuestion }: { onPickQuestion: () => voi
     open.find(({ question }) => question === picked) ??
     open.find(({ question }) => !skipped.includes(question));
   const others = open.filter((other) => other !== current);
+
+  const harmful = matches.filter((species) => species.harmsOnTouch);
 
   const respond = (question: FurtherQuestion, value?: string) => {
     setPicked(undefined);
@@ -54,6 +58,16 @@ export function FurtherQuestions({ onPickQuestion }: { onPickQuestion: () => voi
         others.length === 0 && (
           <Callout tone="accent" icon="checkmark-circle-outline" message={t('key.nothingToAsk')} />
         )
+      )}
+
+      {harmful.length > 0 && (
+        <Callout
+          tone="danger"
+          icon="warning"
+          message={t('key.stillPossible', {
+            names: harmful.map(({ id }) => nameOf(id)).join(', '),
+          })}
+        />
       )}
 
       <FurtherAnswers />

@@ -12,11 +12,12 @@ import { useCatalogue } from '~/stores/app';
 import { detailQuery } from '~/stores/queries';
 import { AccountCard } from './AccountCard';
 import { Carousel } from './Carousel';
+import { Cautions } from './Cautions';
 import { NoteCard } from './NoteCard';
 import { RangeCard } from './RangeCard';
 import { SimilarCard } from './SimilarCard';
 import { SpeciesActions } from './SpeciesActions';
-import { Cautions, SpeciesTitle } from './SpeciesTitle';
+import { SpeciesTitle } from './SpeciesTitle';
 import { OtherNamesCard, TermsCard } from './WordCards';
 
 /** How far the page scrolls before its title has gone and the header shows the name instead. */

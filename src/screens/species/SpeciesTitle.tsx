@@ -3,12 +3,11 @@ import { View } from 'react-native';
 import { useColumn } from '~/components/layout/measures';
 import { inOrder, useTitleFace } from '~/components/species/Names';
 import { Badge } from '~/components/ui/Badge';
-import { Callout } from '~/components/ui/Callout';
 import { FittedHeading } from '~/components/ui/FittedHeading';
 import { Tappable } from '~/components/ui/Tappable';
 import { Text } from '~/components/ui/Text';
 import { t } from '~/i18n';
-import type { Species, SpeciesDetail } from '~/lib/species';
+import type { Species } from '~/lib/species';
 import { useCatalogue } from '~/stores/app';
 import { revealFamily } from '~/stores/guide';
 import { useNameOrder } from '~/stores/settings';
@@ -47,23 +46,5 @@ export function SpeciesTitle({ species }: { species: Species }) {
         />
       </View>
     </View>
-  );
-}
-
-export function Cautions({ caution: { touch, poison } }: Pick<SpeciesDetail, 'caution'>) {
-  return (
-    <>
-      {touch && (
-        <Callout tone="danger" icon="warning" title={t('species.caution.touch')} message={touch} />
-      )}
-      {poison && (
-        <Callout
-          tone="warning"
-          icon="alert-circle"
-          title={t('species.caution.poison')}
-          message={poison}
-        />
-      )}
-    </>
   );
 }

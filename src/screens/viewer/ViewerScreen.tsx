@@ -18,6 +18,7 @@ import { reportFailure } from '~/stores/notices';
 function SlideView({ slide: { picture }, size }: { slide: Slide; size: Size }) {
   return (
     <View
+      testID="slide"
       className={`items-center justify-center ${picture?.kind === 'photo' ? 'bg-page' : 'bg-paper'}`}
       style={size}
     >

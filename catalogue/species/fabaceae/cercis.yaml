@@ -35,17 +35,17 @@ species:
     states: AZ CA NV UT
     frequency: common
     plant: {habit: [shrub, tree], form: bushy, height_ft: [7, 20], spread: 1, stems: 6}
-    leaf: {length_in: [1.5, 3.5], outline: [round, heart], ratio: 0.9, tip: [round, notched], stalk: 0.4, color: blue-green, underside: [green, pale]}
+    leaf: {length_in: [1, 4], outline: [round, heart], ratio: 0.9, tip: [round, notched], stalk: 0.4, color: blue-green, underside: [green, pale]}
     flower: {color: [magenta, pink, purple], size_in: 0.5}
-    fruit: {color: [wine, red-brown, brown], size_in: 2.6, ratio: 4}
+    fruit: {color: [wine, red-brown, brown], size_in: 3, ratio: 4}
     bark: {type: smooth, color: gray, twig: red-brown}
     account:
       look_for: A many-stemmed shrub with round, blue-green leaves, magenta spring flowers and dangling wine-colored pods.
       description: Western redbud lights up foothill canyons before most oaks have leafed out. It sprouts straight red shoots after fire or cutting, which California basket weavers have long tended and gathered for their patterns.
       size: Generally 7 to 15 ft tall, sometimes a small tree of 20 ft.
-      leaves: Alternate, hairless and slightly leathery, 1½ to 3½ in across, heart-shaped at the base and rounded or notched at the tip.
+      leaves: Alternate, hairless and slightly leathery, 1 to 4 in across, heart-shaped at the base and rounded or notched at the tip.
       flowers: Pealike and ½ in long, in small bunches all along the bare branches from February to April.
-      fruit: A flat pod 2 to 3½ in long, purplish red in summer and brown through winter.
+      fruit: A flat pod 2 to 4 in long, purplish red in summer and brown through winter.
       bark: Gray and smooth, finely cracked on the oldest stems.
       twigs: Slim, reddish brown and slightly zigzag.
       habitat: Dry slopes and stream banks in oak woodland and chaparral, and shaded alcoves in desert canyons.

@@ -18,7 +18,7 @@ species:
       size: Most grown trees stand 50 to 80 ft tall, and a few 100 ft, on a trunk 2 to 3 ft thick.
       leaves: Alternate, 1 to 3 ft long and up to 2 ft wide, with dozens of pointed, untoothed leaflets about 2 in long. They open pinkish bronze. In fall the leaflets drop first, leaving the long bare stalks behind.
       flowers: Greenish white and starry, in loose clusters in May or June, usually with the sexes on different trees.
-      fruit: A leathery pod 4 to 10 in long, holding a few stone-hard seeds in sticky green pulp.
+      fruit: A leathery pod 3 to 10 in long, holding a few stone-hard seeds in sticky green pulp.
       bark: Gray, with hard, scaly ridges that curl outward along one edge.
       twigs: Very stout, with salmon-colored pith, large heart-shaped leaf scars and tiny sunken buds.
       habitat: Floodplain terraces, ravines and the bases of limestone bluffs.

@@ -11,17 +11,17 @@ species:
     states: AZ NM TX
     frequency: common
     plant: {form: thicket, height_ft: [2, 8], spread: 1.3}
-    leaf: {length_in: [0.75, 2], outline: [oblong, linear], ratio: 3, pinnae: [6, 18], leaflets: [12, 24], leaflet_in: 0.08, color: green, underside: [green, hairy]}
-    flower: {color: [white, cream, pink], size_in: 0.4}
+    leaf: {length_in: [0.75, 2], outline: [oblong, linear], ratio: 3, pinnae: [4, 18], leaflets: [10, 24], leaflet_in: 0.08, color: green, underside: [green, hairy]}
+    flower: {color: [white, cream, pink], size_in: 0.5}
     fruit: {type: pod, color: [red-brown, brown], size_in: 1.2, ratio: 8, cluster: head, count: 4, details: [curved, spiny]}
     bark: {color: gray-brown, twig: gray}
     account:
       look_for: A waist-high thicket of zigzag stems with hooked prickles in pairs, and very fine ferny leaves.
       description: Anyone who brushes against this shrub learns why it is called wait-a-minute. It sprouts thickly after fire and can cover whole hillsides, giving quail safe cover and forcing hikers to go around.
       size: Usually 2 to 6 ft tall, sometimes 8 ft.
-      leaves: Alternate, twice divided and up to 2 in long, with 3 to 9 pairs of branches bearing leaflets smaller than rice grains.
-      flowers: Whitish or faintly pink balls under ½ in wide, strung along the twigs from May to August.
-      fruit: A narrow, curved, reddish pod ¾ to 1½ in long, often with a few prickles on its edge.
+      leaves: Alternate, twice divided and up to 2 in long, with 2 to 9 pairs of branches bearing leaflets smaller than rice grains.
+      flowers: Whitish or faintly pink balls about ½ in wide, strung along the twigs from May to August.
+      fruit: A narrow, curved, reddish pod ¾ to 2 in long, often with a few prickles on its edge.
       bark: Gray-brown and slightly ridged.
       twigs: Angled and downy, with broad-based claws at the joints.
       habitat: Dry slopes and mesas in grassland, chaparral and oak woodland, up to about 6,500 ft.

@@ -11,7 +11,7 @@ species:
     states: AZ CA CO KS LA NM NV OK TX UT
     frequency: common
     plant: {form: spreading, height_ft: [5, 40], spread: 1.25, stems: 3, density: sparse, details: [crooked, drooping]}
-    leaf: {type: [bipinnate, pinnate], length_in: [3, 9], outline: [linear, oblong], ratio: 7, pinnae: [2, 4], leaflets: [12, 36], leaflet_in: 1.2, color: light, underside: green, details: drooping}
+    leaf: {type: [bipinnate, pinnate], length_in: [3, 9], outline: [linear, oblong], ratio: 7, pinnae: [2, 4], leaflets: [12, 40], leaflet_in: 1.2, color: light, underside: green, details: drooping}
     flower: {size_in: 2.5}
     fruit: {type: pod, color: [tan, yellow, wine], size_in: 6, ratio: 14, posture: hanging, details: [beaded, plump]}
     bark: {type: furrowed, color: dark-brown, inner: red-brown, twig: red-brown}
@@ -19,7 +19,7 @@ species:
       look_for: A crooked, thorny tree with drooping, wishbone-shaped leaves of long, smooth, widely spaced leaflets.
       description: The familiar mesquite of Texas rangeland has thickened across former prairie as cattle spread its seed and fires became rare. On deep soil it resembles an old peach tree. In blowing sand it grows half buried, with only the branch tips showing above a mound.
       size: From a 5 ft shrub to a tree of 20 or 30 ft, rarely 40 ft, usually with several leaning trunks.
-      leaves: Alternate and 3 to 9 in long, forking into two branches or occasionally four. Each has 6 to 18 pairs of hairless, bright green leaflets about 1 in long or more.
+      leaves: Alternate and 3 to 9 in long, forking into two branches or occasionally four. Each has 6 to 20 pairs of hairless, bright green leaflets, from under 1 in to 2½ in long.
       flowers: Creamy yellow, fragrant spikes 2 to 3 in long, from April into summer.
       fruit: A narrow pod 4 to 8 in long, slightly pinched between the seeds, straw-colored or streaked with red. It falls without opening.
       bark: Dark brown, rough and divided into long ridges. Wounds ooze an amber or blackish gum.
@@ -61,20 +61,20 @@ species:
     synonyms: [Neltuma velutina]
     states: AZ NM
     frequency: common
-    plant: {form: spreading, height_ft: [10, 50], spread: 1.2, stems: 2, details: crooked}
-    leaf: {type: [bipinnate, pinnate], length_in: [2.5, 6], outline: oblong, ratio: 3.5, pinnae: [2, 4], leaflets: [28, 56], leaflet_in: 0.35, color: gray-green, underside: hairy}
-    flower: {size_in: 2.8}
+    plant: {form: spreading, height_ft: [3, 55], spread: 1.2, stems: 2, details: crooked}
+    leaf: {type: [bipinnate, pinnate], length_in: [2.5, 6], outline: oblong, ratio: 3.5, pinnae: [2, 4], leaflets: [18, 60], leaflet_in: 0.35, color: gray-green, underside: hairy}
+    flower: {size_in: 3}
     fruit: {type: pod, color: [tan, wine], size_in: 5.5, ratio: 14, posture: hanging, details: [beaded, hairy]}
     bark: {type: shaggy, color: dark-brown, twig: brown}
     account:
       look_for: A dark, shaggy, twisting tree with thorns and dull, velvety leaves of many short, close-set leaflets.
       description: The largest native mesquite forms shady woodlands, called bosques, along the rivers of southern Arizona. On dry grassland it stays shrubby. Its very deep roots find water that other trees miss, and coyotes, javelinas and cattle scatter its seeds.
-      size: Commonly 10 to 30 ft tall, reaching 50 ft on floodplains.
-      leaves: Alternate and up to 6 in long, with two or four branches, each lined by 14 to 28 pairs of leaflets under ½ in long.
-      flowers: Pale yellow, drooping spikes 2 to 3 in long in April and May, and sometimes again in August.
+      size: Commonly 10 to 30 ft tall, but as low as 3 ft on dry ground and up to 55 ft on floodplains.
+      leaves: Alternate and up to 6 in long, with two or four branches, each lined by 9 to 30 pairs of leaflets under ½ in long.
+      flowers: Pale yellow, drooping spikes 2 to 4½ in long in April and May, and sometimes again in August.
       fruit: A slender pod 3 to 8 in long, downy when young and often mottled with purple.
       bark: Dark brown, separating into long, rough strips.
-      twigs: Zigzag and finely hairy, with straight thorns about 1 in long.
+      twigs: Zigzag and finely hairy, with paired, straight thorns about 1 in long.
       habitat: River bottoms, washes and desert grassland below about 5,500 ft.
     similar:
       Prosopis glandulosa: Leaflets are longer, hairless and well separated.

@@ -40,17 +40,17 @@ species:
     caution:
       poison: The foliage can release cyanide and has poisoned livestock.
     plant: {form: bushy, height_ft: [5, 30], spread: 1.15, details: crooked}
-    leaf: {length_in: [0.75, 2], outline: [obovate, oblong], ratio: 2.1, tip: round, pinnae: [2, 6], leaflets: [8, 14], leaflet_in: 0.2, color: gray-green, underside: [green, hairy]}
+    leaf: {length_in: [0.75, 3], outline: [obovate, oblong], ratio: 2.1, tip: round, pinnae: [2, 6], leaflets: [8, 14], leaflet_in: 0.2, color: gray-green, underside: [green, hairy]}
     flower: {color: [cream, yellow], type: catkin, size_in: 1.75, cluster: axil}
     fruit: {color: [brown, red-brown, green], size_in: 4, ratio: 6, details: [twisted, curved]}
     bark: {type: scaly, color: gray-brown, twig: gray-brown}
     account:
       look_for: Single hooked prickles, just like a cat's claws, scattered along twigs with small gray-green leaves.
-      description: This is the shrub that snags sleeves and skin along desert trails. It usually forms a thicket, but beside a dependable wash it can become a gnarled tree more than a century old. Clumps of desert mistletoe often hang in it.
-      size: Generally 5 to 15 ft tall, occasionally 30 ft.
-      leaves: Alternate, twice divided and no more than 2 in long, with 1 to 3 pairs of branches bearing 4 to 7 pairs of rounded leaflets.
-      flowers: Fragrant, creamy yellow spikes up to about 2 in long, heaviest from April to June.
-      fruit: A flat, ribbonlike pod 2 to 6 in long, curled and irregularly narrowed between disc-shaped seeds.
+      description: This is the shrub that snags sleeves and skin along desert trails. It usually forms a thicket, but beside a dependable wash it can become a gnarled tree more than a century old. Clumps of desert mistletoe often hang in it. It may stand leafless for much of a dry year, but the lone curved claws still set it apart from the straight-thorned mesquites. The wood is hard and heavy, with a red-brown heart.
+      size: Generally 5 to 15 ft tall, occasionally a tree of 30 ft with a trunk up to 1 ft thick.
+      leaves: Alternate, twice divided and no more than 3 in long, with 1 to 3 pairs of branches bearing 4 to 7 pairs of rounded leaflets.
+      flowers: Tiny and fragrant, packed into creamy yellow spikes about 2 in long and ½ in thick, heaviest from April to June.
+      fruit: A flat, ribbonlike pod 2 to 6 in long and ½ in or more wide, curled and irregularly narrowed between disc-shaped seeds. Dry pods stay on the branches into winter.
       bark: Gray to dark brown, in narrow scaly strips.
       twigs: Slender, with broad-based claws about ¼ in long between the leaves.
       habitat: Washes, canyon slopes and desert flats below about 5,000 ft.

@@ -12,20 +12,20 @@ species:
     frequency: common
     caution:
       poison: The leaves can form cyanide and have killed cattle.
-    plant: {form: open, height_ft: [4, 18], spread: 1.1, thorns: sometimes}
-    leaf: {persistence: deciduous, length_in: [1, 2], outline: oblong, ratio: 3, tip: round, pinnae: [6, 14], leaflets: [12, 32], leaflet_in: 0.11, color: green}
+    plant: {form: open, height_ft: [4, 20], spread: 1.1, thorns: sometimes}
+    leaf: {persistence: deciduous, length_in: [1, 2], outline: oblong, ratio: 3, tip: round, pinnae: [6, 18], leaflets: [8, 32], leaflet_in: 0.11, color: green}
     flower: {color: yellow, type: globe, size_in: 0.4}
     fruit: {type: pod, color: [red-brown, brown], size_in: 3.5, ratio: 18, posture: hanging, details: [beaded, curved]}
     bark: {type: smooth, color: gray, twig: red-brown}
     account:
       look_for: Straight white spines in pairs on reddish twigs, with small yellow flower balls and thin, beaded pods.
       description: An open, airy shrub that leafs out late and stays bare through winter, when its stems take on a purplish cast. Young plants are the most heavily armed; some older ones have almost no spines.
-      size: Usually 4 to 10 ft tall, up to 18 ft beside washes.
-      leaves: Alternate or bunched, twice divided and 1 to 2 in long, with 3 to 7 pairs of branches and many minute leaflets.
+      size: Usually 4 to 10 ft tall, up to 20 ft beside washes.
+      leaves: Alternate or bunched, twice divided and 1 to 2 in long, with 3 to 9 pairs of branches and many minute leaflets.
       flowers: Very fragrant globes under ½ in wide, in May and June and again with the summer rains.
       fruit: A slender, reddish pod 2 to 5 in long, narrowed between the seeds and splitting when ripe.
       bark: Smooth and mahogany to gray, slightly fissured at the base.
-      twigs: Thin, with spines from ½ to 1½ in long.
+      twigs: Thin, with spines from ¼ to 1½ in long.
       habitat: Gravelly plains, limy slopes and arroyos at about 2,000 to 6,000 ft.
     similar:
       Vachellia farnesiana: Blooms in late winter and has fat, dark pods that are not beaded.
@@ -38,7 +38,7 @@ species:
     states: AL AZ CA FL GA LA MS NM TX
     frequency: common
     plant: {habit: [tree, shrub], form: vase, height_ft: [6, 30], spread: 1.1, stems: 3}
-    leaf: {length_in: [1, 4], outline: [oblong, linear], ratio: 3.7, tip: [round, acute], pinnae: [4, 12], leaflets: [20, 44], leaflet_in: 0.17, color: green}
+    leaf: {length_in: [1, 4], outline: [oblong, linear], ratio: 3.7, tip: [round, acute], pinnae: [4, 12], leaflets: [16, 44], leaflet_in: 0.17, color: green}
     flower: {color: [yellow, orange], type: globe, size_in: 0.5}
     fruit: {type: pod, color: [black, brown, red-brown], size_in: 2.3, ratio: 4.5, details: [plump, curved]}
     bark: {type: furrowed, color: gray-brown, inner: red-brown, twig: red-brown, relief: fine}
@@ -46,9 +46,9 @@ species:
       look_for: A vase-shaped, feathery tree with paired white spines, covered in fragrant golden balls in early spring.
       description: Huisache, pronounced WEE-satch, quickly takes over idle pasture on the Texas coastal plain and sprouts back when cut. In Florida it is more often a shrub near the shore. It has long been grown in southern France for perfume.
       size: From a 6 ft shrub to a 30 ft tree, commonly with several trunks flaring to a flat top.
-      leaves: Alternate, twice divided and 1 to 4 in long, with 2 to 6 pairs of branches, each carrying 10 or more pairs of tiny leaflets. They fall in cold winters.
+      leaves: Alternate, twice divided and 1 to 4 in long, with 2 to 6 pairs of branches, each carrying 8 or more pairs of tiny leaflets. They fall in cold winters.
       flowers: Deep yellow puffs ½ in wide on short stalks, heaviest in February and March.
-      fruit: A plump, woody, blackish pod 1½ to 3 in long, tapered at the ends and slow to open. The seeds lie in two rows, packed in spongy pith.
+      fruit: A plump, woody, blackish pod 1¼ to 3½ in long, tapered at the ends and slow to open. The seeds lie in two rows, packed in spongy pith.
       bark: Smooth and olive brown at first, later ridged and scaly.
       twigs: Zigzag and dotted with pale pores, with pinlike spines up to 2 in long.
       habitat: Low prairies, pond edges, coastal thickets and desert canyons, often on heavy clay.

@@ -10,7 +10,7 @@ species:
     frequency: occasional
     rare: true
     plant: {habit: [tree, shrub], form: oval, height_ft: [10, 100], spread: 0.7}
-    leaf: {length_in: [5, 10], outline: [lance, oblong, elliptic], ratio: 3.2, tip: taper, base: wedge, color: green, underside: green}
+    leaf: {length_in: [3.5, 12], outline: [lance, oblong, elliptic, oblanceolate], ratio: 3.2, tip: [taper, acute], base: wedge, color: green, underside: green}
     flower: {size_in: 7}
     fruit: {size_in: 2.3}
     bark: {type: interlacing, color: gray-brown, twig: red-brown}
@@ -18,7 +18,7 @@ species:
       look_for: Long, canoe-shaped, hairless leaves with hooked teeth, usually on sprouts around a dead gray stem.
       description: Once a giant of the Appalachian forest, the chestnut was felled by an Asian bark fungus discovered in New York in 1904. Billions of trees died within fifty years. The roots live on and keep sending up shoots, which the blight usually girdles before they can flower. Planted Chinese chestnuts differ in their glossy leaves, downy beneath.
       size: Now mostly 10 to 30 ft tall; formerly 100 ft, with a trunk 5 ft or more thick.
-      leaves: Alternate, thin and 5 to 10 in long, tapered at both ends and dull green on both sides. Each straight vein ends in a curved, bristle-tipped tooth.
+      leaves: Alternate, thin and 3½ to 12 in long, tapered at both ends and dull green on both sides. Each straight vein ends in a curved, bristle-tipped tooth.
       flowers: Creamy, heavy-smelling catkins 6 to 8 in long spread from the shoot tips in June and July.
       fruit: A bur 2 to 2½ in across, densely set with needle-sharp spines, opening in fall on two or three flat-sided brown nuts.
       bark: Smooth and olive-brown on sprouts, often split by orange cankers; broadly flat-ridged on large trunks.
@@ -68,13 +68,13 @@ species:
     bark: {type: furrowed, color: gray-brown, inner: red-brown, twig: brown, relief: fine}
     account:
       look_for: Bristle-toothed leaves that are white and velvety beneath, with clusters of inch-wide prickly burs.
-      description: A small cousin of the chestnut, growing as a spreading shrub or a short, several-trunked tree. Chestnut blight injures it less severely, so it still fruits in the wild. In often-burned pinelands it runs underground and makes waist-high patches.
-      size: From 3 to 15 ft tall as a rule, and rarely a tree of up to 50 ft.
-      leaves: Alternate, oblong and 3 to 6 in long, short-pointed or blunt, with a parallel vein running to each shallow tooth.
-      flowers: Upright or spreading creamy spikes 4 to 6 in long, with a musky odor, from May to July.
-      fruit: A bur ¾ to 1½ in across that gapes like a clam in early fall, showing one glossy, pointed, dark brown nut.
+      description: A small cousin of the chestnut, growing as a spreading shrub or a short, several-trunked tree. Chestnut blight injures it less severely, so it still fruits in the wild. In often-burned pinelands it runs underground and makes waist-high patches. American chestnut sprouts in the same woods have longer, hairless leaves and smooth twigs.
+      size: From 3 to 25 ft tall as a rule, and rarely a tree of up to 50 ft.
+      leaves: Alternate, oblong and 3 to 6 in long, short-pointed or blunt, with a parallel vein running to each shallow tooth. They unfold tinged with red, mature firm and bright yellow-green above, and turn dull yellow in fall.
+      flowers: Upright or spreading creamy spikes 4 to 6 in long, with a musky odor, from May to July. The tiny female flowers sit at the base of the shorter spikes.
+      fruit: A bur ¾ to 1½ in across that gapes like a clam in early fall, showing one glossy, pointed, dark brown nut. It is rounded all the way around, never flat-sided like a chestnut.
       bark: Gray-brown tinged with red, shallowly split into plates.
-      twigs: Slender and gray-woolly in their first year.
+      twigs: Slender and gray-woolly in their first year, with downy, egg-shaped buds set singly.
       habitat: Dry, open oak and pine woods, sandhills and rocky ridges, up to about 4,500 ft.
     similar:
       Castanea dentata: Leaves are longer, long-pointed and hairless, and the bur is twice as wide.

@@ -35,17 +35,17 @@ species:
     other_names: [California live oak, Encina]
     states: CA
     frequency: common
-    plant: {habit: tree, form: spreading, height_ft: [20, 80], spread: 1.35, bare_trunk: 0.18, density: dense, details: [crooked, massive]}
-    leaf: {type: simple, persistence: evergreen, length_in: [1, 3], outline: [elliptic, ovate, round], ratio: 1.45, margin: [spiny, toothed, entire], tip: [round, bristle], base: round, stalk: 0.18, color: dark, underside: [green, hairy], details: [glossy, rolled]}
-    flower: {size_in: 2}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [20, 80], spread: 1.35, bare_trunk: 0.18, density: dense, details: [crooked, massive]}
+    leaf: {type: simple, persistence: evergreen, length_in: [0.75, 3], outline: [elliptic, ovate, round], ratio: 1.45, margin: [spiny, toothed, entire], tip: [round, bristle], base: round, stalk: 0.18, color: dark, underside: [green, hairy], details: [glossy, rolled]}
+    flower: {size_in: 2.5}
     fruit: {size_in: 1.2, ratio: 2.4, cup: 0.3}
     bark: {type: furrowed, color: gray, twig: gray-brown}
     account:
       look_for: Spiny-edged evergreen leaves cupped like upturned spoons, with tufts of hair in the vein angles beneath.
-      description: The dark, billowing oak of California's coastal hills, from Mendocino County to Mexico. Its short trunk divides into huge twisting limbs that may rest on the ground, and sea wind shears exposed trees into low mounds. Thick bark lets it sprout from the branches after fire. Poison oak very often grows in its shade.
+      description: The dark, billowing oak of California's coastal hills, from Mendocino County to Mexico. Its short trunk divides into huge twisting limbs that may rest on the ground, and sea wind shears exposed trees into shrubby mounds. Thick bark lets it sprout from the branches after fire. Poison oak very often grows in its shade.
       size: Usually 20 to 60 ft tall, up to 80 ft, and often wider than high, with a trunk 2 to 4 ft thick.
-      leaves: Alternate, oval, stiff and 1 to 3 in long, shiny dark green above and paler below, with only four or five pairs of side veins.
-      flowers: Yellow-green catkins 1 to 2½ in long smother the crown along with bronze new growth from February to April.
+      leaves: Alternate, oval, stiff and ¾ to 3 in long, shiny dark green above and paler below, with only four or five pairs of side veins.
+      flowers: Yellow-green catkins 2 to 4 in long smother the crown along with bronze new growth from February to April.
       fruit: A slender, sharply conical acorn 1 to 1½ in long in a thin-scaled cup. Unusually for a red oak, it ripens in its first fall.
       bark: Smooth and gray for decades, finally darker, with broad ridges.
       twigs: Slim and downy when new, with small, rounded buds.
@@ -61,7 +61,7 @@ species:
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC NE NH NJ NY OH OK PA RI SC TN TX VA VT WI WV
     frequency: common
     plant: {habit: tree, form: spreading, height_ft: [60, 110], spread: 1.05, details: massive}
-    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [4, 9], outline: [obovate, elliptic], ratio: 1.7, margin: entire, base: wedge, stalk: 0.09, lobes: [7, 9], lobe_tip: round, sinus: 0.68, color: green, underside: pale, autumn: wine}
+    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [4, 9], outline: [obovate, elliptic], ratio: 1.7, margin: entire, base: wedge, stalk: 0.09, lobes: [5, 9], lobe_tip: round, sinus: 0.68, color: green, underside: pale, autumn: wine}
     flower: {size_in: 3}
     fruit: {size_in: 0.8, ratio: 1.4, cup: 0.25, details: warty}
     bark: {type: scaly, color: light-gray, twig: red-brown}
@@ -69,7 +69,7 @@ species:
       look_for: Hairless leaves with even, rounded, finger-like lobes, and ash-gray bark that loosens into shingles partway up the trunk.
       description: The grand oak of the East, tall and straight in the forest but immensely broad in a pasture, with level limbs as thick as ordinary trees. It can live more than 400 years. Its watertight wood built ships and still makes barrels, and its acorns are a staple for deer, turkeys and jays.
       size: Usually 60 to 90 ft tall, reaching 110 ft, with a trunk 3 to 4 ft thick.
-      leaves: Alternate and 4 to 9 in long, with 7 to 9 shallow or deep lobes and no bristles, whitish beneath. They open silvery pink, turn wine red, and often cling to saplings in winter.
+      leaves: Alternate and 4 to 9 in long, with 5 to 9 shallow or deep lobes and no bristles, whitish beneath. They open silvery pink, turn wine red, and often cling to saplings in winter.
       flowers: Loose yellow-green catkins 2 to 4 in long, in April or May when the leaves are still tiny.
       fruit: A shiny, oblong acorn about ¾ in long, a quarter covered by a knobby cup. It sprouts soon after falling in its first autumn.
       bark: Pale gray, in small blocks near the base and long overlapping plates above.
@@ -183,16 +183,16 @@ species:
     name: Swamp white oak
     states: AL CT DC DE IA IL IN KS KY MA MD ME MI MN MO MS NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: occasional
-    plant: {habit: tree, form: round, height_ft: [50, 90], spread: 0.85, details: drooping}
-    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [4, 7], outline: obovate, ratio: 1.6, margin: [scalloped, coarse], tip: [round, acute], base: wedge, veins: straight, stalk: 0.1, lobes: [9, 15], lobe_tip: round, sinus: 0.25, color: dark, underside: [white-felt, pale], autumn: tan, details: glossy}
+    plant: {habit: tree, form: round, height_ft: [50, 100], spread: 0.85, details: drooping}
+    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [3, 7], outline: obovate, ratio: 1.6, margin: [scalloped, coarse], tip: [round, acute], base: wedge, veins: straight, stalk: 0.1, lobes: [9, 15], lobe_tip: round, sinus: 0.25, color: dark, underside: [white-felt, pale, hairy], autumn: tan, details: glossy}
     flower: {size_in: 3.5}
     fruit: {size_in: 1, ratio: 1.35, cup: 0.4, count: 2, details: stalked}
     bark: {type: scaly, color: gray-brown, twig: tan, relief: coarse}
     account:
       look_for: Two-toned leaves, dark above and white-felted below, and paired acorns on stalks much longer than the leafstalks.
       description: A rather unkempt oak of northern lowlands, with drooping lower branches that persist on the trunk and bark that curls from the limbs. A breeze makes the whole crown flash silver. It tolerates compacted soil and is now widely planted in cities, including the grove at the September 11 Memorial in New York.
-      size: Usually 50 to 70 ft tall, up to 90 ft, with a trunk 2 to 3 ft thick.
-      leaves: Alternate and 4 to 7 in long, widest above the middle and wedge-shaped below, with irregular rounded teeth or shallow lobes. They turn yellow-brown.
+      size: Usually 50 to 70 ft tall, up to 100 ft, with a trunk 2 to 3 ft thick.
+      leaves: Alternate and 3 to 7 in long, widest above the middle and wedge-shaped below, with irregular rounded teeth or shallow lobes. They turn yellow-brown.
       flowers: Yellow-green catkins 3 to 4 in long hang from the new growth in May.
       fruit: A light brown acorn about 1 in long in a rough, sometimes slightly fringed cup, on a stalk of 1½ to 4 in.
       bark: Gray-brown, with long, flat ridges on the trunk and ragged, papery sheets on young branches.
@@ -284,7 +284,7 @@ species:
     synonyms: [Quercus wilcoxii]
     states: AZ CA NM NV OR
     frequency: common
-    plant: {habit: [tree, shrub], form: spreading, height_ft: [12, 90], spread: 1.05, bare_trunk: 0.2, density: dense}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [12, 100], spread: 1.05, bare_trunk: 0.2, density: dense}
     leaf: {type: simple, persistence: evergreen, length_in: [1, 3], outline: [elliptic, oblong, ovate], ratio: 2, margin: [entire, spiny], tip: [acute, bristle], base: round, stalk: 0.14, color: dark, underside: [rusty, pale], details: glossy}
     flower: {size_in: 2.5}
     fruit: {size_in: 1.25, ratio: 1.45, cup: 0.3, details: [hairy, warty]}
@@ -292,10 +292,10 @@ species:
     account:
       look_for: Flat evergreen leaves, golden or lead-gray beneath, with smooth-edged and spiny ones on the same tree.
       description: The most widely distributed oak in California takes its shape from its site. It is a massive, spreading tree on canyon floors, a leaning cluster of trunks on cliffs, and a dense shrub on high ridges. It cloaks the talus below Yosemite's walls. Pioneers made splitting mauls from the very heavy wood.
-      size: Mostly 20 to 60 ft tall, ranging from 12 ft on exposed slopes to 90 ft in shelter.
+      size: Mostly 20 to 60 ft tall, ranging from 12 ft on exposed slopes to 100 ft in shelter.
       leaves: Alternate, leathery, pointed and 1 to 3 in long. The yellow fuzz under young leaves wears away to a dull, waxy blue-gray. Sprouts and low branches are the most holly-like.
       flowers: Tawny, woolly catkins 2 to 3 in long, in April and May or later at height.
-      fruit: A broad acorn 1 to 1½ in long in a thick, corky saucer powdered with golden wool, maturing in its second fall.
+      fruit: A broad acorn ¾ to 2 in long in a thick, corky saucer powdered with golden wool, maturing in its second fall.
       bark: Whitish gray and rather thin, with narrow, flaky strips.
       twigs: Slender, flexible and golden-downy in their first year.
       habitat: Steep canyons, rocky slopes and mixed conifer forest, up to about 9,000 ft.
@@ -357,16 +357,16 @@ species:
     other_names: [Iron oak, Mountain white oak]
     states: CA
     frequency: common
-    plant: {habit: tree, form: round, height_ft: [20, 65], spread: 0.95, details: crooked}
-    leaf: {type: [pinnate-lobed, simple], persistence: deciduous, length_in: [1.2, 3.2], outline: [oblong, obovate, elliptic], ratio: 1.9, margin: [entire, wavy, coarse], tip: round, base: round, stalk: 0.09, lobes: [5, 7], lobe_tip: round, sinus: 0.2, color: blue, underside: [pale, hairy]}
+    plant: {habit: [tree, shrub], form: round, height_ft: [20, 65], spread: 0.95, details: crooked}
+    leaf: {type: [pinnate-lobed, simple], persistence: deciduous, length_in: [1.2, 4], outline: [oblong, obovate, elliptic], ratio: 1.9, margin: [entire, wavy, coarse], tip: round, base: round, stalk: 0.09, lobes: [5, 7], lobe_tip: round, sinus: 0.2, color: blue, underside: [pale, hairy]}
     flower: {size_in: 1.5}
     fruit: {size_in: 1.1, ratio: 1.7, cup: 0.2, details: warty}
     bark: {type: scaly, color: light-gray, twig: gray-brown, relief: fine}
     account:
       look_for: A pale-barked foothill oak whose small, wavy-edged leaves give the crown a hazy blue cast.
       description: Blue oak woodland rings California's Central Valley, the trees standing well apart over grass that is golden for half the year. No other deciduous oak in the state bears such heat and drought; in the worst summers it simply sheds its leaves and waits. Modest-looking trees may be 300 years old, and saplings are scarce on grazed land.
-      size: Usually 20 to 50 ft tall, sometimes 65 ft, with a trunk 1 to 2 ft thick.
-      leaves: Alternate, firm and 1¼ to 3¼ in long, shallowly lobed or merely wavy, without bristles. Their waxy coat thickens and grows bluer as summer goes on.
+      size: Usually 20 to 50 ft tall, sometimes 65 ft, with a trunk 1 to 2 ft thick. It is shrubby at the edges of its range.
+      leaves: Alternate, firm and 1¼ to 4 in long, shallowly lobed or merely wavy, without bristles. Their waxy coat thickens and grows bluer as summer goes on.
       flowers: Greenish yellow catkins 1 to 2 in long emerge with the leaves from March to May.
       fruit: An oval acorn ¾ to 1¼ in long that bulges beyond its small, shallow, finely warty cup.
       bark: Whitish gray and thin, checked into narrow flakes.
@@ -433,7 +433,7 @@ species:
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [3, 5], outline: elliptic, ratio: 1.25, margin: [coarse, entire], base: flat, stalk: 0.38, lobes: [5, 7], lobe_tip: bristle, sinus: 0.76, color: green, underside: green, autumn: red, details: glossy}
     flower: {size_in: 2.5}
     fruit: {size_in: 0.65, ratio: 1.55, cup: 0.42}
-    bark: {type: furrowed, color: dark-gray, inner: yellow, twig: red-brown, relief: fine}
+    bark: {type: furrowed, color: dark-gray, inner: orange, twig: red-brown, relief: fine}
     account:
       look_for: An oak of dry northern sand, with deeply cut, shiny leaves, a skirt of dead branches and narrow, striped acorns.
       description: The scrubby red oak of the upper Midwest's barrens, where it grows with jack pine and sprouts back after every fire. In spite of its name it is closer to scarlet and black oak than to pin oak. Young trees keep their brown leaves until spring. Oak wilt spreads through its joined roots and kills it in patches.
@@ -441,8 +441,8 @@ species:
       leaves: Alternate and 3 to 5 in long, with 5 or 7 bristle-toothed lobes parted by wide, rounded gaps. They turn deep red to russet.
       flowers: Yellow-green catkins 2 to 3 in long, in May.
       fruit: An elliptical acorn ½ to ¾ in long, a third to half covered by a tapering cup of tight scales, ripe in the second autumn.
-      bark: Dark gray-brown and shallowly fissured, pale yellow within.
-      twigs: Reddish brown, with small, shiny, almost hairless buds.
+      bark: Dark gray-brown and shallowly fissured, orange-tinged within.
+      twigs: Reddish brown, with small, angled buds that are downy only toward the tip.
       habitat: Sand plains, gravelly hills and dry oak savannas on acid soil.
     similar:
       Quercus palustris: A tree of wet ground, with round acorns in flat saucers.
@@ -505,15 +505,15 @@ species:
     states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC NJ NY OH OK PA SC TN TX VA WV
     frequency: common
     plant: {habit: tree, form: round, height_ft: [60, 100], spread: 0.85}
-    leaf: {type: [pinnate-lobed, tip-lobed], persistence: deciduous, length_in: [4, 9], outline: [ovate, obovate, elliptic], ratio: 1.5, margin: [entire, coarse], base: round, stalk: 0.27, lobes: [3, 7], lobe_tip: bristle, sinus: 0.75, color: dark, underside: [rusty, hairy], autumn: brown, details: [glossy, drooping]}
+    leaf: {type: [pinnate-lobed, tip-lobed], persistence: deciduous, length_in: [4, 12], outline: [ovate, obovate, elliptic], ratio: 1.5, margin: [entire, coarse], base: round, stalk: 0.27, lobes: [3, 7], lobe_tip: bristle, sinus: 0.75, color: dark, underside: [rusty, hairy, pale], autumn: brown, details: [glossy, drooping]}
     flower: {size_in: 4}
     fruit: {size_in: 0.5, ratio: 1.1, cup: 0.35}
     bark: {type: furrowed, color: dark-gray, twig: red-brown}
     account:
-      look_for: Drooping leaves with a bell-shaped base, a long, narrow, often curved end lobe, and tan felt beneath.
+      look_for: Drooping leaves with a bell-shaped base, a long, narrow, often curved end lobe, and tan or gray felt beneath.
       description: One of the commonest upland oaks of the Piedmont and Coastal Plain, and a favorite shade tree around southern farmhouses. The hanging foliage gives its high, open crown a slightly wilted, two-toned look. Saplings and shaded branches bear quite different leaves, with just three short lobes at the broad tip.
       size: Usually 60 to 80 ft tall, reaching 100 ft, with a trunk 2 to 4 ft thick.
-      leaves: Alternate and 4 to 9 in long, with 3 to 7 tapering, sickle-like, bristle-tipped lobes. They are lustrous above and turn a plain brown in fall.
+      leaves: Alternate and 4 to 12 in long, with 3 to 7 tapering, sickle-like, bristle-tipped lobes. They are lustrous above and turn a plain brown in fall.
       flowers: Woolly yellowish catkins 3 to 5 in long, from late March to May.
       fruit: A round, orange-brown acorn about ½ in long, a third covered by a thin cup and maturing in two years.
       bark: Dark gray to blackish, with narrow furrows between rough, bumpy ridges.
@@ -558,17 +558,17 @@ species:
     caution:
       poison: Cattle are poisoned when they feed heavily on the buds and new leaves.
     plant: {habit: [tree, shrub], form: irregular, height_ft: [6, 60], spread: 0.85, stems: 4, details: crooked}
-    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [2.5, 6], outline: [obovate, elliptic], ratio: 1.65, margin: entire, base: wedge, stalk: 0.14, lobes: [5, 11], lobe_tip: round, sinus: 0.65, color: green, underside: [hairy, pale], autumn: orange, details: glossy}
+    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [2.5, 6], outline: [obovate, elliptic], ratio: 1.65, margin: entire, base: wedge, stalk: 0.14, lobes: [5, 11], lobe_tip: round, sinus: 0.65, color: green, underside: [hairy, pale, green], autumn: orange, details: glossy}
     flower: {size_in: 1.3}
-    fruit: {size_in: 0.65, ratio: 1.25, cup: 0.38}
+    fruit: {size_in: 0.7, ratio: 1.25, cup: 0.38}
     bark: {type: scaly, color: gray, twig: red-brown}
     account:
       look_for: Thickets of crooked gray stems with deeply round-lobed leaves, on Rocky Mountain foothills and plateaus.
       description: By far the most common oak of Colorado and Utah, and the only one in the southwestern mountains with the classic lobed white oak leaf. It spreads underground into clones that cover whole hillsides and rebound quickly from fire. Southward, among ponderosa pines, it becomes a real tree. Bears, turkeys and mule deer depend on its acorns.
       size: Usually 6 to 30 ft tall, reaching 60 ft in Arizona and New Mexico.
-      leaves: Alternate, firm and 2½ to 6 in long, with 5 to 11 smooth lobes cut more than halfway to the midrib. They are lustrous above, softly hairy beneath, and turn yellow, orange or rusty red.
+      leaves: Alternate, firm and 2½ to 6 in long, with 5 to 11 smooth lobes cut more than halfway to the midrib. They are lustrous above, velvety or nearly smooth beneath, and turn yellow, orange or rusty red.
       flowers: Greenish catkins 1 to 1½ in long open with the late-emerging leaves from April to June.
-      fruit: A plump acorn ½ to ¾ in long in a bowl-shaped cup, ripe by September of its first year.
+      fruit: A plump acorn ½ to 1 in long in a bowl-shaped cup, ripe by September of its first year.
       bark: Gray and rough, with shallow, scaly ridges.
       twigs: Reddish brown and lightly hairy, with clustered brown buds.
       habitat: Dry slopes, canyons and open pine forest, mostly from 5,000 to 9,000 ft.
@@ -584,7 +584,7 @@ species:
     states: CA OR WA
     frequency: common
     plant: {habit: [tree, shrub], form: round, height_ft: [6, 90], spread: 0.95, details: crooked}
-    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [2.5, 6], outline: [obovate, elliptic], ratio: 1.4, margin: entire, base: round, stalk: 0.15, lobes: [5, 7], lobe_tip: round, sinus: 0.6, color: dark, underside: [hairy, pale], autumn: tan, details: glossy}
+    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [1, 6], outline: [obovate, elliptic], ratio: 1.4, margin: entire, base: round, stalk: 0.15, lobes: [5, 9], lobe_tip: round, sinus: 0.6, color: dark, underside: [hairy, pale], autumn: tan, details: glossy}
     flower: {size_in: 2.5}
     fruit: {size_in: 1.1, ratio: 1.3, cup: 0.22}
     bark: {type: furrowed, color: light-gray, twig: red-brown, relief: fine}
@@ -592,7 +592,7 @@ species:
       look_for: Dark, glossy, leathery leaves with broad rounded lobes, on craggy limbs hung with moss and lichen.
       description: The only oak native to Washington, and the signature tree of Oregon's Willamette Valley. Native peoples kept its savannas open by burning; without fire, Douglas-fir overtops and kills it. Speckled round galls and clumps of mistletoe are frequent. On high, rocky ground in California and southern Oregon it grows as a thicket-forming shrub called Brewer oak.
       size: Trees are 40 to 90 ft tall, with trunks 2 to 3 ft thick; shrub forms are 6 to 15 ft.
-      leaves: Alternate and 2½ to 6 in long, with 5 to 7 blunt lobes that often touch across the narrow gaps. The underside is paler and downy.
+      leaves: Alternate and 1 to 6 in long, with 5 to 9 blunt lobes that often touch across the narrow gaps. The underside is paler and downy.
       flowers: Hairy, greenish yellow catkins 1 to 3 in long, from April to June.
       fruit: A fat, round-ended acorn about 1 in long that looks too big for its shallow cup.
       bark: Light gray, with narrow ridges checked into small rectangles.
@@ -709,7 +709,7 @@ species:
     states: AZ CO KS NM OK TX UT
     frequency: common
     plant: {habit: shrub, form: thicket, height_ft: [1, 6], spread: 2.3, stems: 14}
-    leaf: {type: [pinnate-lobed, simple], persistence: deciduous, length_in: [1, 4], outline: [oblong, elliptic], ratio: 2, margin: [wavy, coarse, entire], tip: [round, acute], base: wedge, stalk: 0.08, lobes: [5, 7], lobe_tip: [round, pointed], sinus: 0.35, color: gray-green, underside: hairy, autumn: tan}
+    leaf: {type: [pinnate-lobed, simple], persistence: deciduous, length_in: [1, 4], outline: [oblong, elliptic], ratio: 2, margin: [wavy, coarse, scalloped, entire], tip: [round, acute], base: wedge, stalk: 0.08, lobes: [5, 7], lobe_tip: [round, pointed], sinus: 0.35, color: gray-green, underside: hairy, autumn: tan}
     flower: {size_in: 1.2}
     fruit: {size_in: 0.9, ratio: 1.3, cup: 0.42}
     bark: {type: scaly, color: light-gray, twig: brown}
@@ -717,9 +717,9 @@ species:
       poison: The spring buds and young leaves are well known for poisoning cattle.
     account:
       look_for: A knee-high oak that blankets sand dunes, bearing surprisingly large acorns.
-      description: What appears to be a field of seedlings is the top of a huge underground plant, whose buried stems may spread over acres and live for centuries. It holds the sands of the southern High Plains in place and shelters lesser prairie-chickens. A separate race grows in the Four Corners canyon country.
+      description: What appears to be a field of seedlings is the top of a huge underground plant, whose buried stems may spread over acres and live for centuries. It holds the sands of the southern High Plains in place and shelters lesser prairie-chickens. Plants of the Four Corners canyon country are probably hybrids.
       size: Mostly 1 to 4 ft tall, sometimes 6 ft; taller clumps are usually hybrids.
-      leaves: Alternate, leathery and 1 to 4 in long, with wavy edges or a few coarse teeth or shallow lobes, and dense yellowish gray down beneath.
+      leaves: Alternate, leathery and 1 to 4 in long, with wavy edges or a few blunt teeth or shallow lobes, and dense yellowish gray down beneath.
       flowers: Crowded catkins up to 1½ in long, in April and early May.
       fruit: A chestnut-brown acorn up to 1 in long in a deep bowl, ripe by late summer.
       bark: Light gray and papery-scaly.
@@ -734,16 +734,16 @@ species:
     other_names: [Sand laurel oak, Upland laurel oak, Laurel oak]
     states: AL AR FL GA LA MS NC SC TX VA
     frequency: common
-    plant: {habit: tree, form: round, height_ft: [40, 90], spread: 0.75, density: dense}
-    leaf: {type: [simple, tip-lobed], persistence: [evergreen, deciduous], length_in: [1.2, 4], outline: [elliptic, lance, oblanceolate], ratio: 3.3, margin: [entire, coarse], tip: [bristle, acute], base: wedge, veins: faint, stalk: 0.04, lobes: [3, 5], lobe_tip: bristle, sinus: 0.15, color: green, underside: green, details: glossy}
+    plant: {habit: tree, form: round, height_ft: [40, 115], spread: 0.75, density: dense}
+    leaf: {type: [simple, tip-lobed], persistence: [evergreen, deciduous], length_in: [1.2, 4.75], outline: [elliptic, lance, oblanceolate], ratio: 3.3, margin: [entire, coarse], tip: [bristle, acute], base: round, veins: faint, stalk: 0.04, lobes: [3, 5], lobe_tip: bristle, sinus: 0.15, color: green, underside: green, details: glossy}
     flower: {size_in: 1.4}
     fruit: {size_in: 0.5, ratio: 1.05, cup: 0.28}
     bark: {type: furrowed, color: dark-gray, twig: red-brown, relief: fine}
     account:
       look_for: Narrow, pointed, glossy leaves, bright green and perfectly hairless beneath, that stay on through most of the winter.
       description: The dry-ground twin of laurel oak, and for a long time lumped with it. It grows fast into a dense, rounded crown, invades pinelands that no longer burn, and lines the streets of many southern towns. Unlike live oak it is short-lived, often hollow by seventy years. The foliage thins gradually and is gone just before the spring flush.
-      size: Usually 40 to 70 ft tall, up to 90 ft, with a trunk 2 to 3 ft thick.
-      leaves: Alternate, thinly leathery and 1¼ to 4 in long, nearly stalkless and tipped with a small bristle. Seedlings and sprouts may have a few sharp teeth or lobes.
+      size: Usually 40 to 70 ft tall, rarely 115 ft, with a trunk 2 to 3 ft thick.
+      leaves: Alternate, thinly leathery and 1¼ to 4¾ in long, blunt at the base, nearly stalkless and tipped with a small bristle. Seedlings and sprouts may have a few sharp teeth or lobes.
       flowers: Reddish yellow catkins about 1½ in long, in March, some two weeks after laurel oak.
       fruit: A dome-shaped, dark brown acorn about ½ in long in a shallow saucer, maturing the second fall.
       bark: Gray and smooth for years, then darker, with low, flat ridges.
@@ -808,7 +808,7 @@ species:
     other_names: [Scrub oak]
     states: CT DE MA MD ME NC NH NJ NY PA RI VA VT WV
     frequency: common
-    plant: {habit: [shrub, tree], form: thicket, height_ft: [3, 20], spread: 1.3, density: dense, details: crooked}
+    plant: {habit: [shrub, tree], form: thicket, height_ft: [3, 25], spread: 1.3, density: dense, details: crooked}
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [2, 4.5], outline: [obovate, elliptic], ratio: 1.5, margin: [entire, coarse], base: wedge, stalk: 0.22, lobes: [3, 7], lobe_tip: bristle, sinus: 0.42, color: dark, underside: [white-felt, hairy], autumn: red-brown}
     flower: {size_in: 3}
     fruit: {size_in: 0.5, ratio: 1.15, cup: 0.48, count: 2}
@@ -816,7 +816,7 @@ species:
     account:
       look_for: A head-high tangle of stiff branches with small, sharply five-lobed leaves that are whitish felted beneath.
       description: The scrub oak of northeastern pine barrens and bald ridgetops, nearly always in the company of pitch pine and blueberries. Its stems are short-lived, but the massive root crown sprouts after fire for generations. Caterpillars of the barrens buck moth feed on it.
-      size: Typically 3 to 10 ft tall, rarely a straggling tree of 20 ft.
+      size: Typically 3 to 10 ft tall, rarely a straggling tree of 25 ft.
       leaves: Alternate, leathery and 2 to 4½ in long, with 3 to 7 short, triangular, bristle-tipped lobes above a wedge-shaped base.
       flowers: Abundant red-tinged golden catkins 2 to 4 in long, with the pink new leaves in May.
       fruit: Striped acorns about ½ in long, half covered by their cups and crowded in pairs along two-year-old wood.
@@ -858,7 +858,7 @@ species:
     states: AL AR FL GA LA MS NC OK SC TX VA
     frequency: common
     plant: {habit: [tree, shrub], form: irregular, height_ft: [12, 50], spread: 0.7, density: sparse, details: crooked}
-    leaf: {type: simple, persistence: deciduous, length_in: [2, 4], outline: [elliptic, oblong, lance], ratio: 3.2, margin: entire, tip: [bristle, acute, round], base: wedge, veins: looping, stalk: 0.07, color: blue-green, underside: [white-felt, hairy]}
+    leaf: {type: simple, persistence: deciduous, length_in: [1.25, 4], outline: [elliptic, oblong, lance], ratio: 3.2, margin: entire, tip: [bristle, acute, round], base: wedge, veins: looping, stalk: 0.07, color: blue-green, underside: [white-felt, hairy]}
     flower: {size_in: 2.5}
     fruit: {size_in: 0.55, ratio: 1.1, cup: 0.33}
     bark: {type: blocky, color: dark-gray, twig: gray-brown, relief: coarse}
@@ -866,7 +866,7 @@ species:
       look_for: A small sandhill oak with narrow, ashy blue-green leaves and black bark broken into squares.
       description: Its smoky foliage is easy to pick out beneath longleaf pines, where it grows with turkey oak on slightly loamier or moister sand. The trunk is short and the branches stiff and crooked. Frequent fire keeps it to a patch of sprouts, while thick bark protects the stems that escape for a few years. Fox squirrels and quail use the regular acorn crops.
       size: Mostly 12 to 35 ft tall, rarely 50 ft, with a trunk about 6 to 12 in thick.
-      leaves: Alternate, unlobed and 2 to 4 in long, with one bristle at the tip and fine white wool beneath. They emerge pink and drop in early winter.
+      leaves: Alternate, usually unlobed and 1¼ to 4 in long, with one bristle at the tip and fine white wool beneath. They emerge pink and drop in early winter.
       flowers: Woolly catkins 2 to 3 in long, red at first and then yellow, in March and April.
       fruit: A round, faintly striped acorn about ½ in long, almost stalkless in a shallow bowl, maturing in two years.
       bark: Dark gray to black, thick and deeply checkered.
@@ -908,7 +908,7 @@ species:
     other_names: [Kellogg oak, Black oak]
     states: CA OR
     frequency: common
-    plant: {habit: tree, form: vase, height_ft: [30, 100], spread: 0.8}
+    plant: {habit: [tree, shrub], form: vase, height_ft: [15, 100], spread: 0.8}
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [3, 8], outline: [obovate, elliptic], ratio: 1.45, margin: [coarse, entire], base: wedge, stalk: 0.26, lobes: [7, 11], lobe_tip: bristle, sinus: 0.62, color: green, underside: [green, hairy], autumn: yellow, details: glossy}
     flower: {size_in: 2.5}
     fruit: {size_in: 1.2, ratio: 1.5, cup: 0.55}
@@ -916,7 +916,7 @@ species:
     account:
       look_for: The only Pacific Coast oak with large, deeply lobed leaves whose points end in bristles.
       description: A mountain oak with dark, ascending limbs, at home among ponderosa pines and around the meadows of Yosemite Valley. Its leaves open velvety crimson in spring and turn tawny gold in fall. Acorn woodpeckers, bears and deer rely on its crop, and hollow old trunks shelter owls and fishers. It sprouts after fire but dies out under a closing canopy of fir.
-      size: Usually 30 to 80 ft tall, up to 100 ft, with a trunk 2 to 4 ft thick.
+      size: Usually 30 to 80 ft tall, up to 100 ft, with a trunk 2 to 4 ft thick. On high or poor ground it stays a 15 ft shrub.
       leaves: Alternate and 3 to 8 in long, with 7 or sometimes up to 11 lobes, each bearing a few coarse teeth. They are shiny above and paler beneath.
       flowers: Hairy, greenish or rosy catkins 1½ to 3 in long, from April to early June.
       fruit: A stout, oblong acorn 1 to 1½ in long, half or more buried in a cup of thin, papery scales, ripening the second fall.
@@ -984,17 +984,17 @@ species:
     states: AL AR FL GA LA MD MS NC SC TX VA
     frequency: common
     plant: {habit: tree, form: oval, height_ft: [50, 100], spread: 0.75, density: dense, details: buttressed}
-    leaf: {type: simple, persistence: [deciduous, evergreen], length_in: [2, 5], outline: [oblanceolate, diamond, elliptic], ratio: 2.7, margin: entire, tip: [round, acute], base: wedge, veins: looping, stalk: 0.04, color: green, underside: green, details: glossy}
+    leaf: {type: simple, persistence: [deciduous, evergreen], length_in: [2, 5], outline: [oblanceolate, diamond, elliptic], ratio: 2.7, margin: entire, tip: [round, acute, bristle], base: wedge, veins: looping, stalk: 0.04, color: green, underside: green, details: glossy}
     flower: {size_in: 1.6}
-    fruit: {size_in: 0.6, ratio: 1.05, cup: 0.33}
+    fruit: {color: [brown, black, green], size_in: 0.6, ratio: 1.05, cup: 0.33}
     bark: {type: furrowed, color: dark-gray, twig: red-brown}
     account:
       look_for: A swamp oak with smooth-edged, blunt, shiny leaves, many of them widened at the middle into a long diamond.
       description: A tall, full-crowned tree of southern wetlands, often flared at the base where water stands in winter. It is nearly evergreen in Florida, while farther north it sheds by degrees from December on, the lower and inner branches last. It grows quickly and bears heavy, dependable acorn crops for deer, wood ducks and turkeys.
       size: Usually 50 to 80 ft tall, reaching 100 ft, with a trunk 2 to 4 ft thick.
-      leaves: Alternate, thin and 2 to 5 in long, with a yellow midrib and a tapered base. Both sides are green, with at most small tufts of hair beneath.
+      leaves: Alternate, thin and 2 to 5 in long, with a yellow midrib and a tapered base. Both sides are green, with at most small tufts of hair beneath. Vigorous shoots often bear a few lobed leaves.
       flowers: Yellow-green catkins 1 to 2 in long, in February or March as the last old leaves drop.
-      fruit: A roundish, dark acorn about ⅝ in long, a quarter to half covered by its cup and ripe in the second autumn.
+      fruit: A roundish, blackish brown acorn about ⅝ in long, a quarter to half covered by its cup and ripe in the second autumn.
       bark: Dark brown to blackish, developing broad, flat ridges with age.
       twigs: Thin, hairless and red-brown, with small, sharp buds.
       habitat: Floodplains of blackwater rivers, swamp margins and wet hammocks on the Coastal Plain.
@@ -1034,7 +1034,7 @@ species:
     states: AL AR DE FL GA IL IN KY LA MD MO MS NC NJ OK SC TN TX VA
     frequency: occasional
     plant: {habit: tree, form: round, height_ft: [50, 100], spread: 0.75, details: crooked}
-    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [4, 8], outline: [obovate, oblong], ratio: 2, margin: entire, base: wedge, stalk: 0.09, lobes: [5, 9], lobe_tip: [round, pointed], sinus: 0.62, color: dark, underside: [pale, hairy, green], autumn: tan}
+    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [4, 10], outline: [obovate, oblong], ratio: 2, margin: entire, base: wedge, stalk: 0.09, lobes: [5, 9], lobe_tip: [round, pointed], sinus: 0.62, color: dark, underside: [pale, hairy, green], autumn: tan}
     flower: {size_in: 3.5}
     fruit: {size_in: 0.85, ratio: 0.9, cup: 0.88, details: warty}
     bark: {type: scaly, color: gray-brown, twig: gray-brown}
@@ -1042,7 +1042,7 @@ species:
       look_for: A round acorn almost completely sealed inside its rough cup.
       description: This slow-growing white oak endures longer flooding than nearly any other, and occupies the low, sticky clay of southern backswamps with water hickory. Its acorns float in their corky cups and are left in windrows when the water falls. It waits until late spring to leaf out, and often has a short trunk and crooked, drooping branches.
       size: Usually 50 to 80 ft tall, seldom 100 ft, with a trunk 2 to 3 ft thick.
-      leaves: Alternate, rather narrow and 4 to 8 in long, with 5 to 9 irregular, bristleless lobes. Wide gaps separate the small, triangular lower lobes from the squarish upper pair. The underside is often whitish with fine down.
+      leaves: Alternate, rather narrow and 4 to 10 in long, with 5 to 9 irregular, bristleless lobes. Wide gaps separate the small, triangular lower lobes from the squarish upper pair. The underside is often whitish with fine down.
       flowers: Slender yellow catkins 3 to 4 in long, in April or May.
       fruit: Up to 1 in long and usually a little wider, with only the tip of the nut showing. It ripens in one season.
       bark: Gray to brownish, in thick, scaly plates that sometimes spiral around the trunk.
@@ -1058,7 +1058,7 @@ species:
     other_names: [Burr oak, Mossycup oak]
     states: AL AR CT DC DE IA IL IN KS KY LA MA MD ME MI MN MO MS MT ND NE NH NJ NY OH OK PA RI SD TN TX VA VT WI WV WY
     frequency: common
-    plant: {habit: tree, form: spreading, height_ft: [20, 110], spread: 1, details: [massive, crooked]}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [10, 110], spread: 1, details: [massive, crooked]}
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [4, 12], outline: obovate, ratio: 1.75, margin: [entire, scalloped], base: wedge, stalk: 0.11, lobes: [5, 9], lobe_tip: round, sinus: 0.76, color: dark, underside: [pale, hairy, white-felt], autumn: tan, details: glossy}
     flower: {size_in: 3.5}
     fruit: {size_in: 1.4, ratio: 1.05, cup: 0.68, details: [fringed, warty]}
@@ -1066,7 +1066,7 @@ species:
     account:
       look_for: Big acorns in deep, shaggy-fringed cups, and fiddle-shaped leaves pinched almost to the midrib at the waist.
       description: The oak of the prairie border, reaching farther north and west than any other eastern species. Corky bark let it survive the grass fires that killed its rivals, so that it stood in open groves which settlers called oak openings. It is a rugged giant in river bottoms and a stunted scrub on the northern Plains.
-      size: Usually 50 to 80 ft tall, ranging from 20 ft on dry bluffs to 110 ft, with a trunk up to 5 ft thick.
+      size: Usually 50 to 80 ft tall, ranging from a 10 ft shrub on dry bluffs to 110 ft, with a trunk up to 5 ft thick.
       leaves: Alternate and 4 to 12 in long, with 5 to 9 rounded lobes, the end one a broad, wavy-edged fan. The underside is pale and finely downy.
       flowers: Yellow-green catkins 3 to 5 in long, from April in Texas to June in the Dakotas.
       fruit: From ¾ in long in the North to 2 in in the South, half or more enclosed, and ripe the first fall.
@@ -1084,16 +1084,16 @@ species:
     synonyms: [Quercus margarettae, Quercus margarettiae, Quercus stellata var. margaretta]
     states: AL AR FL GA LA MO MS NC OK SC TN TX VA
     frequency: common
-    plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 50], spread: 0.8, details: crooked}
-    leaf: {type: [pinnate-lobed, tip-lobed], persistence: deciduous, length_in: [1.5, 4.5], outline: obovate, ratio: 1.6, margin: entire, base: wedge, stalk: 0.08, lobes: [3, 5], lobe_tip: round, sinus: 0.5, color: green, underside: [hairy, pale], autumn: brown, details: glossy}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [4, 50], spread: 0.8, details: crooked}
+    leaf: {type: [pinnate-lobed, tip-lobed], persistence: deciduous, length_in: [1.5, 5.5], outline: obovate, ratio: 1.6, margin: entire, base: wedge, stalk: 0.08, lobes: [3, 5], lobe_tip: round, sinus: 0.5, color: green, underside: [hairy, pale], autumn: brown, details: glossy}
     flower: {size_in: 2.5}
     fruit: {size_in: 0.7, ratio: 1.4, cup: 0.45}
     bark: {type: scaly, color: light-gray, twig: red-brown}
     account:
       look_for: A scrubby sandhill oak with small, bluntly lobed leaves, velvety beneath, on thin, hairless twigs.
       description: This looks like a half-sized post oak whose leaves never quite form a cross. It sends up stems from underground runners, making little groves among longleaf pine, turkey oak and bluejack oak. Of the common deciduous scrub oaks on southern sand it is the only one with pale bark and no bristles on the leaves. Its dead foliage often hangs on into winter.
-      size: Usually 10 to 30 ft tall, at most about 50 ft, with a trunk under 1 ft thick.
-      leaves: Alternate and 1½ to 4½ in long, with 3 to 5 rounded lobes set mostly beyond the middle and angled forward.
+      size: Usually 10 to 30 ft tall, at most about 50 ft, with a trunk under 1 ft thick. Thickets may stay only 4 to 6 ft high.
+      leaves: Alternate and 1½ to 5½ in long, with 3 to 5 rounded lobes set mostly beyond the middle and angled forward.
       flowers: Yellowish catkins 2 to 3 in long, from late March through April.
       fruit: A light brown, egg-shaped acorn about ¾ in long, nearly half covered by a gray cup and ripe in its first fall.
       bark: Light gray, with shallow furrows and loose scales.
@@ -1109,7 +1109,7 @@ species:
     states: AL AR DC DE FL GA IA IL IN KS KY LA MD MO MS NC NE NJ NY OH OK PA SC TN TX VA WV
     frequency: common
     plant: {habit: [tree, shrub], form: irregular, height_ft: [15, 50], spread: 0.8, bare_trunk: 0.2, details: [crooked, drooping]}
-    leaf: {type: [tip-lobed, pinnate-lobed, simple], persistence: deciduous, length_in: [3, 7], outline: [wedge, obovate], ratio: 1.15, margin: [entire, wavy], tip: [round, bristle], base: round, stalk: 0.09, lobes: [3, 5], lobe_tip: [bristle, round], sinus: 0.18, color: dark, underside: [rusty, hairy], autumn: red-brown, details: glossy}
+    leaf: {type: [tip-lobed, pinnate-lobed, simple], persistence: deciduous, length_in: [3, 8], outline: [wedge, obovate], ratio: 1.15, margin: [entire, wavy], tip: [round, bristle], base: round, stalk: 0.09, lobes: [3, 5], lobe_tip: [bristle, round], sinus: 0.18, color: dark, underside: [rusty, hairy], autumn: red-brown, details: glossy}
     flower: {size_in: 3}
     fruit: {size_in: 0.7, ratio: 1.3, cup: 0.5}
     bark: {type: blocky, color: dark-gray, twig: gray-brown, relief: coarse}
@@ -1117,7 +1117,7 @@ species:
       look_for: Leathery leaves shaped like a duck's foot, glossy above and rusty beneath, on a small, black-barked tree.
       description: A gnarled oak of the worst soils, bristling with stiff dead branches that it never seems to shed. Farmers took it as a sign of land not worth clearing. With post oak it forms the Cross Timbers, a belt of low, tough woodland along the edge of the southern Plains, where its leaves run smaller.
       size: Usually 15 to 35 ft tall, rarely 50 ft, with a trunk about 1 ft thick.
-      leaves: Alternate and 3 to 7 in long, flaring from a narrow, rounded base to a broad end with 3 or sometimes 5 shallow lobes. The bristles may wear off. Dead leaves often hang on through winter.
+      leaves: Alternate and 3 to 8 in long, flaring from a narrow, rounded base to a broad end with 3 or sometimes 5 shallow lobes. The bristles may wear off. Dead leaves often hang on through winter.
       flowers: Hairy, tawny catkins 2 to 4 in long, from March to May.
       fruit: An oblong acorn about ¾ in long with a stout point, half covered by a thick cup of loose, downy scales. It takes two years.
       bark: Nearly black, broken into rough, square blocks.
@@ -1135,7 +1135,7 @@ species:
     states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC NJ OK PA SC TN TX VA
     frequency: occasional
     plant: {habit: tree, form: oval, height_ft: [60, 120], spread: 0.68, bare_trunk: 0.4}
-    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [4, 10], outline: obovate, ratio: 1.6, margin: [scalloped, coarse], tip: [acute, round], base: wedge, veins: straight, stalk: 0.1, lobes: [17, 31], lobe_tip: round, sinus: 0.12, color: dark, underside: [hairy, pale], autumn: red-brown}
+    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [4, 11], outline: obovate, ratio: 1.6, margin: [scalloped, coarse], tip: [acute, round], base: wedge, veins: straight, stalk: 0.1, lobes: [17, 31], lobe_tip: round, sinus: 0.12, color: dark, underside: [hairy, pale], autumn: red-brown}
     flower: {size_in: 3}
     fruit: {size_in: 1.3, ratio: 1.3, cup: 0.4}
     bark: {type: scaly, color: light-gray, twig: red-brown}
@@ -1143,7 +1143,7 @@ species:
       look_for: A pale, flaky-barked bottomland oak with broad leaves evenly edged in many rounded teeth.
       description: One of the stateliest trees of southern river bottoms, with a long, clear trunk and a compact crown. Its wood splits into thin, tough ribbons that were woven into cotton baskets, and free-ranging cattle sought the big acorns, which explains its two country names. It often colors a good dark red in late fall.
       size: Usually 60 to 90 ft tall, reaching 120 ft, with a trunk 2 to 4 ft thick.
-      leaves: Alternate and 4 to 10 in long, widest beyond the middle, with about 9 to 16 teeth on each side and a grayish, velvety underside. A straight side vein runs out to each tooth.
+      leaves: Alternate and 4 to 11 in long, widest beyond the middle, with about 9 to 16 teeth on each side and a grayish, velvety underside. A straight side vein runs out to each tooth.
       flowers: Yellow-green catkins 2 to 4 in long, in April or early May.
       fruit: A lustrous acorn 1 to 1½ in long, nearly stalkless, in a thick bowl of separate, wedge-shaped scales.
       bark: Silvery gray, in thin, loose, shaggy plates.
@@ -1209,7 +1209,7 @@ species:
     states: AL CT DC DE GA IL IN KY MA MD ME MI MS NC NH NJ NY OH PA RI SC TN VA VT WV
     frequency: common
     plant: {habit: tree, form: round, height_ft: [50, 100], spread: 0.75}
-    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [4, 8], outline: [obovate, elliptic], ratio: 1.85, margin: [scalloped, coarse], tip: [acute, round], base: wedge, veins: straight, stalk: 0.13, lobes: [17, 31], lobe_tip: round, sinus: 0.12, color: yellow-green, underside: [pale, hairy], autumn: yellow}
+    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [4, 8], outline: [obovate, elliptic], ratio: 1.85, margin: [scalloped, coarse], tip: [acute, round, taper], base: wedge, veins: straight, stalk: 0.13, lobes: [17, 31], lobe_tip: round, sinus: 0.12, color: yellow-green, underside: [pale, green, hairy], autumn: yellow}
     flower: {size_in: 3}
     fruit: {size_in: 1.2, ratio: 1.5, cup: 0.4, details: warty}
     bark: {type: furrowed, color: gray-brown, inner: red-brown, twig: brown, relief: coarse}
@@ -1217,7 +1217,7 @@ species:
       look_for: Massive, hard bark ridges parted by deep V-shaped furrows, and leaves with evenly scalloped edges.
       description: The dominant tree of dry Appalachian ridges, often in nearly pure stands over mountain laurel and blueberry. It inherited much of the ground left by the American chestnut. Many trees have two or three trunks, having sprouted from stumps when the woods were cut for charcoal and for the tannin-rich bark.
       size: Usually 50 to 70 ft tall, up to 100 ft on lower slopes, with a trunk 2 to 3 ft thick.
-      leaves: Alternate, firm and 4 to 8 in long, with 10 to 15 rounded teeth on each side and no bristles. They are paler and minutely hairy beneath.
+      leaves: Alternate, firm and 4 to 8 in long, with 10 to 15 rounded teeth on each side and no bristles. They are light green and minutely hairy beneath.
       flowers: Yellow catkins 2 to 4 in long, in late April and May.
       fruit: A glossy, long-oval acorn 1 to 1½ in long that slips from its thin-rimmed cup and takes root within days of falling.
       bark: Gray-brown to dark gray, the thickest of any eastern oak, and never flaky.
@@ -1234,16 +1234,16 @@ species:
     synonyms: [Quercus prinoides var. acuminata]
     states: AL AR CT DC FL GA IA IL IN KS KY LA MA MD MI MN MO MS NC NE NJ NM NY OH OK PA SC TN TX VA VT WI WV
     frequency: common
-    plant: {habit: tree, form: round, height_ft: [40, 100], spread: 0.8}
-    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [3, 7], outline: [oblong, lance, obovate], ratio: 2.3, margin: [coarse, scalloped], tip: [acute, taper], base: wedge, veins: straight, stalk: 0.18, lobes: [17, 27], lobe_tip: [pointed, round], sinus: 0.15, color: green, underside: [pale, hairy], autumn: yellow, details: glossy}
+    plant: {habit: [tree, shrub], form: round, height_ft: [10, 100], spread: 0.8}
+    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [2, 8], outline: [oblong, lance, obovate], ratio: 2.3, margin: [coarse, scalloped], tip: [acute, taper], base: wedge, veins: straight, stalk: 0.18, lobes: [17, 27], lobe_tip: [pointed, round], sinus: 0.15, color: green, underside: [pale, hairy], autumn: yellow, details: glossy}
     flower: {size_in: 3.5}
     fruit: {color: [brown, black, green], size_in: 0.7, ratio: 1.35, cup: 0.4}
     bark: {type: scaly, color: light-gray, twig: brown, relief: fine}
     account:
       look_for: Glossy, saw-edged leaves whose teeth each end in a tiny knob, on an ashy, flaky-barked tree over limestone.
       description: Named for the likeness of its leaves to those of the chinquapins, this oak is a reliable marker of limy soil. It is most plentiful in the Midwest and the Ozarks, but ranges from Vermont to isolated canyons in New Mexico. The long-stalked leaves flutter and show their pale backs in a light wind.
-      size: Usually 40 to 70 ft tall, reaching 100 ft in rich valleys, with a trunk 2 to 3 ft thick.
-      leaves: Alternate and 3 to 7 in long, narrow in sun and broader in shade, with 9 to 14 slightly incurved teeth on each side. They turn yellow to orange-brown in fall.
+      size: Usually 40 to 70 ft tall, reaching 100 ft in rich valleys, with a trunk 2 to 3 ft thick. On dry sites it may stay a 10 ft shrub.
+      leaves: Alternate and 2 to 8 in long, narrow in sun and broader in shade, with 9 to 14 slightly incurved teeth on each side. They turn yellow to orange-brown in fall.
       flowers: Yellow-green catkins 3 to 4 in long, in April or May.
       fruit: A chestnut to almost black acorn ½ to 1 in long, in a thin, finely scaled cup, ripe in September.
       bark: Light gray and thin, breaking into narrow, papery flakes.
@@ -1386,7 +1386,7 @@ species:
     states: AL AR FL GA IL IN KY LA MD MO MS NC OK SC TN TX VA
     frequency: common
     plant: {habit: tree, form: oval, height_ft: [80, 130], spread: 0.68, bare_trunk: 0.42}
-    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [5, 10], outline: [ovate, elliptic, obovate], ratio: 1.45, margin: [entire, coarse], base: wedge, stalk: 0.22, lobes: [5, 11], lobe_tip: bristle, sinus: 0.58, color: dark, underside: [white-felt, hairy], autumn: brown, details: glossy}
+    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [3.5, 12], outline: [ovate, elliptic, obovate], ratio: 1.45, margin: [entire, coarse], base: wedge, stalk: 0.22, lobes: [5, 11], lobe_tip: bristle, sinus: 0.58, color: dark, underside: [white-felt, hairy, pale], autumn: brown, details: glossy}
     flower: {size_in: 3}
     fruit: {size_in: 0.5, ratio: 1.05, cup: 0.36}
     bark: {type: scaly, color: dark-gray, inner: red-brown, twig: brown}
@@ -1394,7 +1394,7 @@ species:
       look_for: Dark, flaky bark like a black cherry's, and gray-backed leaves whose tiers of pointed lobes suggest a pagoda.
       description: Among the tallest and straightest of southern oaks, and the most valued red oak for timber. It was long treated as a lowland variety of southern red oak, but its leaves are far more uniform. Hold one by the tip with the stalk hanging down to see the stacked, sweeping roofs that give it its Latin name.
       size: Commonly 80 to 110 ft tall, reaching 130 ft, with a trunk 3 to 5 ft thick.
-      leaves: Alternate and 5 to 10 in long, with 5 to 11 bristle-tipped lobes set nearly at right angles to the midrib, above a broadly wedge-shaped base.
+      leaves: Alternate and 3½ to 12 in long, with 5 to 11 bristle-tipped lobes set nearly at right angles to the midrib, above a broadly wedge-shaped base.
       flowers: Hairy yellow-green catkins about 3 in long, in March and April.
       fruit: A rounded acorn about ½ in long, a third covered by its cup and ripe the second fall.
       bark: Blackish gray, in narrow ridges of small, red-tinged scales.
@@ -1436,7 +1436,7 @@ species:
     states: AR CT DC DE GA IA IL IN KS KY MA MD MI MO MS NC NJ NY OH OK PA RI TN VA VT WI WV
     frequency: common
     plant: {habit: tree, form: pyramidal, height_ft: [50, 100], spread: 0.6, bare_trunk: 0.15, details: drooping}
-    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [3, 6], outline: [elliptic, oblong], ratio: 1.2, margin: [coarse, entire], base: wedge, stalk: 0.36, lobes: [5, 7], lobe_tip: bristle, sinus: 0.84, color: green, underside: green, autumn: red-brown, details: glossy}
+    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [2, 6], outline: [elliptic, oblong], ratio: 1.2, margin: [coarse, entire], base: wedge, stalk: 0.36, lobes: [5, 9], lobe_tip: bristle, sinus: 0.84, color: green, underside: green, autumn: red-brown, details: glossy}
     flower: {size_in: 2.5}
     fruit: {size_in: 0.5, ratio: 0.95, cup: 0.22}
     bark: {type: furrowed, color: gray-brown, twig: red-brown, relief: fine}
@@ -1444,7 +1444,7 @@ species:
       look_for: One straight trunk with the lower branches slanting down, the middle ones level and the upper ones rising.
       description: No other oak has so recognizable an outline. Its many slender limbs are studded with short, pin-like twigs, and dead ones persist in a tangle below the crown. Shallow roots make it easy to transplant, so it is among the commonest street trees, though it yellows on limy soil. Mallards and wood ducks feed in its flooded stands.
       size: Usually 50 to 75 ft tall, up to 100 ft, with a trunk 1½ to 3 ft thick.
-      leaves: Alternate and 3 to 6 in long, with 5 or 7 narrow, bristle-toothed lobes divided by wide, U-shaped gaps. There are tan tufts in the vein angles beneath. They turn bronze or red.
+      leaves: Alternate and 2 to 6 in long, with 5 to 9 narrow, bristle-toothed lobes divided by wide, U-shaped gaps. There are tan tufts in the vein angles beneath. They turn bronze or red.
       flowers: Fine yellow-green catkins 2 to 3 in long, in April and May.
       fruit: A squat, often striped acorn about ½ in long on a thin saucer, maturing in two years.
       bark: Gray-brown and rather smooth, with shallow fissures in age.
@@ -1710,7 +1710,7 @@ species:
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD MO MS NC NJ NY OH OK PA RI SC TN TX VA WV
     frequency: common
     plant: {habit: tree, form: round, height_ft: [30, 80], spread: 0.92, details: crooked}
-    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [3.5, 7], outline: obovate, ratio: 1.3, margin: entire, base: wedge, stalk: 0.11, lobes: [5, 5], lobe_tip: round, sinus: 0.62, color: dark, underside: [hairy, rusty, pale], autumn: brown, details: glossy}
+    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [2, 7], outline: obovate, ratio: 1.3, margin: entire, base: wedge, stalk: 0.11, lobes: [3, 7], lobe_tip: round, sinus: 0.62, color: dark, underside: [hairy, rusty, pale], autumn: brown, details: glossy}
     flower: {size_in: 3}
     fruit: {size_in: 0.65, ratio: 1.25, cup: 0.4}
     bark: {type: furrowed, color: gray, twig: tan}
@@ -1718,7 +1718,7 @@ species:
       look_for: Thick, dark leaves shaped like a cross, with two large, squarish side lobes.
       description: A slow, drought-hardy oak with stout, twisting limbs and a dense crown. Its rot-resistant wood was the first choice for fence posts. Because the trees were too short and crooked for sawmills, many uncut stands remain in the Cross Timbers of Texas and Oklahoma, with trunks 200 to 400 years old. It dies readily when building work disturbs its roots.
       size: Usually 30 to 60 ft tall, seldom 80 ft, with a trunk 1 to 2½ ft thick.
-      leaves: Alternate, leathery and 3½ to 7 in long, normally with five bristleless lobes. Star-shaped hairs make them slightly scratchy above and gray or tawny beneath.
+      leaves: Alternate, leathery and 2 to 7 in long, normally with five bristleless lobes, sometimes three or seven. Star-shaped hairs make them slightly scratchy above and gray or tawny beneath.
       flowers: Hairy yellow catkins 2 to 4 in long, from March to May.
       fruit: An egg-shaped acorn ½ to ¾ in long, a third to half covered by a thin-scaled bowl and ripe the first fall.
       bark: Gray, with narrow, cross-broken ridges, tighter and darker than that of white oak.
@@ -1836,7 +1836,7 @@ species:
     states: CA NV OR
     frequency: common
     plant: {habit: shrub, form: mound, height_ft: [1, 5], spread: 2.2, density: dense}
-    leaf: {type: simple, persistence: evergreen, length_in: [0.5, 1.4], outline: [oblong, elliptic, ovate], ratio: 2.2, margin: [entire, toothed], tip: [acute, round], base: round, veins: faint, stalk: 0.2, color: green, underside: pale}
+    leaf: {type: simple, persistence: evergreen, length_in: [0.5, 1.4], outline: [oblong, elliptic, ovate], ratio: 2.2, margin: [entire, toothed], tip: [acute, round], base: round, veins: faint, stalk: 0.2, color: gray-green, underside: pale}
     flower: {size_in: 1.2}
     fruit: {size_in: 0.55, ratio: 1.3, cup: 0.27}
     bark: {type: smooth, color: gray, twig: red-brown}
@@ -1844,7 +1844,7 @@ species:
       look_for: A low, sprawling shrub on high granite, with small, plain, leathery leaves and little round acorns.
       description: Few hikers in the Sierra Nevada realize that the knee-deep brush beside the trail is an oak. Its limber stems flatten under the snowpack and flow over ledges in broad mats. Round, red-speckled wasp galls on the twigs are easily mistaken for berries.
       size: From 1 to 5 ft tall and several times as wide.
-      leaves: Alternate, evergreen and ½ to 1⅜ in long, almost always untoothed, green above and dull grayish beneath.
+      leaves: Alternate, evergreen and ½ to 1⅜ in long, almost always untoothed, dull gray-green above and waxy whitish green beneath.
       flowers: Slim yellowish catkins about 1 in long, from May to July.
       fruit: An egg-shaped acorn about ½ in long in a thin, shallow cup, ripe in its second fall.
       bark: Smooth, thin and gray.
@@ -1911,7 +1911,7 @@ species:
     other_names: [Live oak, Virginia live oak]
     states: AL FL GA LA MS NC SC TX VA
     frequency: common
-    plant: {habit: tree, form: spreading, height_ft: [35, 80], spread: 1.7, bare_trunk: 0.15, density: dense, details: [massive, crooked]}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [15, 80], spread: 1.7, bare_trunk: 0.15, density: dense, details: [massive, crooked]}
     leaf: {type: simple, persistence: evergreen, length_in: [1.5, 4], outline: [elliptic, obovate, oblong], ratio: 2.4, margin: [entire, toothed], tip: [round, acute], base: wedge, veins: faint, stalk: 0.07, color: dark, underside: [pale, white-felt, hairy], details: glossy}
     flower: {size_in: 2.5}
     fruit: {color: [brown, black, green], size_in: 0.85, ratio: 1.7, cup: 0.33, count: 2, details: stalked}
@@ -1919,7 +1919,7 @@ species:
     account:
       look_for: A short, huge trunk with long, sweeping limbs, and stiff, oblong evergreen leaves that are gray beneath.
       description: The emblem of the coastal South, often twice as wide as it is tall and draped with Spanish moss and resurrection fern. It withstands hurricanes and salt spray, and its dense, naturally curved timbers framed warships such as the Constitution. The old leaves shower down in early spring just as the new ones open.
-      size: Usually 35 to 60 ft tall, sometimes 80 ft, with a trunk 3 to 7 ft thick and a crown that can exceed 120 ft across.
+      size: Usually 35 to 60 ft tall, sometimes 80 ft, with a trunk 3 to 7 ft thick and a crown that can exceed 120 ft across. On harsh sites it stays a shrub.
       leaves: Alternate, glossy and 1½ to 4 in long, blunt and without a bristle. The edges are smooth, though summer shoots and sprouts may have a few sharp teeth.
       flowers: Yellow catkins 2 to 3 in long, in March or April.
       fruit: A blackish brown acorn ¾ to 1 in long in a goblet-shaped cup, one to five on a stalk, ripe the first fall.

@@ -107,18 +107,18 @@ species:
     name: Wright's silktassel
     states: AZ NM TX
     frequency: common
-    plant: {habit: shrub, form: upright, height_ft: [3, 10], spread: 0.95}
-    leaf: {length_in: [0.75, 2], outline: [elliptic, oblong], ratio: 2, margin: entire, tip: [acute, bristle], color: light, underside: [green, pale]}
-    flower: {color: [green, cream, white], size_in: 1.3, details: loose}
-    fruit: {color: [purple, blue], size_in: 0.25, count: 6, details: bloom}
+    plant: {habit: shrub, form: upright, height_ft: [3, 15], spread: 0.95}
+    leaf: {length_in: [0.75, 2.5], outline: [elliptic, oblong, ovate], ratio: 2, margin: entire, tip: [acute, bristle], color: light, underside: [green, pale]}
+    flower: {color: [green, cream, white, yellow], size_in: 1.6, details: loose}
+    fruit: {color: [purple, blue, black], size_in: 0.25, count: 6, details: bloom}
     bark: {color: gray, twig: red-brown}
     account:
       look_for: Stiff, dull, light green leaves held upward in pairs, each with a sharp little tip and a pale rim.
       description: A common but plain member of the evergreen brush on southwestern mountains. It differs from the other silktassels in flowering in summer, and its catkins are short and open instead of long and silky.
-      size: Most plants are 3 to 7 ft tall, a few 10 ft.
-      leaves: Opposite, flat and ¾ to 2 in long, almost hairless on both sides, with a thickened edge that feels faintly rough.
-      flowers: Small and greenish, spaced along branched tassels 1 to 2 in long from May to August.
-      fruit: Smooth, bluish purple and ¼ in wide, with a waxy coating, lasting into early winter.
+      size: Most plants are 3 to 10 ft tall, a few 15 ft.
+      leaves: Opposite, flat and ¾ to 2½ in long, almost hairless on both sides, with a thickened edge that feels faintly rough.
+      flowers: Small and greenish or yellowish, spaced along branched tassels 1 to 3 in long from May to August.
+      fruit: Smooth, purple to blue-black and ¼ in wide, with a waxy coating, lasting into early winter.
       bark: Gray, rough only on the thickest stems.
       twigs: Stout, four-sided and reddish under thin gray hairs.
       habitat: Chaparral, oak woodland and pinyon-juniper slopes from 3,000 to 8,000 ft.

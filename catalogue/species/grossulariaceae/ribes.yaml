@@ -38,7 +38,7 @@ species:
     states: AR AZ CA CO IA ID KS MN MO MT ND NE NM NV OK OR SD TN TX UT WA WY
     frequency: common
     plant: {form: upright, height_ft: [3, 10], spread: 0.9}
-    leaf: {length_in: [0.75, 2.25], outline: [round, wedge], margin: [coarse, entire, scalloped], base: wedge, lobe_tip: round, sinus: 0.55, color: light, underside: green, autumn: red, details: glossy}
+    leaf: {length_in: [0.75, 2.25], outline: [round, wedge], margin: [coarse, entire, scalloped], base: wedge, lobe_tip: round, sinus: 0.55, color: light, underside: [green, hairy], autumn: red, details: glossy}
     flower: {color: yellow, type: tube, size_in: 0.65, cluster: raceme, count: 8, eye: red, posture: null}
     fruit: {color: [black, orange, red, yellow], size_in: 0.33, cluster: raceme, count: 5}
     bark: {type: lenticelled, color: gray, twig: red-brown}
@@ -46,8 +46,8 @@ species:
       look_for: Bright yellow trumpet flowers and small, smooth, three-lobed leaves on thornless stems.
       description: One of the first shrubs to color western creek bottoms in spring, drawing hummingbirds and early bees. Plants of the Great Plains, often called clove currant, have the longest and most fragrant flowers. It suckers freely and lingers around old homesteads.
       size: Commonly 3 to 7 ft tall, up to 10 ft near water.
-      leaves: Alternate, light green and ¾ to 2¼ in long, with 3 or sometimes 5 blunt lobes that are smooth-edged or have a few teeth near the tip.
-      flowers: Golden tubes ½ to ¾ in long, often clove-scented, from March to May or earlier in California. The tiny central petals age to red.
+      leaves: Alternate, light green, sometimes finely downy and ¾ to 2¼ in long, with 3 or sometimes 5 blunt lobes that are smooth-edged or have a few teeth near the tip.
+      flowers: Golden tubes ½ to 1 in long, often clove-scented, from March to May or earlier in California. The tiny central petals age to red.
       fruit: Hairless berries about ⅓ in wide that ripen black, red or amber in summer, depending on the bush.
       bark: Silvery to dark gray, with raised pores.
       twigs: Straight, reddish brown and wand-like, sometimes minutely downy.
@@ -149,7 +149,7 @@ species:
       size: Low and spreading, 2 to 4 ft tall or rarely 5 ft.
       leaves: Alternate or tufted, 1 to 2½ in long, with 3 to 5 round-toothed lobes and a squared or heart-shaped base.
       flowers: Greenish yellow bells ⅓ in long, one to three on a threadlike stalk in April or May. The stamens stay inside.
-      fruit: Nearly ½ in wide, passing from striped green to dull wine red in July and August.
+      fruit: Nearly ½ in wide, passing from striped green to pale or dull wine red in July and August.
       bark: Gray-brown, with a papery outer skin that splits away.
       twigs: Slender, with one to three thin spines at most joints; low shoots are often bristly too.
       habitat: Rich upland woods, boulder slopes, ledges and old pastures.
@@ -263,7 +263,7 @@ species:
     synonyms: [Grossularia inermis, Ribes klamathense]
     states: AZ CA CO ID MT NM NV OR UT WA WY
     frequency: common
-    plant: {form: arching, height_ft: [3, 8], spread: 1.1, thorns: sometimes}
+    plant: {form: arching, height_ft: [3, 10], spread: 1.1, thorns: sometimes}
     leaf: {length_in: [0.8, 2.5], margin: [scalloped, coarse, toothed], base: flat, lobe_tip: [round, pointed], sinus: 0.45, underside: [green, hairy], autumn: orange}
     flower: {color: [green, white, pink], type: bell, size_in: 0.33, cluster: axil, count: 3}
     fruit: {color: [wine, purple, black, green], size_in: 0.35, cluster: axil, count: 2}
@@ -271,7 +271,7 @@ species:
     account:
       look_for: Pale, sparsely spined stems carrying smooth wine-colored berries beside a mountain stream.
       description: The everyday gooseberry of damp places in the Rockies and neighboring ranges, usually growing in the shelter of willows or aspens. Its Latin name means unarmed, and whole branches can be, though a search generally turns up a spine or two.
-      size: Typically 3 to 5 ft tall, scrambling to 8 ft with support.
+      size: Typically 3 to 5 ft tall, scrambling to 10 ft with support.
       leaves: Alternate, about 1 to 2½ in long and squared or slightly notched at the base, with 3 to 5 bluntly toothed lobes. They are not sticky.
       flowers: Greenish bells ⅓ in long with tiny white or pink petals and slightly protruding stamens, one to four together in May and June.
       fruit: About ⅓ in wide, green with pale stripes at first and reddish purple by August.
@@ -292,7 +292,7 @@ species:
       touch: Scratches from the fine prickles raise a rash or swelling in some people.
     plant: {form: arching, height_ft: [2, 6], spread: 1.2, thorns: always}
     leaf: {length_in: [1, 2.75], margin: [double, coarse, toothed, scalloped], lobes: [3, 7], lobe_tip: [pointed, round], sinus: 0.65, color: dark, underside: green, autumn: yellow, scent: faint, details: glossy}
-    flower: {color: [pink, wine, yellow-green], type: open, size_in: 0.22, cluster: raceme, count: 10}
+    flower: {color: [pink, wine, red, yellow-green], type: open, size_in: 0.22, cluster: raceme, count: 10}
     fruit: {color: [black, purple], size_in: 0.28, cluster: raceme, count: 6, details: [hairy, crown]}
     bark: {type: peeling, color: red-brown, twig: cinnamon}
     account:
@@ -300,7 +300,7 @@ species:
       description: This shrub combines a gooseberry's armor with a currant's long flower clusters. It stands upright in the sun but trails and roots in deep shade. Hikers meet it constantly in northwestern mountain forests, and less often in the Northeast.
       size: Most plants are 2 to 4 ft tall, a few 6 ft.
       leaves: Alternate, nearly hairless and 1 to 2¾ in long, usually with five lobes that are slashed again into irregular teeth.
-      flowers: Shallow saucers under ¼ in wide, salmon, maroon or greenish, 5 to 15 on a drooping stalk from May to July.
+      flowers: Shallow saucers under ¼ in wide, salmon, red, maroon or greenish, 5 to 15 on a drooping stalk from May to July.
       fruit: Purple-black and about ¼ in across, coated with gland-tipped hairs, ripe in late summer.
       bark: Reddish brown to gray, losing most of its prickles with age.
       twigs: Cinnamon-colored and densely bristly, with a fan of longer spines under each leaf.
@@ -315,7 +315,7 @@ species:
     frequency: common
     plant: {form: upright, height_ft: [3, 8], spread: 0.8}
     leaf: {length_in: [0.8, 2.25], margin: [scalloped, double, fine], lobe_tip: round, sinus: 0.28, color: gray-green, underside: [hairy, white-felt], scent: strong}
-    flower: {color: [pink, white], type: tube, size_in: 0.4, cluster: raceme, count: 16}
+    flower: {color: [pink, white, purple], type: tube, size_in: 0.4, cluster: raceme, count: 16}
     fruit: {color: [purple, blue], size_in: 0.25, cluster: raceme, count: 8, details: [bloom, hairy, crown]}
     bark: {type: peeling, color: red-brown, twig: gray-brown}
     account:
@@ -323,7 +323,7 @@ species:
       description: A thornless currant that follows California's rains, leafing out and blooming soon after the first storms. By late summer it has dropped much of its foliage and stands dormant among the evergreen brush.
       size: Stiffly erect, 3 to 8 ft tall.
       leaves: Thick, dull and about 1 to 2¼ in long, with 3 to 5 shallow, rounded lobes. They are sticky and deeply veined above and gray-hairy beneath.
-      flowers: Rose to pale pink tubes about ⅜ in long, 10 to 25 in a cluster, from October to April.
+      flowers: Pale pink to purplish rose tubes about ⅜ in long, 10 to 25 in a cluster, from October to April.
       fruit: A purple berry ¼ in wide with a whitish film and short hairs, ripe in spring.
       bark: Dark red-brown, peeling in thin curls on old stems.
       twigs: Gray-woolly when new, with gland-tipped bristles mixed in.
@@ -388,7 +388,7 @@ species:
     synonyms: [Limnobotrya montigena, Ribes lentum]
     states: AZ CA CO ID MT NM NV OR UT WA WY
     frequency: common
-    plant: {form: mound, height_ft: [1, 4], spread: 1.8, thorns: always}
+    plant: {form: mound, height_ft: [1, 5], spread: 1.8, thorns: always}
     leaf: {length_in: [0.4, 1.5], margin: [double, toothed, scalloped], lobes: [5, 5], lobe_tip: [round, pointed], sinus: 0.75, underside: hairy, autumn: yellow, scent: faint, details: clustered}
     flower: {color: [pink, orange, yellow-green], type: open, size_in: 0.25, cluster: raceme, count: 5}
     fruit: {color: [red, orange], size_in: 0.3, cluster: raceme, count: 3, details: [hairy, crown]}
@@ -396,12 +396,12 @@ species:
     account:
       look_for: A low, spiny timberline shrub with small, sticky, deeply cut leaves and bristly red berries.
       description: Few shrubs climb higher in the western mountains. It forms skirts around the bases of old spruces and whitebark pines and fills gaps in boulder fields, spreading by branches that root under the weight of the snow.
-      size: Usually 1 to 2½ ft tall, rarely 4 ft, and much wider than high.
+      size: Usually 1 to 2½ ft tall, rarely 5 ft, and much wider than high.
       leaves: About ½ to 1½ in long, divided almost to the base into five toothed lobes, and dull with gland-tipped hairs on both faces.
       flowers: Coral pink to yellowish saucers ¼ in wide, three to eight in a short nodding cluster from June to August.
       fruit: Orange-red, about ⅓ in across and covered in soft bristles, ripening shortly before the first snows.
       bark: Grayish brown and thinly shredding near the ground.
-      twigs: Straw-colored, with three to five stiff spines at each joint and sometimes prickles between.
+      twigs: Straw-colored, with one to five stiff spines at each joint and sometimes prickles between.
       habitat: Subalpine forest, talus and exposed ridges, mostly from 7,000 to 12,500 ft.
     similar:
       Ribes lacustre: Leaves are larger, shiny and nearly hairless, and the berries are black.
@@ -465,15 +465,15 @@ species:
     plant: {form: arching, height_ft: [1.5, 5], spread: 1.6, thorns: always}
     leaf: {length_in: [0.5, 1.1], margin: [scalloped, toothed], lobe_tip: round, sinus: 0.42, color: dark, underside: [hairy, green], autumn: yellow, details: clustered}
     flower: {color: [wine, red, white], type: bell, size_in: 0.7, cluster: axil, count: 2, eye: white, details: long-stamens}
-    fruit: {color: [red, wine], size_in: 0.6, cluster: axil, details: [spiny, crown]}
+    fruit: {color: [red, wine, purple], size_in: 0.6, cluster: axil, details: [spiny, crown]}
     bark: {type: smooth, color: gray-brown, twig: red-brown}
     account:
       look_for: Big red berries bristling with long spines, slung beneath low, arching branches.
       description: The gooseberry most often seen along Sierra Nevada trails. Its seeds wait in the soil for decades and sprout in crowds after fire or logging. Crews once grubbed it out by the millions because it hosts white pine blister rust.
       size: About 1½ to 5 ft tall and widely spreading.
       leaves: Small and round, ½ to about 1 in long, cleft into 3 or 5 lobes with blunt teeth.
-      flowers: Burgundy sepals curl back from rolled white petals on pendants nearly ¾ in long, in May and June.
-      fruit: Over ½ in wide not counting the spines, reddening in late summer, when chipmunks and bears take it.
+      flowers: Burgundy sepals curl back from rolled white petals on pendants nearly ¾ in long, from February in the foothills to June higher up.
+      fruit: Over ½ in wide not counting the spines, turning red or purple in late summer, when chipmunks and bears take it.
       bark: Dull gray-brown and close-fitting.
       twigs: Downy, with one to three spines at a joint and no prickles between.
       habitat: Dry openings in pine and fir forest, chiefly from 3,500 to 8,500 ft.
@@ -512,21 +512,21 @@ species:
     synonyms: [Ribes glutinosum]
     states: CA ID OR WA
     frequency: common
-    plant: {form: upright, height_ft: [4, 12], spread: 0.85}
+    plant: {form: upright, height_ft: [3, 13], spread: 0.85}
     leaf: {length_in: [1, 3], margin: [fine, double, scalloped], lobe_tip: round, sinus: 0.3, color: dark, underside: [hairy, pale, white-felt], autumn: yellow, scent: faint}
-    flower: {color: [magenta, pink, red], type: tube, size_in: 0.5, cluster: raceme, count: 18, eye: white}
+    flower: {color: [magenta, pink, red, white], type: tube, size_in: 0.5, cluster: raceme, count: 18, eye: white}
     fruit: {color: [blue, black], size_in: 0.33, ratio: 1.1, cluster: raceme, count: 9, details: [bloom, crown]}
     bark: {type: lenticelled, color: red-brown, twig: red-brown}
     account:
       look_for: Tassels of deep pink flowers on thornless stems, opening with the leaves in early spring.
       description: The showiest shrub of the Northwest's gray months blooms just as rufous hummingbirds arrive from the south. David Douglas sent its seed to Britain in the 1820s, and it has been a garden favorite since. Plants on the California coast have longer, paler clusters.
-      size: Vase-shaped, 4 to 9 ft tall and sometimes 12 ft.
+      size: Vase-shaped, 3 to 9 ft tall and sometimes 13 ft.
       leaves: Alternate, 1 to 3 in long, with 3 to 5 rounded, finely toothed lobes. They are matte green above, paler and downy below, and slightly resinous.
-      flowers: Crimson to pink tubes ½ in long that flare into five points, 10 to 30 in a cluster, from February to May.
+      flowers: Crimson, pink or occasionally white tubes ½ in long that flare into five points, 5 to 40 in a hanging or upright cluster, from February to May.
       fruit: Blue-black berries ⅓ in long, frosted with gray wax, in summer.
       bark: Reddish to grayish brown, with rows of small pores.
       twigs: Finely hairy, carrying large red-tinged buds in winter.
-      habitat: Forest edges, clearings, road cuts and rocky slopes, from sea level to about 6,000 ft.
+      habitat: Forest edges, clearings, road cuts and rocky slopes, from sea level to about 8,000 ft.
     similar:
       Ribes malvaceum: Leaves are thick, rough and sticky on top, and it flowers in winter on dry slopes.
       Ribes nevadense: Flowers are half the size and never flare open.

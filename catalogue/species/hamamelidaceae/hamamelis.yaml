@@ -34,18 +34,18 @@ species:
     states: AL AR CT DC DE FL GA IA IL IN KY LA MA MD ME MI MN MO MS NC NH NJ NY OH OK PA RI SC TN TX VA VT WI WV
     frequency: common
     plant: {habit: [shrub, tree], form: vase, height_ft: [10, 30], spread: 1.05, bare_trunk: 0.2, stems: 5, details: crooked}
-    leaf: {length_in: [2.5, 6], outline: [obovate, elliptic, round], ratio: 1.4, base: oblique, color: green, underside: [green, pale, hairy]}
+    leaf: {length_in: [1.5, 6.5], outline: [obovate, elliptic, round], ratio: 1.4, base: oblique, color: green, underside: [green, pale, hairy]}
     flower: {color: yellow, size_in: 1.2}
     bark: {type: smooth, color: gray-brown, twig: tan}
     account:
       look_for: Lopsided, wavy-edged leaves, and spidery yellow flowers that open as the leaves fall.
       description: The last shrub of the eastern woods to bloom, with several crooked trunks that lean outward under the oaks. Its capsules take a year to ripen, so flowers and fruit share the twig. Many leaves carry an aphid gall shaped like a witch's hat.
-      size: Usually 10 to 20 ft tall, occasionally a tree of 30 ft.
-      leaves: Alternate, broadly oval and 2½ to 6 in long, with large rounded teeth, straight veins and one side of the base lower than the other. They turn butter yellow.
-      flowers: Lightly fragrant, with four twisted, threadlike petals up to ¾ in long, from October to December.
-      fruit: A squat, woody capsule ½ in long that bursts with a snap, shooting two glossy seeds 20 ft or more. The gaping husks stay on.
+      size: Usually 10 to 20 ft tall, occasionally a tree of 30 ft, with main stems 4 to 10 in thick.
+      leaves: Alternate, broadly oval and 1½ to 6½ in long, with large rounded teeth, six or seven pairs of straight veins and one side of the base lower than the other. They unfold rusty with down and turn butter yellow in fall.
+      flowers: Lightly fragrant, with four twisted, threadlike petals up to ¾ in long, from October to December. After the petals drop, the small sepal cups stay on through winter.
+      fruit: A squat, woody capsule ½ in long that bursts with a snap, shooting two glossy black seeds as far as 30 ft. The gaping husks stay on.
       bark: Light gray-brown, smooth or faintly scaly.
-      twigs: Zigzag, ending in a stalked, tawny bud shaped like a scalpel blade.
+      twigs: Zigzag, ending in a stalked, tawny bud shaped like a scalpel blade. The bud is velvety and has no scales, and the pith is green.
       habitat: Understory of dry to moist woods, ravines and rocky slopes.
     similar:
       Hamamelis vernalis: Grows on Ozark gravel bars and has smaller orange-red flowers in late winter.

@@ -10,7 +10,7 @@ species:
     frequency: common
     caution:
       poison: The leaves and flower buds are poisonous to people and pets.
-    plant: {habit: shrub, form: mound, height_ft: [3, 7], spread: 1.2}
+    plant: {habit: shrub, form: mound, height_ft: [3, 10], spread: 1.2}
     leaf: {type: simple, length_in: [3, 7], outline: [ovate, heart, elliptic], ratio: 1.45, margin: [toothed, coarse], tip: [taper, acute], base: round, stalk: 0.45, color: green, underside: [green, pale, hairy], autumn: yellow}
     flower: {color: [white, cream], type: star, size_in: 0.2, cluster: flat, petals: 5, details: long-stamens}
     fruit: {cluster: flat}
@@ -18,7 +18,7 @@ species:
     account:
       look_for: Flat, fuzzy white flower heads with a few showy florets at the rim, above large paired leaves on a shady bank.
       description: A weak-stemmed, sparingly branched shrub that leans out from road cuts and creek bluffs. The snowball hydrangeas of gardens include forms of it in which every floret is the showy, sterile kind.
-      size: Usually 3 to 5 ft tall, sometimes 7 ft, in loose clumps.
+      size: Usually 3 to 6 ft tall, sometimes 10 ft, in loose clumps.
       leaves: Opposite, thin and long-stalked, 3 to 7 in long, egg- to heart-shaped, with sharp, even teeth.
       flowers: Tiny and creamy, in clusters 2 to 6 in across from late May to July. The larger three- or four-parted outer florets may be missing.
       fruit: Ribbed, two-horned cups under ⅛ in long, in brown heads that last all winter.

@@ -66,7 +66,7 @@ species:
     bark: {type: peeling, color: gray-brown, twig: red-brown}
     account:
       look_for: Masses of four-petaled white flowers whose orange-blossom scent carries along a canyon in June.
-      description: Idaho's state flower, collected by Meriwether Lewis in 1806. It is a loose, tall shrub in coastal woods and a compact one on dry inland talus. Its straight, hard shoots were used for arrows and combs.
+      description: Idaho's state flower, collected by Meriwether Lewis in 1806. It is a loose, tall shrub in coastal woods and a compact one on dry inland talus. Some plants have little scent. Its straight, hard shoots were used for arrows and combs.
       size: From 4 to 12 ft tall, the older branches arching outward.
       leaves: Opposite, light green and 1 to 3½ in long, with three main veins. Those on young shoots have a few coarse teeth; others may have none.
       flowers: Between 1 and 2 in wide, with many yellow stamens, in clusters of 3 to 15 from May to July.

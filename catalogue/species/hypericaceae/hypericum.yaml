@@ -11,7 +11,7 @@ species:
     synonyms: [Hypericum stans, Ascyrum stans]
     states: AL AR DC DE FL GA KY LA MD MS NC NJ NY OK PA SC TN TX VA
     frequency: common
-    plant: {habit: shrub, form: upright, height_ft: [1, 3.5], spread: 0.5, stems: 2, density: sparse}
+    plant: {habit: shrub, form: upright, height_ft: [1, 4.5], spread: 0.5, stems: 2, density: sparse}
     leaf: {persistence: [evergreen, deciduous], length_in: [0.5, 1.5], outline: [oblong, elliptic], ratio: 2.1, tip: [round, acute], base: round, color: blue-green, underside: pale}
     flower: {size_in: 1.1, petals: 4}
     fruit: {size_in: 0.35, ratio: 1.6, details: bracts}
@@ -19,7 +19,7 @@ species:
     account:
       look_for: Four broad lemon yellow petals backed by two big and two small sepals, above paired, waxy, oblong leaves.
       description: A spare little shrub, often just one or two stems that fork near the top, standing among the grasses of damp pinelands. It holds its leaves through mild winters and sheds them in the North.
-      size: From 1 to 3½ ft tall and quite narrow.
+      size: Usually 1 to 3 ft tall, rarely 4½ ft, and quite narrow.
       leaves: Opposite, stalkless and untoothed, ½ to 1½ in long, thickish and angled upward, with a rounded base that may slightly clasp the stem.
       flowers: About 1 in across, with a tuft of stamens and 3 or 4 styles, a few at a time from June to October.
       fruit: An egg-shaped capsule ⅓ in long, shut between the two heart-shaped outer sepals.

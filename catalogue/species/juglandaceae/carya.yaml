@@ -34,16 +34,16 @@ species:
     other_names: [Yellowbud hickory, Swamp hickory]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC NE NH NJ NY OH OK PA RI SC TN TX VA VT WI WV
     frequency: common
-    plant: {form: oval, height_ft: [50, 100], spread: 0.6, bare_trunk: 0.38}
-    leaf: {length_in: [6, 13], outline: [lance, elliptic], ratio: 3.2, leaflets: [7, 11], leaflet_in: 4, color: green, underside: [green, hairy], details: graded}
+    plant: {form: oval, height_ft: [50, 115], spread: 0.6, bare_trunk: 0.38}
+    leaf: {length_in: [6, 14], outline: [lance, elliptic], ratio: 3.2, leaflets: [5, 11], leaflet_in: 4, color: green, underside: [green, hairy], details: graded}
     flower: {size_in: 3.5}
     fruit: {color: [yellow-green, brown], size_in: 1, ratio: 1.05, count: 2, cluster: head, details: [ribbed, beaked]}
     bark: {type: interlacing, color: gray, twig: gray-brown, relief: fine}
     account:
       look_for: Slender, powdery, sulfur-yellow buds, visible nearly all year at the tips of the twigs.
       description: The most evenly widespread of the hickories, and the one that ranges farthest north. It belongs with the pecans, and is faster-growing, shorter-lived and more finely branched than the shagbark group. The clean trunk rises to a crown that is widest near the top. Squirrels leave its tannin-laden nuts until last.
-      size: Commonly 50 to 80 ft tall, up to 100 ft, with a trunk 1 to 2½ ft thick.
-      leaves: Alternate and 6 to 13 in long, with 7 to 11 toothed, lance-shaped leaflets, bright green above and lightly downy beneath. The end leaflet has almost no stalk.
+      size: Commonly 50 to 80 ft tall, sometimes over 100 ft, with a trunk 1 to 2½ ft thick.
+      leaves: Alternate and 6 to 14 in long, with 7 or 9 (occasionally 5 or 11) toothed, lance-shaped leaflets, bright green above and lightly downy beneath. The end leaflet has almost no stalk.
       flowers: Green male catkins 3 to 4 in long, three to a stalk, appear from April to early June when the leaves are half grown.
       fruit: Nearly round, sharp-tipped and about 1 in long. The thin, yellow-scurfy husk has four narrow wings on its outer half.
       bark: Gray and tight, smooth for many years, then netted with shallow ridges; never shaggy.
@@ -183,7 +183,7 @@ species:
     states: AL AR CT DC DE FL GA IA IL IN KY LA MA MD MI MO MS NC NH NJ NY OH OK PA RI SC TN VA WI WV
     frequency: occasional
     plant: {form: oval, height_ft: [50, 100], spread: 0.55}
-    leaf: {length_in: [8, 13], outline: [lance, elliptic, obovate], ratio: 2.8, leaflets: [5, 7], leaflet_in: 4.5, color: green, underside: green, details: [graded, red-stalk]}
+    leaf: {length_in: [8, 13], outline: [lance, elliptic, obovate], ratio: 2.8, leaflets: [5, 9], leaflet_in: 4.5, color: green, underside: [green, hairy], details: [graded, red-stalk]}
     flower: {size_in: 3.5}
     fruit: {size_in: 1.1, ratio: 1.2, details: warty}
     bark: {type: shaggy, color: gray, twig: red-brown, relief: fine}
@@ -191,7 +191,7 @@ species:
       look_for: Seven smooth leaflets on a stalk flushed red at the base, above a trunk that is slightly shaggy.
       description: This upland tree looks like a pignut hickory on its way to becoming a shagbark. Many botanists treat it as a variety of pignut, and in summer some trees cannot be placed with certainty. The surest evidence lies on the ground in October, when its husks have come cleanly apart.
       size: Mostly 50 to 80 ft tall, up to 100 ft on good soil, with a straight trunk 2 to 3 ft thick.
-      leaves: Alternate and 8 to 13 in long, with 7 or sometimes 5 finely toothed leaflets, scurfy as they unfold but hairless by midsummer.
+      leaves: Alternate and 8 to 13 in long, with 7 (sometimes 5 or 9) finely toothed leaflets, scurfy as they unfold but hairless or nearly so by midsummer.
       flowers: Three-branched yellow-green catkins 3 to 4 in long, in late April or May.
       fruit: Oval, neckless and 1 to 1¼ in long. The thin, dull, minutely warty husk splits to the base along all four seams.
       bark: Gray and closely ridged in youth, later lifting in narrow, ragged strips.
@@ -259,19 +259,19 @@ species:
     states: AL AR IL IN KS KY LA MO MS OK TN TX
     frequency: common
     plant: {form: irregular, height_ft: [20, 80], spread: 0.6, details: crooked}
-    leaf: {length_in: [6, 12], outline: [oblanceolate, lance, elliptic], ratio: 2.7, leaflets: [5, 7], leaflet_in: 4, color: dark, underside: [rusty, green], details: [graded, glossy]}
-    flower: {size_in: 3}
+    leaf: {length_in: [6, 12], outline: [oblanceolate, lance, elliptic], ratio: 2.7, leaflets: [5, 9], leaflet_in: 4, color: dark, underside: [rusty, green], details: [graded, glossy]}
+    flower: {size_in: 4}
     fruit: {size_in: 1.4, ratio: 1.1}
     bark: {type: blocky, color: dark-gray, twig: gray-brown, relief: coarse}
     account:
       look_for: A gnarled hickory of dry hills, with nearly black, blocky bark and rusty fuzz on its buds and young leaves.
       description: West of the Mississippi this takes the place of pignut hickory on the poorest uplands. It is the usual hickory among post and blackjack oaks in the Ozarks and the Cross Timbers, where it grows very slowly and carries a narrow crown of short, crooked, often drooping limbs.
       size: Commonly 20 to 50 ft tall, but up to 80 ft on deep sand, with a trunk 1 to 2 ft thick.
-      leaves: Alternate and 6 to 12 in long, with 7 or sometimes 5 finely toothed leaflets, shiny dark green above. By summer the reddish hairs remain mostly along the veins beneath.
-      flowers: Rusty-green catkins 2 to 4 in long, in April or May.
+      leaves: Alternate and 6 to 12 in long, with 7 (sometimes 5 or 9) finely toothed leaflets, shiny dark green above. By summer the reddish hairs remain mostly along the veins beneath.
+      flowers: Rusty-green catkins 3 to 5 in long, in April or May.
       fruit: Round or slightly pear-shaped and 1¼ to 1½ in long. The bronze, scaly husk is fairly thin and opens to the base.
       bark: Charcoal gray and tight, deeply furrowed and broken crosswise.
-      twigs: Slender and gray-brown, tipped with a small, golden-rusty bud.
+      twigs: Slender and reddish to gray-brown, tipped with a small, golden-rusty bud.
       habitat: Dry sandstone and chert ridges, glade margins and sandy woods on acid soil.
     similar:
       Carya glabra: Buds and leaves lack rusty hair, and there are usually five leaflets.
@@ -283,17 +283,17 @@ species:
     synonyms: [Carya alba]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD MI MO MS NC NH NJ NY OH OK PA RI SC TN TX VA WV
     frequency: common
-    plant: {form: oval, height_ft: [50, 100], spread: 0.62}
+    plant: {form: oval, height_ft: [50, 110], spread: 0.62}
     leaf: {length_in: [9, 18], outline: [obovate, elliptic, oblanceolate], ratio: 2.4, leaflets: [7, 9], leaflet_in: 5.5, color: yellow-green, underside: [hairy, rusty], scent: strong, details: graded}
-    flower: {size_in: 4.5}
+    flower: {size_in: 4}
     fruit: {size_in: 1.75, ratio: 1.1}
     bark: {type: interlacing, color: gray, twig: gray-brown}
     account:
       look_for: Fragrant leaves with woolly stalks and undersides, on thick twigs that end in a big, pale, onion-shaped bud.
       description: The most abundant hickory of the southern uplands, straight-trunked and stiffly branched. Its name is a complaint, for the large fruit proves to be nearly all husk and shell. The strong wood, with its wide white sapwood, goes into tool handles. Saplings with oversized leaves are common under old-field pines.
-      size: Typically 50 to 70 ft tall, at best 100 ft, with a trunk about 2 ft thick.
+      size: Typically 50 to 70 ft tall, occasionally over 100 ft, with a trunk about 2 ft thick.
       leaves: Alternate and 9 to 18 in long, with 7 or 9 finely toothed leaflets that give off a resinous, spicy smell when rubbed. They turn bright gold late in fall.
-      flowers: Hairy yellow-green catkins 4 to 5 in long, from early April in the South to late May in the North.
+      flowers: Hairy yellow-green catkins 3 to 5 in long, from early April in the South to late May in the North.
       fruit: Round to oval and 1½ to 2 in long, with a husk about ¼ in thick around a four-angled, reddish tan nut.
       bark: Gray and tight, with rounded ridges braided into a net.
       twigs: Stout and downy. The end bud, up to ¾ in long, sheds its dark outer scales in autumn.

@@ -27,7 +27,7 @@ species:
       habitat: North-facing slopes and canyons on deep clay or shale soil, mostly below 3,000 ft.
     similar:
       Juglans hindsii: A taller, single-trunked tree with larger fruit and hair tufts in the vein angles of its leaflets.
-      Fraxinus velutina: Leaves are opposite, with only 3 to 7 leaflets.
+      Fraxinus velutina: Leaves are opposite, usually with only 3 to 7 leaflets.
   - id: 554
     latin: Juglans cinerea
     name: Butternut
@@ -36,7 +36,7 @@ species:
     frequency: scarce
     rare: true
     plant: {habit: tree, form: spreading, height_ft: [40, 80], spread: 0.9, density: sparse}
-    leaf: {length_in: [15, 25], outline: [oblong, lance, ovate], ratio: 2.5, tip: [taper, acute], leaflets: [11, 17], leaflet_in: 3.5, color: yellow-green, underside: hairy, scent: faint}
+    leaf: {length_in: [10, 25], outline: [oblong, lance, ovate], ratio: 2.5, tip: [taper, acute], leaflets: [11, 17], leaflet_in: 3.5, color: yellow-green, underside: hairy, scent: faint}
     flower: {size_in: 4}
     fruit: {also: fleshy, color: [green, brown], size_in: 2.2, ratio: 1.65, cluster: head, count: 3, posture: hanging, details: hairy}
     bark: {type: interlacing, color: light-gray, inner: dark-gray, twig: gray-brown}
@@ -46,7 +46,7 @@ species:
       look_for: Sticky, lemon-shaped green fruit, and bark with broad, flat, silvery ridges.
       description: A short-trunked, open-crowned walnut that ranges farther north than black walnut. Butternut canker, a fungal disease first noticed in 1967, has killed most of the trees, and survivors usually show sooty, sunken wounds and dead limbs. Its husks once dyed homespun cloth tan. Vigorous trees near houses are often hybrids with Japanese walnut.
       size: Usually 40 to 60 ft tall, seldom 80 ft, with a trunk 1 to 2 ft thick.
-      leaves: Alternate and 15 to 25 in long, with 11 to 17 finely toothed, downy leaflets on a clammy, hairy stalk. The end leaflet is present and full-sized.
+      leaves: Alternate and 10 to 25 in long, with 11 to 17 finely toothed, downy leaflets on a clammy, hairy stalk. The end leaflet is present and full-sized.
       flowers: Thick green male catkins 2½ to 5 in long, and short spikes of red-tipped female flowers, in April or May.
       fruit: About 1½ to 3 in long, in drooping clusters of two to five. The husk encloses a pointed nut with sharp, jagged ridges.
       bark: Ash gray, with smooth-topped ridges woven between darker furrows.
@@ -79,7 +79,7 @@ species:
       habitat: Riverbanks, levees and foothill canyons on deep soil, at low elevations.
     similar:
       Juglans californica: A shrubby, several-trunked tree with blunter, hairless leaflets and fruit about 1 in wide.
-      Fraxinus latifolia: Leaves are opposite, with 5 or 7 broad leaflets.
+      Fraxinus latifolia: Leaves are opposite, with 5 to 9 broad leaflets.
   - id: 556
     latin: Juglans major
     name: Arizona walnut
@@ -139,7 +139,7 @@ species:
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD MI MN MO MS NC NE NJ NY OH OK PA RI SC SD TN TX VA WI WV
     frequency: common
     plant: {habit: tree, form: round, height_ft: [50, 120], spread: 0.8, bare_trunk: 0.35, density: sparse}
-    leaf: {length_in: [12, 24], outline: [lance, ovate], ratio: 3, leaflets: [14, 23], leaflet_in: 3.3, color: yellow-green, underside: [hairy, green]}
+    leaf: {length_in: [12, 24], outline: [lance, ovate], ratio: 3, leaflets: [11, 23], leaflet_in: 3.3, color: yellow-green, underside: [hairy, green]}
     flower: {size_in: 3.5}
     fruit: {also: fleshy, color: [yellow-green, green, black, brown], size_in: 2.2}
     bark: {type: interlacing, color: dark-gray, inner: dark-brown, twig: gray-brown, relief: coarse}
@@ -150,7 +150,7 @@ species:
       look_for: Green fruit nearly the size of a tennis ball, and long, sharp-smelling leaves that often lack an end leaflet.
       description: The most valuable timber tree of the eastern forest, with chocolate-colored heartwood and an open crown of heavy limbs. It leafs out late and drops its foliage early, leaving the fruit hanging on bare branches. Its roots release juglone, a substance that stunts some neighboring plants.
       size: Usually 50 to 90 ft tall, reaching 120 ft, with a trunk 2 to 4 ft thick.
-      leaves: Alternate and 12 to 24 in long, with 14 to 23 finely toothed leaflets, longest at the middle of the leaf and downy beneath.
+      leaves: Alternate and 12 to 24 in long, with 11 to 23 finely toothed leaflets, longest at the middle of the leaf and downy beneath.
       flowers: Plump green male catkins 2 to 4 in long hang singly from April to June.
       fruit: A ball 1½ to 3 in across, with a thick, citrus-scented husk that blackens and rots without splitting. The nut is hard and corrugated.
       bark: Dark gray to blackish, cut by deep furrows into rough diamonds, and rich brown where scuffed.

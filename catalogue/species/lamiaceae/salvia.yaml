@@ -37,14 +37,14 @@ species:
     frequency: common
     plant: {form: mound, height_ft: [0.7, 3], spread: 1.5}
     leaf: {length_in: [0.3, 1.25], outline: [obovate, oblanceolate, round], ratio: 1.9, margin: entire, tip: [round, notched], base: wedge, veins: faint, stalk: 0.3, color: silver, underside: [white-felt, hairy], details: clustered}
-    flower: {color: [blue, purple], size_in: 0.5, cluster: head, details: long-stamens}
+    flower: {color: [blue, purple, pink], size_in: 0.5, cluster: head, details: long-stamens}
     bark: {color: gray, type: fibrous, twig: light-gray}
     account:
       look_for: A low silver bush with paired spoon-shaped leaves and stacked balls of blue flowers set in purple bracts.
       description: A true sage of the mint family, unlike the sagebrush that surrounds it. For most of the year the two blend together, but in late spring this one becomes a mound of two-toned color. Its scent is sharp and minty.
       size: From 8 in to 3 ft tall and usually broader.
       leaves: Opposite or bunched, ⅓ to 1¼ in long, untoothed, round-tipped and mealy with tiny hairs.
-      flowers: Bright blue and ½ in long, with protruding yellow-tipped stamens, from April to July.
+      flowers: Bright blue, sometimes purple or pink, and ½ in long, with protruding yellow-tipped stamens, from April to July.
       fruit: Smooth gray-brown nutlets in papery, fading heads.
       bark: Gray, peeling in narrow strips.
       twigs: Rigid and pale, the old flower stalks persisting as stiff points.

@@ -11,14 +11,14 @@ species:
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MO MS NC NH NJ NY OH OK PA RI SC TN TX VA VT WV
     frequency: common
     plant: {habit: shrub, form: bushy, height_ft: [5, 15], spread: 1.15}
-    leaf: {length_in: [2.5, 6], outline: [obovate, elliptic], ratio: 2.1, tip: [taper, acute], base: wedge, color: green, underside: [pale, green]}
+    leaf: {length_in: [2.5, 6], outline: [obovate, elliptic], ratio: 2.1, tip: [taper, acute], base: wedge, color: green, underside: [pale, green, hairy]}
     fruit: {size_in: 0.4, ratio: 1.4}
     bark: {type: lenticelled, color: gray-brown, twig: green}
     account:
       look_for: Smooth-edged leaves with a lemony, spicy smell, on speckled stems with yellow spring tufts or glossy red berries.
       description: A broad, graceful shrub that fills damp woods with a yellow haze before anything else has leafed out. Deer avoid it, so it may form the entire understory. A leaf folded over lengthwise often hides an eye-spotted spicebush swallowtail caterpillar.
       size: From 5 to 15 ft tall, with several spreading stems.
-      leaves: Alternate, thin and 2½ to 6 in long, widest above the middle, with much smaller, rounder ones at the base of each shoot. In fall the whole bush is clear yellow.
+      leaves: Alternate, thin and 2½ to 6 in long, widest above the middle, with much smaller, rounder ones at the base of each shoot. The paler underside may be downy on the veins. In fall the whole bush is clear yellow.
       flowers: Tiny and greenish yellow, in stalkless bunches along bare twigs in March and April.
       fruit: Oval, scarlet and nearly ½ in long, on female plants from late August, soon taken by thrushes.
       bark: Brownish gray, roughened by pale corky dots.

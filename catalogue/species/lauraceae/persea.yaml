@@ -12,7 +12,7 @@ species:
     frequency: common
     plant: {habit: [tree, shrub], form: round, height_ft: [15, 65], spread: 0.75, density: dense}
     leaf: {length_in: [2.5, 6], outline: [elliptic, lance], ratio: 3, color: green, underside: pale}
-    fruit: {size_in: 0.45, ratio: 1.15, count: 2}
+    fruit: {size_in: 0.45, ratio: 1.15, count: 2, stalk_color: red}
     bark: {type: furrowed, color: red-brown, twig: green}
     account:
       look_for: Bay-scented evergreen leaves, pale and nearly smooth beneath, their edges often curled by swollen galls.
@@ -20,7 +20,7 @@ species:
       size: Formerly up to 65 ft tall; today mostly 15 to 30 ft.
       leaves: Alternate, leathery and 2½ to 6 in long, tapering at both ends. A lens shows minute golden hairs lying flat on the waxy underside.
       flowers: Small and pale yellow, in short-stalked clusters among the leaves in May and June.
-      fruit: Shiny, dark blue and nearly ½ in long, seated on six small sepals in fall.
+      fruit: Shiny, dark blue and nearly ½ in long, seated on six small sepals at the end of a reddish stalk in fall.
       bark: Reddish or purplish brown, with irregular, flat-topped ridges.
       twigs: Green, angled and almost hairless.
       habitat: Maritime forests, old dunes and well-drained hammocks.
@@ -60,14 +60,14 @@ species:
     synonyms: [Tamala palustris, Persea borbonia var. pubescens, Persea pubescens]
     states: AL DE FL GA LA MD MS NC SC TX VA
     frequency: common
-    plant: {habit: [tree, shrub], form: oval, height_ft: [10, 40], spread: 0.6}
+    plant: {habit: [tree, shrub], form: oval, height_ft: [10, 50], spread: 0.6}
     leaf: {length_in: [2.5, 7], outline: [lance, elliptic, oblong], ratio: 3.4, color: dark, underside: [hairy, rusty, pale]}
     fruit: {size_in: 0.4, ratio: 1.2, count: 3, details: [calyx, stalked]}
     bark: {type: furrowed, color: gray-brown, twig: brown, relief: fine}
     account:
       look_for: Spicy evergreen leaves with shaggy brown hairs along the midrib beneath, on fuzzy twigs in a swamp.
       description: The most widespread of the native bays, growing with sweetbay and loblolly bay in the wet evergreen thickets called bayheads. Its leaves are nearly always lumpy with insect galls. Laurel wilt has killed many of the larger trunks.
-      size: A shrub or slim tree 10 to 40 ft tall.
+      size: A shrub or slim tree 10 to 30 ft tall, sometimes 50 ft.
       leaves: Alternate and narrowly oval, 2½ to 7 in long, lustrous above and grayish below, with bent hairs that stand up from the veins.
       flowers: Yellowish and about ¼ in wide, in May and June, on stalks much longer than those of the leaves.
       fruit: Blue-black, oval and under ½ in long, held well out from the twig.

@@ -19,7 +19,7 @@ species:
       flowers: Greenish yellow, six-parted and about ⅓ in wide, in loose clusters at the twig tips in April or May, just ahead of the leaves. The sexes are on separate trees.
       fruit: A shiny dark blue drupe nearly ½ in long, held upright in a red cup on a club-shaped red stalk in late summer.
       bark: Red-brown, weathering gray, with thick interlacing ridges that are cut across by short cracks.
-      twigs: Smooth, brittle and yellow-green, with a plump green end bud.
+      twigs: Brittle and yellow-green, often reddened in sun, smooth or downy, with a plump green end bud.
       habitat: Old fields, fencerows, forest edges and dry open woods, most often on sandy, acid soil.
     similar:
       Morus rubra: Leaves may be mitten-shaped too, but are toothed and rough, with milky sap.

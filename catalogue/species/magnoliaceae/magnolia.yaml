@@ -11,7 +11,7 @@ species:
     states: AL AR FL GA IL IN KY LA MD MO MS NC NJ NY OH OK PA SC TN VA WV
     frequency: occasional
     plant: {habit: tree, form: pyramidal, height_ft: [50, 100], spread: 0.55}
-    leaf: {length_in: [5, 10], outline: [elliptic, ovate, oblong], ratio: 1.8, margin: [entire, wavy], tip: [taper, acute], base: round, stalk: 0.16, color: green, underside: [hairy, pale, green], autumn: tan, scent: faint}
+    leaf: {length_in: [4, 10], outline: [elliptic, ovate, oblong], ratio: 1.8, margin: [entire, wavy], tip: [taper, acute], base: round, stalk: 0.16, color: green, underside: [hairy, pale, green], autumn: tan, scent: faint}
     flower: {color: [yellow-green, yellow, green], type: cup, size_in: 2.5, petals: 6}
     fruit: {color: [red, green, brown], also: fleshy, size_in: 2.5, ratio: 2.6, details: [lopsided, curved]}
     bark: {type: furrowed, color: gray-brown, inner: red-brown, twig: red-brown, relief: fine}
@@ -19,7 +19,7 @@ species:
       look_for: A tall forest tree with large, plain, pointed oval leaves, silky silver buds and lumpy fruit like a small cucumber.
       description: The hardiest native magnolia and the least like the rest, with furrowed bark and greenish flowers that hide among the foliage. It grows straight and is scattered singly among oaks, maples and tuliptrees. A smaller southern form has clear yellow petals and is a parent of the yellow magnolias of gardens.
       size: Usually 50 to 80 ft tall, reaching 100 ft in mountain coves, with a trunk 2 to 4 ft thick.
-      leaves: Alternate and spaced along the twig, 5 to 10 in long, thin and untoothed, with a short tapered tip and a paler, softly downy underside.
+      leaves: Alternate and spaced along the twig, 4 to 10 in long, thin and untoothed, with a short tapered tip and a paler, softly downy underside.
       flowers: Upright, bell-shaped and 2 to 3 in long, with six waxy yellow-green petals and little scent, from April to June.
       fruit: A knobby, often bent cone 2 to 3 in long, green and then dark red. Its orange-red seeds dangle on threads in late summer.
       bark: Gray-brown, with narrow, flaky ridges soft enough to dent with a thumbnail.
@@ -95,8 +95,8 @@ species:
       description: The emblem of the Deep South and the state tree of Mississippi. On a lawn it is a dark pyramid branched to the ground, while in the forest it raises a clean gray trunk beside beech and live oak. Its fallen leaves rot slowly and clatter underfoot. It is planted, and now seeds itself, well beyond its native coastal range.
       size: Usually 50 to 80 ft tall, sometimes 100 ft, with a trunk 2 to 3 ft thick.
       leaves: Alternate, thick and leathery, 5 to 10 in long, with smooth edges turned slightly under. Those of shaded or young trees may be plain green beneath.
-      flowers: Creamy white, lemon-scented bowls 7 to 12 in across, with 6 to 12 thick petals, opening a few at a time from April to July.
-      fruit: A furry, egg-shaped cone 3 to 4 in long, blushing pink and then brown, studded with glossy red seeds in fall.
+      flowers: Creamy white, lemon-scented bowls 6 to 12 in across, with 6 to 12 thick petals, opening a few at a time from April to July.
+      fruit: A furry, egg-shaped cone 3 to 5 in long, blushing pink and then brown, studded with glossy red seeds in fall.
       bark: Gray and smooth, often blotched with lichens, and thinly scaly in old age.
       twigs: Stout, ringed and coated with rusty hair, as is the long end bud.
       habitat: Moist hammocks, ravines, bluffs and maritime forest on the Coastal Plain.

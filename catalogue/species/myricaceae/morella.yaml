@@ -10,15 +10,15 @@ species:
     synonyms: [Myrica californica]
     states: CA OR WA
     frequency: common
-    plant: {habit: [shrub, tree], form: upright, height_ft: [6, 33], spread: 0.9, density: dense}
-    leaf: {length_in: [2, 5], outline: [oblanceolate, elliptic, lance], ratio: 4.5, margin: [toothed, entire], tip: acute, color: dark, underside: [green, pale], scent: faint, details: glossy}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [6, 40], spread: 0.9, density: dense}
+    leaf: {length_in: [1.5, 5], outline: [oblanceolate, elliptic, lance], ratio: 4.5, margin: [toothed, entire], tip: acute, color: dark, underside: [green, pale], scent: faint, details: glossy}
     fruit: {color: [purple, black, gray], size_in: 0.25}
     bark: {type: smooth, color: gray, twig: green}
     account:
       look_for: Narrow, glossy, sparsely toothed evergreen leaves, with bumpy purple berries packed along the twigs.
       description: A dense shrub or small tree that seldom grows out of reach of ocean fog. With salal and shore pine it forms the wind-pruned thickets behind Northwest beaches. Flickers and yellow-rumped warblers feed on the waxy fruit in winter.
-      size: From 6 ft on exposed headlands to 33 ft in shelter.
-      leaves: Alternate, 2 to 5 in long, tapering gradually to the base, with minute black dots beneath and only a mild scent.
+      size: From 6 ft on exposed headlands to 30 or even 40 ft in shelter.
+      leaves: Alternate, 1½ to 5 in long, tapering gradually to the base, with minute black dots beneath and only a mild scent.
       flowers: Inconspicuous, in yellowish or reddish catkins under 1 in long, from March to June.
       fruit: Round, hard and ¼ in wide, dark purple under a thin whitish wax, ripe in early fall.
       bark: Thin, smooth and gray, usually patched with white lichen.
@@ -109,16 +109,16 @@ species:
     synonyms: [Myrica pensylvanica]
     states: CT DC DE MA MD ME NC NH NJ NY OH PA RI VA VT
     frequency: common
-    plant: {habit: shrub, form: mound, height_ft: [2, 10], spread: 1.4, density: dense}
-    leaf: {persistence: [deciduous, evergreen], length_in: [1.5, 3.5], outline: [obovate, oblanceolate, elliptic], ratio: 2.6, margin: [toothed, entire], tip: [round, acute], color: green, underside: [green, hairy, pale], scent: strong, details: glossy}
+    plant: {habit: shrub, form: mound, height_ft: [2, 12], spread: 1.4, density: dense}
+    leaf: {persistence: [deciduous, evergreen], length_in: [1.5, 4], outline: [obovate, oblanceolate, elliptic], ratio: 2.6, margin: [toothed, entire], tip: [round, acute], color: green, underside: [green, hairy, pale], scent: strong, details: glossy}
     fruit: {color: [gray, white, blue], size_in: 0.2, count: 10}
     bark: {type: smooth, color: gray, twig: gray-brown}
     account:
       look_for: Clumps of chalky gray berries on stiff twigs, below blunt leaves with the scent of a bayberry candle.
       description: A rounded, suckering shrub that binds the back dunes from Maine to the Outer Banks, in company with beach plum and a great deal of poison ivy. It shrugs off salt spray and makes its own nitrogen. A few colonies grow inland as far as Lake Erie.
-      size: Mostly 2 to 6 ft tall, up to 10 ft out of the wind.
-      leaves: Alternate, 1½ to 3½ in long, with a few low teeth near the tip and resin dots beneath. They bronze and drop late in fall.
-      flowers: Small yellowish green catkins, appearing below the new leaves from April to June.
+      size: Mostly 2 to 6 ft tall, up to 12 ft out of the wind.
+      leaves: Alternate, 1½ to 4 in long, with a few low teeth near the tip and resin dots beneath. They bronze and drop late in fall, or last through winter in the South.
+      flowers: Small yellowish green catkins, appearing before or with the new leaves from April to June.
       fruit: Hard, thickly waxed and about ⅕ in wide, fuzzy when young and lasting all winter.
       bark: Smooth and ashy gray.
       twigs: Gray-brown, with round, reddish buds.

@@ -12,17 +12,17 @@ species:
     plant: {habit: [shrub, tree], form: arching, height_ft: [8, 35], spread: 1, stems: 5, thorns: sometimes}
     leaf: {persistence: deciduous, length_in: [1.5, 4.5], outline: [elliptic, diamond, ovate, lance], ratio: 2.7, margin: [fine, entire], tip: taper, veins: looping, stalk: 0.18, color: light, underside: green, autumn: yellow}
     flower: {color: [yellow, yellow-green], type: brush, size_in: 0.5, cluster: axil, details: bare-twig}
-    fruit: {color: [purple, black, wine], size_in: 0.55, ratio: 2.4, count: 3, details: curved}
+    fruit: {color: [purple, black, wine], size_in: 0.65, ratio: 2.4, count: 3, details: curved}
     bark: {type: smooth, color: gray-brown, twig: tan}
     account:
       look_for: Paired leaves drawn to a long point at both ends, on leaning stems in a river swamp.
       description: A straggling shrub or small tree that survives months of flooding, forming a tangled layer beneath willow, silver maple and cypress. Stems pressed into the mud take root. Its flowers put a yellow mist over the bottomlands before anything is in leaf, and wood ducks and catfish take the fallen fruit.
-      size: Usually 8 to 20 ft tall, rarely 35 ft.
-      leaves: Opposite, thin and slender-stalked, 1½ to 4½ in long, with a few small teeth beyond the middle.
-      flowers: Without petals, in small yellow tufts along bare twigs from February to April.
-      fruit: Narrow, often slightly curved and about ½ in long, turning dull purple and dropping by early summer.
-      bark: Thin and gray-brown, smooth or a little warty.
-      twigs: Slim and light brown with pale pores. Short side shoots can be stiff and pointed.
+      size: Usually 8 to 20 ft tall, rarely 35 ft, with several trunks in a clump.
+      leaves: Opposite, thin and slender-stalked, 1½ to 4½ in long, with a few small teeth beyond the middle or none. They are hairless, about 1 in wide and often nearly diamond-shaped.
+      flowers: Fragrant and without petals, in small yellow tufts along bare twigs from February to April. Male plants are the showier, and the females bear looser clusters about 1 in long.
+      fruit: Narrow, often slightly curved and ½ to 1 in long, turning dull reddish or brownish purple and dropping by early summer.
+      bark: Thin and gray-brown, smooth or a little warty, and slightly ridged with age.
+      twigs: Slim and light brown with raised, pale pores and tiny round buds. Short side shoots can be stiff and pointed.
       habitat: Sloughs, oxbows and muddy riverbanks, most plentiful in the Mississippi Valley.
     similar:
       Forestiera ligustrina: Leaves are blunt and under 2 in long, and it blooms in late summer on drier ground.
@@ -82,9 +82,9 @@ species:
     states: AZ CA CO NM NV OK TX UT
     frequency: common
     plant: {habit: [shrub, tree], form: thicket, height_ft: [4, 15], spread: 1.1, density: dense, thorns: sometimes}
-    leaf: {persistence: deciduous, length_in: [0.6, 1.8], outline: [elliptic, oblanceolate, obovate, ovate], ratio: 2.3, margin: [fine, scalloped, entire], tip: [round, acute], veins: faint, stalk: 0.14, color: light, underside: [green, hairy], autumn: yellow}
+    leaf: {persistence: deciduous, length_in: [0.5, 1.8], outline: [elliptic, oblanceolate, obovate, ovate], ratio: 2.3, margin: [fine, scalloped, entire], tip: [round, acute], veins: faint, stalk: 0.14, color: light, underside: [green, hairy], autumn: yellow}
     flower: {type: brush, size_in: 0.35, cluster: axil, details: bare-twig}
-    fruit: {color: [blue, black], size_in: 0.28, ratio: 1.5, count: 5, details: bloom}
+    fruit: {color: [blue, black, purple], size_in: 0.28, ratio: 1.5, count: 5, details: bloom}
     bark: {type: smooth, color: light-gray, twig: gray}
     account:
       look_for: Pale twigs that branch in pairs at right angles, with small bright leaves and bunches of dusty blue fruit.
@@ -92,7 +92,7 @@ species:
       size: Usually 4 to 10 ft tall, sometimes treelike and 15 ft.
       leaves: Opposite or tufted on spurs, about ½ to 1¾ in long, blunt and minutely toothed or nearly smooth-edged. They go bright yellow before dropping.
       flowers: Small yellow-green bursts of stamens with no petals, on bare wood from February to April.
-      fruit: Oval, about ¼ in long and blue-black under a waxy film, on female plants from June to September.
+      fruit: Oval, about ¼ in long and blue-black or purple under a waxy film, on female plants from June to September.
       bark: Smooth and light gray to tan.
       twigs: Stiff and gray, the short ones sometimes almost spiny.
       habitat: Stream banks, springs, canyon floors and brushy pastures, up to about 7,000 ft.

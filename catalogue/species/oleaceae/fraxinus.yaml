@@ -109,16 +109,16 @@ species:
     states: AL AR FL GA LA MS NC SC TX VA
     frequency: common
     plant: {habit: [tree, shrub], form: irregular, height_ft: [15, 50], spread: 0.65, stems: 3, details: buttressed}
-    leaf: {length_in: [6, 12], outline: [elliptic, ovate, lance], ratio: 2.3, margin: [toothed, fine, entire], tip: [acute, taper], leaflets: [5, 7], leaflet_in: 3.2, color: green, underside: [green, pale, hairy]}
-    fruit: {size_in: 1.7, ratio: 2.6}
+    leaf: {length_in: [4, 12], outline: [elliptic, ovate, lance], ratio: 2.3, margin: [toothed, coarse, fine, entire], tip: [acute, taper], leaflets: [5, 9], leaflet_in: 3.2, color: green, underside: [green, pale, hairy]}
+    fruit: {color: [tan, green, brown, purple], size_in: 1.7, ratio: 2.6}
     bark: {type: scaly, color: light-gray, twig: gray-brown, relief: fine}
     account:
       look_for: A small, often many-trunked ash standing in swamp water, with broad, flat, diamond-shaped seeds.
       description: An understory tree of the deepest southern swamps, where its leaning stems rise from a swollen base beneath cypress and tupelo. The wood is light and weak for an ash. In southern Florida its rough trunks carry air plants and orchids, including the ghost orchid.
       size: Usually 15 to 35 ft tall, rarely 50 ft, with trunks under 1 ft thick.
-      leaves: Opposite, 6 to 12 in long, with 5 or 7 stalked leaflets of 2 to 4½ in, unevenly toothed or almost smooth-edged.
-      flowers: Minute and yellowish green to purplish, bunched on leafless twigs in February and March.
-      fruit: Up to 2 in long and ¾ in wide, the wing completely surrounding a flat seed. A few are three-winged or tinged violet.
+      leaves: Opposite, 4 to 12 in long, with 5 or 7 (rarely 9) stalked leaflets of 2 to 4½ in, coarsely toothed to almost smooth-edged.
+      flowers: Minute and yellowish green to purplish, bunched on leafless twigs from February in the South to May in the North.
+      fruit: Up to 2 in long and ¾ in wide, the wing completely surrounding a flat seed. Some are three-winged or bright violet.
       bark: Light gray and thin, with small irregular scales instead of deep furrows.
       twigs: Slender for an ash, round and sometimes downy.
       habitat: Swamps, sloughs, spring runs and pond margins of the Coastal Plain that stay flooded for months.
@@ -206,19 +206,19 @@ species:
     states: CA OR WA
     frequency: common
     plant: {habit: tree, form: oval, height_ft: [35, 80], spread: 0.6}
-    leaf: {length_in: [5, 13], outline: [elliptic, ovate, obovate], ratio: 2, margin: [entire, fine, wavy], tip: [acute, taper], leaflets: [5, 7], leaflet_in: 3.5, color: light, underside: [hairy, pale]}
+    leaf: {length_in: [5, 14], outline: [elliptic, ovate, obovate], ratio: 2, margin: [entire, fine, wavy], tip: [acute, taper], leaflets: [5, 9], leaflet_in: 3.5, color: light, underside: [hairy, pale]}
     flower: {color: [green, yellow-green]}
     fruit: {size_in: 1.5, ratio: 4.8}
     bark: {type: interlacing, color: gray-brown, twig: gray}
     account:
       look_for: Paired compound leaves with broad, light green, stalkless side leaflets, on a tree in winter-wet ground.
       description: The only ash native to the Pacific Northwest. It forms lichen-draped stands on the heavy clay flats of the Willamette Valley, where standing water keeps conifers out. It leafs out late and yellows early. The emerald ash borer, found in Oregon in 2022, now threatens these woods.
-      size: Usually 35 to 60 ft tall, reaching 80 ft, with a trunk 1 to 3 ft thick.
-      leaves: Opposite, 5 to 13 in long, with 5 or 7 oval leaflets of 2 to 4½ in, smooth-edged or lightly toothed and usually downy beneath.
+      size: Usually 35 to 60 ft tall, reaching 80 ft, with a trunk 1 to 3 ft thick. The crown is narrow in dense stands and broad in the open.
+      leaves: Opposite, 5 to 14 in long, with 5 to 9 oval leaflets of 2 to 4½ in, smooth-edged or lightly toothed and usually downy beneath.
       flowers: Greenish, in crowded clusters as the buds open from March to May. Male and female flowers are on different trees.
       fruit: Paddle-shaped and 1 to 2 in long, hanging in heavy bunches by late summer.
-      bark: Gray-brown, with a network of ridges, often hidden by moss.
-      twigs: Stout, woolly when young and flattened at the joints.
+      bark: Smooth and gray-green on saplings, later thick and gray-brown, with a network of ridges, often hidden by moss.
+      twigs: Stout, woolly when young and flattened at the joints, with large, crescent-shaped leaf scars in pairs.
       habitat: Floodplains, swales and stream banks west of the Cascades and south through the Sierra foothills, below about 5,500 ft.
     similar:
       Fraxinus velutina: Leaflets are smaller, narrower and short-stalked.
@@ -231,7 +231,7 @@ species:
     states: CT DC DE IA IL IN KY MA MD ME MI MN ND NH NJ NY OH PA RI VA VT WI WV
     frequency: common
     plant: {habit: tree, form: columnar, height_ft: [40, 90], spread: 0.4, bare_trunk: 0.4, density: sparse}
-    leaf: {length_in: [10, 16], outline: [lance, oblong], ratio: 3, margin: [fine, toothed], tip: taper, base: round, leaflets: [7, 13], leaflet_in: 4.2, color: dark, underside: green}
+    leaf: {length_in: [9, 16], outline: [lance, oblong], ratio: 3, margin: [fine, toothed], tip: taper, base: round, leaflets: [7, 13], leaflet_in: 4.2, color: dark, underside: green}
     flower: {color: [purple, green]}
     fruit: {size_in: 1.3, ratio: 3.8, details: [notched, twisted]}
     bark: {type: scaly, color: light-gray, twig: gray}
@@ -239,7 +239,7 @@ species:
       look_for: A slim swamp tree with soft, corky bark, nearly black buds and many stalkless leaflets.
       description: The northernmost ash, last to leaf out and first to go bare in the cold swamps where it grows. When a log is pounded, its growth rings separate into thin strips, which Wabanaki, Mohawk and Ojibwe weavers make into baskets. It has almost no resistance to the emerald ash borer.
       size: Usually 40 to 60 ft tall, rarely 90 ft, with an often leaning trunk 1 to 2 ft thick.
-      leaves: Opposite, 10 to 16 in long, with 7 to 13 finely toothed leaflets of 3 to 5 in. Each side leaflet sits directly on the main stalk, with a tuft of tan hair at the joint.
+      leaves: Opposite, 9 to 16 in long, with 7 to 13 finely toothed leaflets of 3 to 5 in. Each side leaflet sits directly on the main stalk, with a tuft of tan hair at the joint.
       flowers: Dark purplish and without petals, in branched clusters on bare twigs in May.
       fruit: Flat, blunt at both ends and 1 to 1½ in long, with a slightly twisted wing that surrounds the seed.
       bark: Pale gray, knobby and spongy when young, later in flakes that rub off easily.
@@ -264,7 +264,7 @@ species:
       look_for: Paired compound leaves that are green on both sides, and very slender winged seeds, on a bottomland tree.
       description: The most widespread American ash, following rivers from the Atlantic far out across the Great Plains. It endures flood, drought and bitter cold, and was planted by the million in shelterbelts and on streets that had lost their elms. The emerald ash borer is now killing it in turn. Downy trees were once separated as red ash.
       size: Usually 35 to 70 ft tall, reaching 100 ft in southern bottoms, with a trunk 1 to 2½ ft thick.
-      leaves: Opposite, 6 to 12 in long, with 5 to 9 leaflets of 2½ to 5 in on very short stalks, usually toothed beyond the middle. They turn yellow, not purple.
+      leaves: Opposite, 6 to 12 in long, with 5 to 9 leaflets of 2½ to 5 in on very short stalks, usually toothed beyond the middle. They turn yellow, seldom purple.
       flowers: Small and green to purplish, bunched on the twigs from March to May. Mites often turn the male clusters into lasting brown lumps.
       fruit: Narrow and 1 to 2¼ in long, the wing running halfway down a needle-thin seed.
       bark: Gray-brown, with a shallow diamond pattern.
@@ -305,7 +305,7 @@ species:
     states: AL AR GA IA IL IN KS KY MI MO MS OH OK TN VA WI WV
     frequency: occasional
     plant: {habit: tree, form: oval, height_ft: [35, 85], spread: 0.55}
-    leaf: {length_in: [7, 14], outline: [lance, ovate], ratio: 2.7, margin: [toothed, fine], tip: taper, base: oblique, leaflets: [5, 11], leaflet_in: 4, color: green, underside: green}
+    leaf: {length_in: [7, 14], outline: [lance, ovate], ratio: 2.7, margin: [toothed, fine, coarse], tip: taper, base: oblique, leaflets: [5, 11], leaflet_in: 4, color: green, underside: [green, hairy]}
     flower: {color: [purple, green]}
     fruit: {size_in: 1.4, ratio: 3.4, details: [notched, twisted]}
     bark: {type: scaly, color: light-gray, twig: tan, relief: coarse}
@@ -313,7 +313,7 @@ species:
       look_for: An ash with square twigs, edged by four corky ridges, growing on limestone.
       description: Named for its inner bark, which turns water blue and gave settlers a dye. Huge, centuries-old trees still stand in the horse pastures of the Kentucky Bluegrass, while those on dry bluffs stay small and gnarled. It survives the emerald ash borer better than any other eastern ash, and is often the only one left alive in a woodlot.
       size: Usually 35 to 60 ft tall, sometimes 85 ft, with a trunk 1 to 3 ft thick.
-      leaves: Opposite, 7 to 14 in long, with 5 to 11 short-stalked, toothed leaflets of 3 to 5 in, green on both sides and a little uneven at the base. They fade to pale yellow.
+      leaves: Opposite, 7 to 14 in long, with 5 to 11 short-stalked, toothed leaflets of 3 to 5 in, green on both sides, downy along the midrib beneath and a little uneven at the base. They fade to pale yellow.
       flowers: Small and purplish, in April before the leaves. Unlike those of most ashes, each has both male and female parts.
       fruit: Broad, flat and 1 to 2 in long, winged to the base, with a squared or notched tip.
       bark: Light gray, in loose, scaly plates that turn shaggy with age.
@@ -330,7 +330,7 @@ species:
     states: AZ CA NM NV TX UT
     frequency: common
     plant: {habit: tree, form: round, height_ft: [20, 50], spread: 0.8}
-    leaf: {type: [pinnate, trifoliate], length_in: [3, 8], outline: [lance, elliptic, ovate], ratio: 2.5, margin: [fine, entire, scalloped], tip: [taper, acute], leaflets: [3, 7], leaflet_in: 2.2, color: green, underside: [hairy, green]}
+    leaf: {type: [pinnate, trifoliate], length_in: [3, 10], outline: [lance, elliptic, ovate], ratio: 2.5, margin: [fine, entire, scalloped], tip: [taper, acute], leaflets: [3, 9], leaflet_in: 2.2, color: green, underside: [hairy, green]}
     flower: {color: [yellow-green, green]}
     fruit: {size_in: 0.95, ratio: 5}
     bark: {type: interlacing, color: gray, twig: gray}
@@ -338,7 +338,7 @@ species:
       look_for: A desert streamside tree with small, paired compound leaves that are gray and velvety when young.
       description: The common ash of the Southwest, and a dependable sign of water underground. It grows with sycamore, walnut and cottonwood in canyon bottoms and turns them gold in late fall. Trees vary greatly, from densely downy to smooth and leathery. The Modesto ash of city streets is a cultivated form.
       size: Usually 20 to 40 ft tall, occasionally 50 ft, with a trunk 1 to 2 ft thick.
-      leaves: Opposite, 3 to 8 in long, with 3 to 7 firm leaflets, most often 5, each 1 to 3 in long and untoothed or finely toothed toward the tip.
+      leaves: Opposite, 3 to 10 in long, with 3 to 9 firm leaflets, most often 5, each 1 to 3 in long and untoothed or finely toothed toward the tip.
       flowers: Yellowish green, lacking petals, in small downy clusters in March and April.
       fruit: About 1 in long, with a wing roughly as long as the plump seed, in dense bunches on female trees.
       bark: Gray, furrowed into broad, scaly, crisscross ridges.

@@ -35,7 +35,7 @@ species:
     frequency: common
     plant: {habit: [tree, shrub], height_ft: [35, 80], spread: 0.33, bare_trunk: 0.06}
     leaf: {type: [two-ranked, flat], arrangement: [alternate, opposite], length_in: [0.5, 1.2], color: dark, details: [glossy, banded]}
-    fruit: {color: [purple, gray, brown], size_in: 2.75, ratio: 2.6}
+    fruit: {color: [purple, gray, green, brown], size_in: 2.75, ratio: 2.6}
     bark: {twig: gray, details: blisters}
     account:
       look_for: A steeple-pointed evergreen with soft, flat, fragrant needles and smooth bark dotted with resin blisters.
@@ -43,7 +43,7 @@ species:
       size: Commonly 35 to 60 ft tall, occasionally 80 ft, and reduced to a mat on the highest New England summits.
       leaves: Blunt needles ½ to a little over 1 in long, shiny above with two white stripes below. They spread in two rows on shaded branches and curve upward in the sun.
       flowers: Small reddish or yellowish pollen cones cluster under last year's shoots in May and June.
-      fruit: Upright, gray-purple, pitchy cones 2 to 4 in long. The scales drop in fall, leaving a thin spike.
+      fruit: Upright, gray-purple or greenish, pitchy cones 2 to 4 in long. The scales drop in fall, leaving a thin spike.
       bark: Thin and dull gray, becoming slightly scaly with age.
       twigs: Smooth, with flat round scars where needles have fallen. Buds are sealed in resin.
       habitat: Cold, moist forests, swamps, lakeshores and mountain slopes up to timberline.
@@ -84,15 +84,15 @@ species:
     states: AZ CA CO ID NM NV OR UT WY
     frequency: common
     plant: {height_ft: [60, 200], spread: 0.34}
-    leaf: {type: [flat, two-ranked], length_in: [1.25, 2.75], tip: [round, acute], color: blue-green, details: [combed, banded]}
+    leaf: {type: [flat, two-ranked], length_in: [1, 3], tip: [round, acute], color: blue-green, details: [combed, banded]}
     fruit: {color: [yellow-green, purple, brown], size_in: 4, ratio: 2.6}
     bark: {type: furrowed, inner: tan, twig: green, relief: coarse}
     account:
       look_for: Long, soft, pale blue-green needles that spread sideways and curve up like ribs.
       description: The common fir of middle elevations from the southern Rockies to California stands more heat and drought than other western firs. Where fire has been excluded, its saplings form thickets beneath pines and sequoias. Sierra trees grow larger and have greener, flatter sprays, and some botanists rank them as a separate species.
       size: Usually 60 to 130 ft tall, reaching 200 ft in California, with a trunk 2 to 5 ft thick.
-      leaves: Flat, mostly blunt needles 1¼ to 2¾ in long, waxy on both faces and twisted at the base. They smell of citrus when broken.
-      flowers: Reddish pollen cones about ½ in long line the undersides of twigs in May and June.
+      leaves: Flat, mostly blunt needles 1 to 3 in long, waxy on both faces and twisted at the base. They smell of citrus when broken.
+      flowers: Yellowish to red pollen cones about ½ in long line the undersides of twigs in May and June.
       fruit: Olive green to purple cones 3 to 5 in long stand on the top branches and shatter in early fall. No bracts show.
       bark: Smooth and whitish on young trunks, later thick, ashy and furrowed, with tan corky layers inside.
       twigs: Yellowish green and nearly hairless, with blunt, resinous buds.
@@ -133,7 +133,7 @@ species:
     frequency: common
     plant: {height_ft: [100, 250], spread: 0.27}
     leaf: {type: [two-ranked, flat], arrangement: [alternate, opposite], length_in: [0.8, 2.25], color: dark, details: [glossy, banded]}
-    fruit: {color: [yellow-green, green, brown], size_in: 3.25, ratio: 2.5}
+    fruit: {color: [yellow-green, green, brown, purple], size_in: 3.25, ratio: 2.5}
     bark: {type: furrowed, color: gray-brown, inner: red-brown, twig: brown}
     account:
       look_for: Shiny needles of alternating lengths, spread in two rows so flat that the spray looks pressed.
@@ -141,7 +141,7 @@ species:
       size: Often 100 to 180 ft tall, up to 250 ft near the coast, with a trunk 2 to 5 ft thick.
       leaves: Notched needles mostly 1 to 2 in long, grooved and dark green above, with two white stripes beneath. Their scent suggests grapefruit.
       flowers: Yellowish pollen cones crowd the lower side of the shoots from April to June.
-      fruit: Greenish, upright cylinders 2 to 4½ in long, high in the crown. They break up in fall, so whole ones are found only where squirrels cut them.
+      fruit: Greenish or purple-tinged, upright cylinders 2 to 4½ in long, high in the crown. They break up in fall, so whole ones are found only where squirrels cut them.
       bark: Gray and blistered in youth, dividing into flat brown ridges that are purplish red within.
       twigs: Olive to light brown, in opposite pairs, with rounded buds.
       habitat: River bottoms, valleys and moist mountain slopes, from sea level to about 6,000 ft.
@@ -158,7 +158,7 @@ species:
     frequency: common
     plant: {habit: [tree, shrub], height_ft: [20, 120], spread: 0.18, bare_trunk: 0.03}
     leaf: {length_in: [0.6, 1.4], color: blue-green, details: [combed, banded]}
-    fruit: {color: [purple, gray], size_in: 3.25, ratio: 2.5}
+    fruit: {color: [purple, gray, brown], size_in: 3.25, ratio: 2.5}
     bark: {color: light-gray, twig: gray-brown, details: blisters}
     account:
       look_for: An extremely narrow, sharp spire of short, stiff branches with upswept blue-green needles.
@@ -166,8 +166,8 @@ species:
       size: Typically 40 to 80 ft tall, sometimes 120 ft, with a trunk 1 to 2 ft thick.
       leaves: Flat, blunt, crowded needles about 1 in long, with one whitish band on top and two beneath.
       flowers: Bluish pollen cones appear in June and early July, as the snow melts.
-      fruit: Dark purple cones 2½ to 4 in long stand in clusters near the tip, glistening with pitch. Only their central spikes remain by winter.
-      bark: Silvery gray and smooth, with resin blisters. In Arizona and New Mexico it is often creamy, soft and corky.
+      fruit: Dark purple cones 2½ to 4 in long stand in clusters near the tip, glistening with pitch. They ripen brown, and only their central spikes remain by winter.
+      bark: Silvery gray and smooth, with resin blisters, becoming fissured on old trunks. In Arizona and New Mexico it is often creamy, soft and corky.
       twigs: Stout and slightly hairy, bearing flat, circular needle scars.
       habitat: Cold, snowy forest up to treeline, from about 4,000 ft in Washington to 12,000 ft in Colorado.
     similar:
@@ -190,7 +190,7 @@ species:
       size: Usually 70 to 160 ft tall, reaching 200 ft, with a trunk 3 to 6 ft thick.
       leaves: Four-angled, ungrooved needles ¾ to 1⅓ in long, bent at the base like a hockey stick.
       flowers: Deep reddish purple pollen cones shed in June.
-      fruit: The largest of American fir cones, 6 to 8 in long, upright and barrel-shaped. Bracts are hidden, except in the Shasta form of the north and far south.
+      fruit: The largest of American fir cones, 6 to 8 in long, upright and barrel-shaped, ripening from yellow-green or purple to brown. Bracts are hidden, except in the Shasta form of the north and far south.
       bark: Chalky on saplings, becoming deeply ridged and wine red where broken.
       twigs: Yellowish brown and rusty-haired when new, branching in exact pairs.
       habitat: High slopes and plateaus, from about 5,000 to 9,000 ft.
@@ -205,7 +205,7 @@ species:
     frequency: common
     plant: {form: columnar, height_ft: [100, 260], spread: 0.22, bare_trunk: 0.42}
     leaf: {type: [flat, four-sided], length_in: [0.75, 1.4], color: blue, details: [combed, banded]}
-    fruit: {color: [tan, purple, green], size_in: 5.5, ratio: 2.3, details: bracts}
+    fruit: {color: [tan, purple, green, brown], size_in: 5.5, ratio: 2.3, details: bracts}
     bark: {type: plated, color: gray-brown, inner: red-brown, twig: red-brown}
     account:
       look_for: Stiff, silvery blue needles combed upward from the twig, and big upright cones wrapped in pointed bracts.
@@ -213,7 +213,7 @@ species:
       size: Commonly 100 to 200 ft tall, exceptionally 260 ft, with a trunk 3 to 6 ft thick.
       leaves: Needles about 1 in long, whitened on both sides and grooved above. Each runs along the twig briefly before curving away.
       flowers: Crimson pollen cones hang in dense clusters in June.
-      fruit: Cones 4 to 7 in long, their purplish scales nearly hidden by straw-colored bracts that fold downward.
+      fruit: Cones 4 to 7 in long, their purplish scales nearly hidden by straw-colored bracts that fold downward. They ripen olive brown.
       bark: Purplish gray and blistered, later cracking into long, flat rectangles.
       twigs: Reddish brown and finely downy.
       habitat: Moist slopes of the Cascades and higher Coast Range peaks, mostly from 3,000 to 5,500 ft.

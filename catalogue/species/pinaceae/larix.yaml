@@ -18,7 +18,7 @@ species:
       look_for: Tufts of soft, pale needles on knobby twigs, turning gold in October and then falling.
       description: This airy, straight-stemmed conifer of northern bogs is bare all winter and is often taken for dead. It cannot grow in shade and is usually the first tree to venture onto a floating mat of sphagnum. Shipbuilders once used its angled roots to brace wooden hulls. Planted European and Japanese larches have much larger cones.
       size: Usually 30 to 60 ft tall, sometimes 80 ft, with a trunk 1 to 2 ft thick.
-      leaves: Slender, light blue-green needles about 1 in long, 15 to 30 together on stubby spurs, but set singly along new shoots.
+      leaves: Slender, light blue-green needles about 1 in long, 10 to 30 together on stubby spurs, but set singly along new shoots.
       flowers: Small yellow pollen cones and rosy young seed cones appear with the needles in April and May.
       fruit: Upright, egg-shaped cones ½ to ¾ in long with only about 10 to 20 rounded scales. They stay on the twig for a year or more.
       bark: Thin and gray to reddish brown, flaking in small scales.
@@ -54,15 +54,15 @@ species:
     other_names: [Western tamarack, Tamarack]
     states: ID MT OR WA
     frequency: common
-    plant: {form: spire, height_ft: [80, 180], spread: 0.22, bare_trunk: 0.42}
-    leaf: {length_in: [1, 1.8]}
+    plant: {form: spire, height_ft: [80, 200], spread: 0.22, bare_trunk: 0.42}
+    leaf: {length_in: [0.8, 2]}
     fruit: {color: [red-brown, brown], size_in: 1.2, ratio: 1.5, details: bracts}
     bark: {type: plated, color: cinnamon, inner: dark-brown, twig: orange, relief: coarse}
     account:
       look_for: A very tall, narrow conifer with lacy, light green tufts of needles that turn bright yellow in fall.
       description: The world's largest larch stripes the mountains of the inland Northwest with gold each October. Thick bark and a high, open crown make it the most fire-resistant tree of its region, and its seedlings race ahead of others on burned ground. Old hollow trunks house pileated woodpeckers and Vaux's swifts.
-      size: Commonly 80 to 150 ft tall, up to 180 ft, with a trunk 2 to 5 ft thick.
-      leaves: Soft, three-angled needles 1 to 1¾ in long, in clusters of 15 to 30. The tree is bare from November to April.
+      size: Commonly 80 to 150 ft tall, up to 200 ft, with a trunk 2 to 5 ft thick.
+      leaves: Soft, three-angled needles about 1 to 2 in long, in clusters of 15 to 30. The tree is bare from November to April.
       flowers: Buttonlike yellow pollen cones dot the twigs in April and May.
       fruit: Reddish brown cones 1 to 1½ in long, with a slender bract tip poking out beyond each scale.
       bark: Cinnamon-colored, in large flaky plates, and as much as 6 in thick at the base.

@@ -83,14 +83,14 @@ species:
     other_names: [Bog spruce, Swamp spruce]
     states: CT MA ME MI MN NH NJ NY PA RI VT WI
     frequency: common
-    plant: {habit: [tree, shrub], height_ft: [15, 70], spread: 0.17, density: medium, details: drooping}
+    plant: {habit: [tree, shrub], height_ft: [15, 80], spread: 0.17, density: medium, details: drooping}
     leaf: {length_in: [0.25, 0.6], tip: [round, acute], color: gray-green}
     fruit: {color: [brown, purple, gray], size_in: 1, ratio: 1.4, count: 4}
     bark: {color: dark-gray, inner: brown, twig: brown, relief: fine}
     account:
       look_for: A thin, scraggly bog spruce with short drooping branches and a club-shaped top packed with old cones.
       description: This is the tree of the muskeg, where a trunk as thick as a wrist may be a century old. Lower limbs buried in moss take root and grow into a circle of smaller trees. Its cones hold seed for many years and open after fire, quickly restocking a burn. Spruce grouse live on the needles in winter. Dense tangles in the crown, called witches' brooms, are caused by a tiny dwarf mistletoe.
-      size: Mostly 15 to 50 ft tall, reaching 70 ft on better ground, with a trunk seldom over 1 ft thick.
+      size: Mostly 15 to 50 ft tall, reaching 80 ft on better ground, with a trunk seldom over 1 ft thick.
       leaves: Dull bluish gray-green, four-sided and rather blunt, only ¼ to a little over ½ in long.
       flowers: Small dark red pollen cones shed in late May and June.
       fruit: Egg-shaped cones about 1 in long on short curved stalks, purple aging to gray-brown, with brittle, rough-edged scales.
@@ -106,17 +106,17 @@ species:
     other_names: [Colorado blue spruce, Colorado spruce]
     states: AZ CO ID NM UT WY
     frequency: common
-    plant: {height_ft: [50, 130], spread: 0.36, bare_trunk: 0.05, details: layered}
+    plant: {height_ft: [50, 150], spread: 0.36, bare_trunk: 0.05, details: layered}
     leaf: {length_in: [0.7, 1.25], tip: [bristle, acute], color: blue}
-    fruit: {color: [tan], size_in: 3.5, ratio: 2.6, scales: papery}
+    fruit: {color: [tan, brown, green, purple], size_in: 3.5, ratio: 2.6, scales: papery}
     bark: {color: gray, twig: orange, relief: coarse}
     account:
       look_for: Rigid, painfully sharp needles standing straight out all around the twig, and long straw-colored cones.
-      description: Colorado's state tree is planted in yards across the country, but grows wild mainly along streams in the central and southern Rockies. Nursery trees are selected for their powder blue color. In nature most are a quieter gray-green, with level tiers of branches and many small, twiggy sprouts along the trunk.
-      size: Typically 50 to 90 ft tall, at most about 130 ft, with a trunk 2 to 3 ft thick.
-      leaves: Four-sided needles ¾ to 1¼ in long. Their blue is a coat of wax, brightest on new growth, that weathers away.
+      description: Colorado's state tree is planted in yards across the country, but grows wild mainly along streams in the central and southern Rockies. Nursery trees are selected for their powder blue color. In nature most are a quieter gray-green, with level tiers of branches and many small, twiggy sprouts along the trunk. Engelmann spruce has softer needles and shorter cones.
+      size: Typically 50 to 90 ft tall, at most about 150 ft, with a trunk 2 to 3 ft thick.
+      leaves: Four-sided needles ¾ to 1¼ in long, each on a woody peg and lined with white on every side. Their blue is a coat of wax, brightest on new growth, that weathers away.
       flowers: Rose red to yellowish pollen cones open in May and June.
-      fruit: Hanging cones 2½ to 4½ in long with thin, wavy, ragged-tipped scales, massed in the upper crown.
+      fruit: Hanging cones 2 to 4½ in long with thin, wavy, ragged-tipped scales, massed in the upper crown. They are green or violet before they ripen in fall.
       bark: Gray and scaly, growing thick and furrowed on old trunks.
       twigs: Stout, shiny orange-brown and usually hairless. The bud scales curl back at their tips.
       habitat: Stream banks, canyon bottoms and meadow edges, from 6,000 to 10,500 ft.
@@ -156,7 +156,7 @@ species:
     frequency: common
     plant: {form: pyramidal, height_ft: [100, 280], spread: 0.35, bare_trunk: 0.25, density: medium, details: [buttressed, drooping]}
     leaf: {type: [flat, four-sided], length_in: [0.6, 1.1], tip: [bristle, acute], color: blue-green, underside: pale, details: banded}
-    fruit: {color: [tan], size_in: 3, ratio: 2.4, scales: papery}
+    fruit: {color: [tan, brown], size_in: 3, ratio: 2.4, scales: papery}
     bark: {color: gray, inner: purple, twig: tan, relief: coarse}
     account:
       look_for: A huge coastal conifer with stiff, stabbing needles and bark in thin, rounded, chiplike scales.
@@ -164,7 +164,7 @@ species:
       size: Often 100 to 200 ft tall, sometimes 280 ft, with a trunk 4 to 12 ft thick above a swollen base.
       leaves: Needles up to about 1 in long bristle all around the twig. They are too flat to roll easily, green on one face and blue-white on the other.
       flowers: Red pollen cones shed in April and May.
-      fruit: Pale tan cones 2 to 4 in long, with crinkled, papery, finely toothed scales.
+      fruit: Tan to light brown cones 2 to 4 in long, with crinkled, papery, finely toothed scales.
       bark: Gray to purplish brown, never deeply furrowed.
       twigs: Hairless and buff-colored, rough with pegs, the side shoots hanging.
       habitat: Headlands, tidal swamps and river valleys near the ocean, mostly below 1,500 ft.

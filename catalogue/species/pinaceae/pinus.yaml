@@ -10,18 +10,18 @@ species:
     frequency: occasional
     rare: true
     plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 70], spread: 0.8, bare_trunk: 0.15, stems: 3, details: crooked}
-    leaf: {bundle: 5, length_in: [1.25, 3], color: yellow-green, details: clustered}
+    leaf: {bundle: 5, length_in: [1.25, 3.5], color: yellow-green, details: clustered}
     fruit: {color: [purple, brown], size_in: 2.5, ratio: 1.25, scales: thick}
     bark: {type: scaly, color: light-gray, inner: brown, twig: red-brown, relief: fine}
     account:
       look_for: A pale-barked timberline pine with needles in fives and almost never a whole cone on the ground.
-      description: Clark's nutcrackers hack open this tree's cones and bury the seeds, and forgotten caches sprout into clumps of trunks. Grizzly bears raid squirrel hoards for the same seeds. Blister rust and bark beetles have killed so many trees that it is federally listed as threatened.
-      size: Usually 15 to 50 ft tall, rarely 70 ft, and a low mat on windy crests.
-      leaves: Stiff, yellowish green needles 1¼ to 3 in long, bunched at the branch ends.
+      description: Clark's nutcrackers hack open this tree's cones and bury the seeds, and forgotten caches sprout into clumps of trunks. Grizzly bears raid squirrel hoards for the same seeds. Blister rust and bark beetles have killed so many trees that it is federally listed as threatened. Limber pine looks much the same but drops its longer cones whole.
+      size: Usually 15 to 50 ft tall, rarely 70 ft, and a low mat on windy crests. Sheltered trees have upswept limbs and a trunk 1 to 2 ft thick.
+      leaves: Stiff, slightly curved, yellowish green needles 1¼ to 3½ in long, smooth-edged and bunched at the branch ends. They last four to eight years.
       flowers: Pollen cones are a vivid raspberry red in July.
-      fruit: Roundish, pitchy, dark purple cones 1½ to 3 in long, with thick, pointed scales that stay closed.
-      bark: Smooth and whitish, breaking into thin plates on old trunks.
-      twigs: Stout, rubbery and slightly downy.
+      fruit: Roundish, pitchy, dark purple cones 1½ to 3 in long, with thick, pointed scales that stay closed. They sit stalkless on the highest limbs and hold large, wingless seeds.
+      bark: Smooth and whitish, breaking into thin, brownish, scaly plates on old trunks.
+      twigs: Stout and rubbery, red-brown and downy at first, gray and smooth by the second year.
       habitat: Rocky ridges and the highest forests, from about 6,000 to 12,000 ft.
     similar:
       Pinus flexilis: Has yellowish pollen cones and longer tan seed cones that open and fall whole.
@@ -126,17 +126,17 @@ species:
     synonyms: [Pinus divaricata]
     states: IL IN ME MI MN NH NY VT WI
     frequency: common
-    plant: {form: irregular, height_ft: [20, 70], spread: 0.5, density: sparse, details: crooked}
-    leaf: {bundle: 2, length_in: [0.75, 1.75], color: yellow-green, details: twisted}
-    fruit: {color: [tan, gray], size_in: 1.7, ratio: 2.1, count: 2, posture: erect, scales: thick, details: [curved, lopsided]}
+    plant: {form: irregular, height_ft: [20, 85], spread: 0.5, density: sparse, details: crooked}
+    leaf: {bundle: 2, length_in: [0.75, 2], color: yellow-green, details: twisted}
+    fruit: {color: [tan, brown, gray], size_in: 1.7, ratio: 2.1, count: 2, posture: erect, scales: thick, details: [curved, lopsided]}
     bark: {type: scaly, color: dark-gray, inner: red-brown, twig: red-brown}
     account:
       look_for: Very short paired needles spread in a V, and curved, closed cones that point toward the branch tip.
       description: The northernmost American pine is a scruffy tree that hangs on to its dead branches. Most of its cones stay sealed until fire opens them, so it grows in stands of a single age. In Michigan and Wisconsin, Kirtland's warbler nests almost only on the ground beneath young thickets of it. The introduced Scots pine, often planted on the same sands, has bluer needles and bright orange upper bark.
-      size: Usually 20 to 55 ft tall, sometimes 70 ft, with a trunk about 1 ft thick.
-      leaves: Stiff, slightly twisted olive green needles ¾ to 1¾ in long, turning yellower in winter.
+      size: Usually 20 to 55 ft tall, rarely 85 ft, with a trunk about 1 ft thick.
+      leaves: Stiff, slightly twisted olive green needles ¾ to 2 in long, turning yellower in winter.
       flowers: Small yellow pollen cones are bunched below the new shoots in May and June.
-      fruit: Horn-shaped, bumpy cones 1¼ to 2 in long, often in pairs and practically without prickles. They fade from tan to gray over many years on the tree.
+      fruit: Horn-shaped, bumpy cones 1¼ to 2 in long, often in pairs and practically without prickles. They fade from light brown to gray over many years on the tree.
       bark: Dark gray to reddish brown, in thin, flaky ridges.
       twigs: Slender and tough, with pale, resin-coated buds.
       habitat: Dry sand plains, dunes, burns and bare rock outcrops, mainly around the upper Great Lakes.
@@ -196,16 +196,16 @@ species:
     synonyms: [Pinus murrayana]
     states: CA CO ID MT NV OR SD UT WA WY
     frequency: common
-    plant: {habit: [tree, shrub], form: columnar, height_ft: [20, 110], spread: 0.25, bare_trunk: 0.42}
+    plant: {habit: [tree, shrub], form: columnar, height_ft: [20, 150], spread: 0.25, bare_trunk: 0.42}
     leaf: {bundle: 2, length_in: [1, 3], color: yellow-green, details: twisted}
     fruit: {color: [tan, brown, gray], size_in: 1.6, ratio: 1.4, count: 2, scales: prickle, details: lopsided}
     bark: {type: scaly, color: gray-brown, inner: orange, twig: orange, relief: fine}
     account:
       look_for: Short, twisted needles in pairs, small prickly cones, and thin bark in small, curling flakes.
       description: In the Rockies this pine covers whole plateaus with crowded, pole-straight trunks, which Plains peoples used to frame tipis. Many of its cones open only in fire, as they did across Yellowstone in 1988. Sierra trees are stouter and shed seed yearly, while the coastal form, called shore pine, is low, dark and crooked. Blobs of pitch on a trunk mark attacks by mountain pine beetles.
-      size: Commonly 50 to 90 ft tall, reaching 110 ft, but often only 20 to 30 ft by the sea.
+      size: Commonly 50 to 90 ft tall, rarely 150 ft, but often only 20 to 30 ft by the sea.
       leaves: Stiff needles 1 to 3 in long, yellow-green in the mountains and deep green on the coast.
-      flowers: Orange-red pollen cones shed from May to July, leaving a yellow film on lakes.
+      flowers: Yellow to orange-red pollen cones shed from May to July, leaving a yellow film on lakes.
       fruit: Lopsided, egg-shaped cones 1 to 2 in long, often bent backward and clinging to the branch for years.
       bark: Gray to orange-brown and seldom over ½ in thick. Shore pine bark is darker and furrowed.
       twigs: Orange-brown and rough, with pitchy buds.
@@ -361,15 +361,15 @@ species:
     other_names: [Rocky Mountain white pine]
     states: AZ CA CO ID MT ND NE NM NV OR SD UT WY
     frequency: common
-    plant: {habit: [tree, shrub], form: irregular, height_ft: [20, 65], spread: 0.75, bare_trunk: 0.15, stems: 2, details: crooked}
-    leaf: {bundle: 5, length_in: [1.25, 3.25], color: blue-green, details: clustered}
-    fruit: {color: [tan, green], size_in: 4.5, ratio: 1.9, scales: thick}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 80], spread: 0.75, bare_trunk: 0.15, stems: 2, details: crooked}
+    leaf: {bundle: 5, length_in: [1.25, 3.5], color: blue-green, details: clustered}
+    fruit: {color: [tan, brown, green], size_in: 4.5, ratio: 1.9, scales: thick}
     bark: {type: scaly, color: gray, inner: dark-brown, twig: light-gray}
     account:
       look_for: Short needles in fives on rubbery gray twigs, with thick-scaled, unarmed cones lying beneath the tree.
       description: A tree of windy, rocky places, with branches so supple that they bend under gales and snow without breaking. It has an unusually wide span of elevation, from buttes on the Great Plains to timberline. Clark's nutcrackers plant its seeds in caches, which is why several trunks often rise together. Some trees exceed 1,500 years. Dead, rust-colored branches in a green crown are often a sign of blister rust.
-      size: Usually 20 to 50 ft tall, occasionally 65 ft, with a short trunk and long, upturned limbs.
-      leaves: Stiff, smooth-edged needles 1¼ to about 3 in long, with fine white lines on all sides, tufted near the twig ends.
+      size: Usually 20 to 50 ft tall, rarely 80 ft and only 10 ft on harsh sites, with a short trunk and long, upturned limbs.
+      leaves: Stiff, smooth-edged needles 1¼ to 3½ in long, with fine white lines on all sides, tufted near the twig ends.
       flowers: Yellow to pale red pollen cones shed in June and July.
       fruit: Pitchy cones 3 to 6 in long, green ripening to yellow-brown, that open to drop large, nearly wingless seeds.
       bark: Silvery and smooth when young, darkening into scaly blocks.
@@ -422,7 +422,7 @@ species:
       twigs: New shoots have a waxy lilac bloom, and the buds are not sticky.
       habitat: Dry slopes and flats, mostly from 5,000 to 9,500 ft, but much lower on serpentine in the Klamath region.
     similar:
-      Pinus ponderosa: Cones are 3 to 5 in long with outward prickles, and the needles are yellower.
+      Pinus ponderosa: Cones are 3 to 6 in long with outward prickles, and the needles are yellower.
       Pinus coulteri: Very heavy cones bear long, curved claws.
   - id: 678
     latin: Pinus lambertiana
@@ -430,21 +430,21 @@ species:
     states: CA NV OR
     frequency: common
     plant: {form: tiered, height_ft: [120, 230], spread: 0.4, bare_trunk: 0.42, density: sparse}
-    leaf: {bundle: 5, length_in: [2, 4], color: blue-green, details: banded}
+    leaf: {bundle: 5, length_in: [2, 4.25], color: blue-green, details: banded}
     fruit: {color: [tan, brown], size_in: 15, ratio: 3.4, posture: hanging, scales: thin, details: stalked}
     bark: {type: furrowed, color: red-brown, inner: purple, twig: gray-brown, relief: coarse}
     account:
       look_for: Cones more than a foot long, dangling from the tips of long, level limbs high overhead.
       description: The largest of all pines also bears the longest cones. It grows scattered among firs and incense-cedars, and can be picked out from far away by a few great branches that reach well beyond the rest. Logging and white pine blister rust have thinned its numbers.
       size: Often 120 to 200 ft tall, occasionally 230 ft, with a trunk 3 to 7 ft thick.
-      leaves: Sharp, slightly twisted needles 2 to 4 in long, in fives, with white lines on all three faces.
+      leaves: Sharp, slightly twisted, blue-green to gray-green needles 2 to 4¼ in long, in fives, with white lines on all three faces. The sheath around each bundle soon falls.
       flowers: Yellow pollen cones about ½ in long appear from May to July.
-      fruit: Stalked, glossy yellow-brown cones 10 to 20 in long, without prickles, ripening in their second summer.
-      bark: Cinnamon to purplish, in long ridges that shed small, loose scales.
+      fruit: Stalked, glossy yellow-brown cones 10 to 20 in long and 4 to 5 in wide when open, with stiff scales and no prickles, ripening in their second summer.
+      bark: Thin and gray-green on young trees. Old trunks are cinnamon to purplish, with deep furrows between long ridges that shed small, loose scales.
       twigs: Finely hairy when new, with red-brown buds.
-      habitat: Mixed conifer forest on mountain slopes, mainly from 2,500 to 9,000 ft.
+      habitat: Mixed conifer forest on mountain slopes, mainly from 2,500 to 9,000 ft, at its best on the west side of the Sierra Nevada.
     similar:
-      Pinus monticola: Cones are thinner and under 10 in long, and the bark breaks into small squares.
+      Pinus monticola: Cones are thinner and usually under 10 in long, and the bark breaks into small squares.
   - id: 679
     latin: Pinus leiophylla
     name: Chihuahua pine
@@ -501,17 +501,17 @@ species:
     states: AZ CA ID NM NV UT
     frequency: common
     plant: {habit: [tree, shrub], form: round, height_ft: [15, 45], spread: 0.85, bare_trunk: 0.1, density: dense}
-    leaf: {bundle: 1, length_in: [1, 2.4], color: gray-green, scent: strong}
+    leaf: {bundle: [1, 2], length_in: [1, 2.4], color: gray-green, scent: strong}
     fruit: {color: [tan, brown, green], size_in: 2.3, ratio: 1, scales: thick}
     bark: {type: scaly, color: dark-gray, inner: red-brown, twig: gray-brown}
     account:
       look_for: A rounded, gray-green pine whose stiff, round needles are attached one at a time.
       description: The world's only one-needled pine darkens the middle slopes of nearly every range in central Nevada, usually beside Utah juniper. Young trees are neat and silvery, while old ones spread and twist. It has been central to Paiute, Shoshone and Washoe life for thousands of years, and great tracts were cut to make charcoal for silver smelters.
       size: Typically 15 to 30 ft tall, sometimes 45 ft, often forking low.
-      leaves: Thick, sharp, slightly curved needles 1 to 2¼ in long, waxy and resin-scented, each with a tiny papery collar at the base.
+      leaves: Thick, sharp, slightly curved needles 1 to 2¼ in long, waxy and resin-scented, each with a tiny papery collar at the base when new. They are finely lined with white, and an occasional tree bears some in pairs.
       flowers: Yellow pollen cones crowd the new growth in May and June.
       fruit: Very pitchy, globe-shaped cones 2 to 3 in long, opening in early fall. Jays and nutcrackers carry off the large, wingless seeds.
-      bark: Dark gray-brown, in narrow, scaly ridges.
+      bark: Smooth and light gray at first, later dark, with scaly ridges and red-brown furrows.
       twigs: Stout, orange-brown fading to gray.
       habitat: Arid, gravelly slopes and ridges of the Great Basin and Mojave Desert ranges, from 3,500 to 9,000 ft.
     similar:
@@ -524,16 +524,16 @@ species:
     states: CA ID MT NV OR WA
     frequency: occasional
     plant: {form: tiered, height_ft: [80, 200], spread: 0.3, bare_trunk: 0.35}
-    leaf: {bundle: 5, length_in: [2, 4], color: blue-green, details: banded}
-    fruit: {color: [tan, brown], size_in: 7.5, ratio: 3.3, posture: hanging, scales: thin, details: [stalked, curved]}
+    leaf: {bundle: 5, length_in: [1.5, 4.5], color: blue-green, details: banded}
+    fruit: {color: [tan, brown, green, purple], size_in: 7.5, ratio: 3.3, posture: hanging, scales: thin, details: [stalked, curved]}
     bark: {type: blocky, color: gray, inner: cinnamon, twig: red-brown}
     account:
       look_for: Soft blue-green needles in fives, banana-shaped cones, and bark checked into small squares.
-      description: Idaho's state tree once formed magnificent stands in the northern Rockies, until logging and an introduced blister rust removed most of them. It has a narrow crown of regular, well-spaced whorls. In the Sierra Nevada it is a stockier tree of high elevations, with upreaching limbs and redder bark.
+      description: Idaho's state tree once formed magnificent stands in the northern Rockies, until logging and an introduced blister rust removed most of them. It has a narrow crown of regular, well-spaced whorls. In the Sierra Nevada it is a stockier tree of high elevations, with upreaching limbs and redder bark. Open-grown trees may have a few long, wide-reaching branches.
       size: Commonly 80 to 160 ft tall, reaching 200 ft, with a trunk 2 to 5 ft thick.
-      leaves: Slender, blunt-pointed needles 2 to 4 in long, with white lines on the two inner faces only.
+      leaves: Slender, blunt-pointed needles 1½ to 4½ in long, with minutely toothed edges and white lines on the two inner faces only.
       flowers: Clusters of yellow pollen cones shed in June and early July.
-      fruit: Slightly curved cones 5 to 10 in long, with thin, resin-tipped scales, hanging in bunches from the top branches.
+      fruit: Slightly curved cones 4 to 12 in long, with thin, resin-tipped scales, hanging in bunches from the top branches. They ripen from green or purple to yellow-brown, and the scales nearest the stalk bend backward.
       bark: Smooth and gray-green in youth, later purplish gray to cinnamon and tiled.
       twigs: Coated in fine rusty down during their first year.
       habitat: Moist valleys and slopes, from sea level around Puget Sound to over 10,000 ft in California.
@@ -571,17 +571,17 @@ species:
     synonyms: [Pinus australis]
     states: AL FL GA LA MS NC SC TX VA
     frequency: common
-    plant: {form: irregular, height_ft: [60, 120], spread: 0.38, bare_trunk: 0.6, density: sparse}
+    plant: {form: irregular, height_ft: [60, 125], spread: 0.38, bare_trunk: 0.6, density: sparse}
     leaf: {bundle: 3, length_in: [8, 18], color: green, details: [drooping, clustered, glossy]}
-    fruit: {color: [brown], size_in: 8, ratio: 1.8, scales: prickle}
+    fruit: {color: [brown, red-brown], size_in: 8, ratio: 1.8, scales: prickle}
     bark: {type: plated, color: brown, inner: orange, twig: brown}
     account:
       look_for: Pompoms of very long needles on thumb-thick twigs, with silvery white buds and big cones.
       description: Open, grassy forests of this pine once covered some 90 million acres of the South, and only a few percent remain. It depends on frequent ground fires. A seedling spends years looking like a tuft of grass, then shoots up as an unbranched bottlebrush. Red-cockaded woodpeckers dig their nests in old living trunks. Gopher tortoises burrow in the wiregrass below.
-      size: Usually 60 to 100 ft tall, occasionally 120 ft, with a trunk about 2 to 2½ ft thick.
+      size: Usually 60 to 100 ft tall, occasionally 125 ft, with a trunk about 2 to 2½ ft thick.
       leaves: Bright green, flexible needles 8 to 18 in long, in threes, the longest of any eastern pine.
       flowers: Rose-purple pollen cones up to 3 in long cluster around the bud from February to April.
-      fruit: Dull brown cones 6 to 10 in long, with a short, bent prickle on each scale, dropping soon after the seeds.
+      fruit: Dull brown or reddish cones 6 to 10 in long, with a short, bent prickle on each scale, dropping soon after the seeds.
       bark: Orange-brown, in papery, layered plates, usually charred near the ground.
       twigs: Few, rough and upturned. The new spring shoots stand like white candles.
       habitat: Sandhills, flatwoods and savannas of the Coastal Plain, and dry mountain ridges in Alabama and Georgia.
@@ -597,17 +597,17 @@ species:
     frequency: common
     caution:
       poison: The needles, green or fallen, are poisonous to cattle and make cows lose their calves.
-    plant: {form: oval, height_ft: [50, 220], spread: 0.34, bare_trunk: 0.38}
+    plant: {form: oval, height_ft: [50, 230], spread: 0.34, bare_trunk: 0.38}
     leaf: {bundle: [3, 2], length_in: [4, 10], color: yellow-green, details: clustered}
     fruit: {color: [red-brown, brown], size_in: 4, ratio: 1.4, scales: prickle}
     bark: {type: plated, color: orange, inner: dark-brown, twig: orange, relief: coarse}
     account:
       look_for: Long needles in threes, prickly cones, and orange bark that flakes into jigsaw-puzzle pieces.
       description: The most familiar pine of the West makes sunny, parklike forests from the Black Hills to the Pacific slope. Light fires once swept beneath the thick-barked old trees every few years, and without them the stands have filled with saplings. On a warm day the bark furrows often smell of vanilla.
-      size: Commonly 50 to 130 ft tall, reaching 220 ft in California and Oregon, with a trunk 2 to 5 ft thick.
+      size: Commonly 50 to 130 ft tall, reaching 230 ft in California and Oregon, with a trunk 2 to 5 ft thick.
       leaves: Stout, yellowish to dark green needles 4 to 10 in long, in tufts at the branch ends. East of the Continental Divide many are paired.
       flowers: Red-purple to yellow pollen cones about 1 in long shed from April to June.
-      fruit: Egg-shaped cones 3 to 5 in long, with prickles that point outward and jab the hand.
+      fruit: Egg-shaped cones 3 to 6 in long, with prickles that point outward and jab the hand.
       bark: Nearly black for the first century or so, then forming broad yellow-orange plates between dark cracks.
       twigs: Thick and orange-brown, with resin-dotted buds.
       habitat: Dry mountain slopes, plateaus and prairie escarpments, from near sea level in the Northwest to about 9,500 ft in the Southwest.
@@ -716,15 +716,15 @@ species:
     other_names: [Norway pine]
     states: CT IL MA ME MI MN NH NJ NY PA VT WI WV
     frequency: common
-    plant: {form: oval, height_ft: [50, 120], spread: 0.38, bare_trunk: 0.5}
-    leaf: {bundle: 2, length_in: [4, 6.5], color: dark, details: [glossy, clustered]}
+    plant: {form: oval, height_ft: [50, 125], spread: 0.38, bare_trunk: 0.5}
+    leaf: {bundle: 2, length_in: [4, 7], color: dark, details: [glossy, clustered]}
     fruit: {color: [brown, red-brown], size_in: 2, ratio: 1.2, scales: thick}
     bark: {type: plated, color: red-brown, inner: cinnamon, twig: orange}
     account:
       look_for: Long paired needles that snap cleanly when bent double, on a straight trunk with pinkish red plates.
       description: Minnesota's state tree is a native despite its other name, Norway pine. Natural groves, such as those at Itasca State Park, arose after fires and can stand for 300 years. It is more often seen in the straight rows of plantations, many set out by the Civilian Conservation Corps in the 1930s. The planted Austrian pine has grayer bark and needles that bend without breaking.
-      size: Usually 50 to 80 ft tall, reaching 120 ft, with a trunk 1½ to 3 ft thick.
-      leaves: Straight, glossy dark green needles 4 to 6½ in long, in dense brushes at the ends of the branches.
+      size: Usually 50 to 80 ft tall, reaching 125 ft, with a trunk 1½ to 3 ft thick.
+      leaves: Straight, glossy dark green needles 4 to 7 in long, in dense brushes at the ends of the branches.
       flowers: Purple pollen cones cluster at the base of new shoots in May and June.
       fruit: Nearly stalkless, egg-shaped cones about 2 in long, with no prickles at all. They fall the year after ripening.
       bark: Flaky and orange-red high up, in broad, flat, gray and reddish plates below.
@@ -739,15 +739,15 @@ species:
     name: Pitch pine
     states: CT DC DE GA KY MA MD ME NC NH NJ NY OH PA RI SC TN VA VT WV
     frequency: common
-    plant: {habit: [tree, shrub], form: irregular, height_ft: [20, 90], spread: 0.6, bare_trunk: 0.33, details: crooked}
-    leaf: {bundle: 3, length_in: [2.5, 5], color: yellow-green, details: twisted}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [20, 100], spread: 0.6, bare_trunk: 0.33, details: crooked}
+    leaf: {bundle: 3, length_in: [2.5, 6], color: yellow-green, details: twisted}
     fruit: {color: [brown, gray], size_in: 2.4, ratio: 1.2, count: 3, scales: prickle}
     bark: {type: plated, color: dark-brown, inner: red-brown, twig: orange, relief: coarse}
     account:
       look_for: A ragged pine with stiff needles in threes, some sprouting in tufts straight from the trunk.
       description: This is the tree of the New Jersey Pine Barrens, Cape Cod and many a dry Appalachian ridge. Buds hidden under its thick bark let it turn green again after a fire has burned off every needle. Where fires are most frequent it forms dwarf forests little taller than a person. Colonists made tar and charcoal from its resinous wood. Scrub oak, huckleberry and lowbush blueberry usually grow beneath its open crown.
-      size: Commonly 20 to 60 ft tall, occasionally 90 ft, with a trunk 1 to 2 ft thick.
-      leaves: Thick, twisted, yellowish green needles 2½ to 5 in long, standing almost at right angles to the twig.
+      size: Commonly 20 to 60 ft tall, rarely 100 ft, with a trunk 1 to 2 ft thick.
+      leaves: Thick, twisted, yellowish green needles 2½ to 6 in long, standing almost at right angles to the twig.
       flowers: Yellow or red-tinged pollen cones shed in April and May.
       fruit: Broad, flat-based cones 1½ to 3½ in long with rigid prickles, often clustered, staying on the limbs for years.
       bark: Dark and rough, in thick, irregular red-brown plates.
@@ -788,14 +788,14 @@ species:
     states: AL DE FL GA MD NC NJ SC VA
     frequency: common
     plant: {form: irregular, height_ft: [30, 80], spread: 0.48, bare_trunk: 0.42, details: crooked}
-    leaf: {bundle: [3, 4], length_in: [5, 8], color: yellow-green}
+    leaf: {bundle: [3, 4], length_in: [4, 8], color: yellow-green}
     fruit: {color: [tan, gray], size_in: 2.4, ratio: 1.1, count: 2, scales: prickle}
     bark: {type: plated, color: dark-brown, inner: red-brown, twig: tan}
     account:
       look_for: A tangled, tufty-trunked pine of wet ground, dotted with closed cones shaped like toy tops.
       description: This crooked pine stands above the evergreen shrub bogs, or pocosins, of the Carolinas. When these dry out and burn, it resprouts along its trunk and limbs while the heat opens years' worth of stored cones. Repeated burns leave old trees lumpy and misshapen, with foliage crowded close to the stem. It is the southern counterpart of pitch pine, and the two blend in Delaware and southern New Jersey. Loblolly bay, sweetbay and fetterbush are its usual companions.
       size: Generally 30 to 70 ft tall, rarely 80 ft, and stunted on deep peat.
-      leaves: Slender, flexible needles mostly 6 to 8 in long, in threes or sometimes fours.
+      leaves: Slender, flexible needles 4 to 8 in long, in threes or sometimes fours.
       flowers: Yellow-brown pollen cones open in March and April, later than those of neighboring pines.
       fruit: Nearly round cones 2 to 3 in long, with weak prickles that wear away as they weather gray.
       bark: Dark reddish brown, in narrow, scaly rectangles.
@@ -803,7 +803,7 @@ species:
       habitat: Pocosins, Carolina bays, wet flatwoods and swamp borders on the Coastal Plain.
     similar:
       Pinus taeda: Has a clean trunk and longer, sharply prickly cones that open when ripe.
-      Pinus rigida: Needles are stiffer and under 5 in long.
+      Pinus rigida: Needles are stiffer and usually under 5 in long.
   - id: 694
     latin: Pinus strobiformis
     name: Southwestern white pine
@@ -857,7 +857,7 @@ species:
     states: AL AR DC DE FL GA KY LA MD MS NC NJ OK SC TN TX VA
     frequency: common
     plant: {form: oval, height_ft: [70, 150], spread: 0.42, bare_trunk: 0.55}
-    leaf: {bundle: 3, length_in: [5, 9], color: green}
+    leaf: {bundle: 3, length_in: [4.5, 9], color: green}
     fruit: {color: [brown, gray], size_in: 4, ratio: 1.8, count: 2, scales: prickle}
     bark: {type: plated, color: gray-brown, inner: red-brown, twig: red-brown, relief: coarse}
     account:
@@ -866,7 +866,7 @@ species:
       size: Usually 70 to 110 ft tall, exceptionally 150 ft, with a trunk 2 to 4 ft thick.
       leaves: Slender but fairly stiff needles, mostly 6 to 9 in long, green to yellowish green and sometimes slightly twisted.
       flowers: Yellow pollen cones 1 to 1½ in long coat cars and ponds with dust from February to April.
-      fruit: Narrowly egg-shaped cones 3 to 5 in long, often paired, with a stout, sharp spine on every scale.
+      fruit: Narrowly egg-shaped cones 3 to 6 in long, often paired, with a stout, sharp spine on every scale.
       bark: Blackish and scaly when young, later in thick gray-brown to reddish plates.
       twigs: Thinner than a pencil, with reddish brown buds.
       habitat: Old fields, roadsides, flatwoods, bottomlands and marsh edges of the Coastal Plain and Piedmont.

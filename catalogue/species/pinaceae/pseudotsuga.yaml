@@ -35,14 +35,14 @@ species:
     states: AZ CA CO ID MT NM NV OR TX UT WA WY
     frequency: common
     plant: {height_ft: [60, 280], spread: 0.32, bare_trunk: 0.25}
-    leaf: {length_in: [0.7, 1.4], tip: [round, acute], color: green, scent: strong}
+    leaf: {type: [flat, two-ranked], length_in: [0.7, 1.5], tip: [round, acute], color: green, scent: strong}
     fruit: {color: [red-brown, brown], size_in: 3, ratio: 2, scales: thin}
     bark: {inner: cinnamon}
     account:
       look_for: Cones with a three-pointed bract under each scale, like the hind feet and tail of a hiding mouse.
       description: The leading timber tree of the West is not a true fir, since its cones hang down and fall whole. Along the Pacific it ranks among the tallest trees on earth and can live 1,000 years. The Rocky Mountain form is smaller and bluer, with bracts that often bend outward.
       size: Commonly 100 to 250 ft tall near the coast, some 280 ft or more, with trunks 4 to 8 ft thick. Inland trees are mostly 60 to 120 ft.
-      leaves: Soft, flat needles about 1 in long, set all around the twig on narrowed bases. They have two pale bands beneath and a sweet, resinous smell.
+      leaves: Soft, flat needles ¾ to 1½ in long, on narrowed bases, set all around the twig or sometimes parted into two rows. They have two pale bands beneath and a sweet, resinous smell.
       flowers: Orange-red to yellow pollen cones hang under the shoots from March to June.
       fruit: Reddish brown cones 2 to 4 in long ripen in one season and litter the ground all year.
       bark: Smooth, gray and blistered at first, becoming corky and deeply furrowed, with tan and brown layers inside.

@@ -11,14 +11,14 @@ species:
     states: AL CT DC DE GA IN KY MA MD ME MI MN NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
     plant: {height_ft: [60, 150], spread: 0.5}
-    leaf: {arrangement: [alternate, opposite], length_in: [0.3, 0.7], ratio: 6}
+    leaf: {arrangement: [alternate, opposite], length_in: [0.25, 0.8], ratio: 6}
     fruit: {size_in: 0.75, ratio: 1.5}
     bark: {color: gray-brown, twig: tan}
     account:
       look_for: Lacy, flat sprays of short needles, with a row of tiny ones lying upside down along the top of the twig.
       description: This graceful, nodding-tipped evergreen casts shade so deep that little grows beneath it, keeping trout streams cool and sheltering deer in winter. It may live more than 500 years. Whole forests were once felled for the bark, which was used to tan leather. White cottony specks under the twigs are hemlock woolly adelgids, introduced insects that have killed most large trees in the southern Appalachians.
       size: Usually 60 to 100 ft tall, reaching 150 ft in mountain coves, with a trunk 2 to 4 ft thick.
-      leaves: Flat, blunt needles about ½ in long, each on a minute stalk, shiny dark green with two white lines below.
+      leaves: Flat, blunt needles ¼ to ¾ in long, each on a minute stalk, shiny dark green with two white lines below.
       flowers: Round yellow pollen cones ⅛ in wide appear from April to early June.
       fruit: Oval, light brown cones about ¾ in long dangle from the twig ends, opening in fall and lasting through winter.
       bark: Gray-brown to cinnamon, in broad scaly ridges that are purplish where broken.
@@ -64,10 +64,10 @@ species:
       look_for: A drooping treetop and feathery sprays of short, blunt needles of mixed lengths.
       description: Washington's state tree thrives in shade too deep for Douglas-fir and gradually replaces it in forests that escape fire. Its seedlings sprout thickly on rotting logs and stumps, so grown trees often stand on stiltlike roots. Thin bark and shallow roots make it an easy victim of flames and wind.
       size: Commonly 90 to 170 ft tall, sometimes 220 ft, with a trunk 2 to 5 ft thick.
-      leaves: Soft, flat needles ¼ to ¾ in long, spreading to the sides in untidy rows, glossy above and finely white-banded below.
+      leaves: Soft, flat needles ¼ to ¾ in long, spreading to the sides in untidy rows, glossy above and finely white-banded below. Each has a tiny stalk and minutely toothed edges.
       flowers: Small yellow to reddish pollen cones cluster near the shoot tips from April to June.
-      fruit: Stalkless, thin-scaled cones up to 1 in long, produced in such numbers that they cover the trail.
-      bark: Gray-brown to russet, about 1 in thick, with narrow, flat ridges.
+      fruit: Stalkless, thin-scaled cones up to 1 in long, produced in such numbers that they cover the trail. They hang from the twig tips, ripening from green to brown in one season.
+      bark: Gray-brown to russet, about 1 in thick, with narrow, flat ridges. The inner bark is dark red with purple streaks.
       twigs: Slender, hairy and pliant, roughened by tiny leaf bases.
       habitat: Humid coastal and Cascade forests and wet valleys of the northern Rockies, from sea level to about 5,000 ft.
     similar:
@@ -79,19 +79,19 @@ species:
     other_names: [Black hemlock, Alpine hemlock]
     states: CA ID MT NV OR WA
     frequency: common
-    plant: {habit: [tree, shrub], form: spire, height_ft: [25, 130], spread: 0.3}
+    plant: {habit: [tree, shrub], form: spire, height_ft: [6, 130], spread: 0.3}
     leaf: {type: [flat, four-sided], length_in: [0.4, 1], ratio: 10, color: blue-green, details: combed}
     fruit: {color: [purple, brown], size_in: 2, ratio: 2.5}
     bark: {color: dark-gray, twig: red-brown}
     account:
       look_for: A slender snow-country tree with a nodding tip and starry clusters of short blue-green needles.
-      description: This hemlock rings high lakes and meadows from the Sierra Nevada northward, wherever snow lies deepest. Saplings spend more than half the year bent flat under drifts and spring upright in summer, often keeping a curve at the base for life.
-      size: Usually 25 to 100 ft tall, up to 130 ft, and shrubby on exposed ridges.
+      description: This hemlock rings high lakes and meadows from the Sierra Nevada northward, wherever snow lies deepest. Saplings spend more than half the year bent flat under drifts and spring upright in summer, often keeping a curve at the base for life. The branches droop, then lift at their tips.
+      size: Usually 25 to 100 ft tall, up to 130 ft, and a 6 to 10 ft shrub on exposed ridges.
       leaves: Plump, blunt needles about ½ to 1 in long, the same waxy color on both sides, radiating all around the shoot.
       flowers: Violet pollen cones hang on thin stalks in June and July.
-      fruit: Cylindrical cones 1¼ to 3 in long, rich purple before they dry brown, clustered on the upper branches.
-      bark: Charcoal gray to reddish brown, closely and deeply furrowed.
-      twigs: Downy, with many short side shoots that give a tufted look.
+      fruit: Cylindrical cones 1¼ to 3 in long, rich purple before they dry brown, clustered on the upper branches. They are by far the longest of any hemlock and could pass for small spruce cones.
+      bark: Charcoal gray to reddish brown, closely and deeply furrowed into scaly plates, and maroon within.
+      twigs: Orange-brown and downy, with many short side shoots that give a tufted look.
       habitat: Subalpine slopes and basins, from about 4,000 ft in Washington to 11,000 ft in California.
     similar:
       Tsuga heterophylla: Has flat sprays of needles that are green above, and cones no more than 1 in long.

@@ -33,14 +33,14 @@ species:
     states: CA
     frequency: common
     plant: {habit: tree, form: irregular, height_ft: [35, 100], spread: 0.9, stems: 2, details: [massive, crooked]}
-    leaf: {length_in: [5, 10], ratio: 0.92, margin: [entire, toothed], base: flat, stalk: 0.3, lobes: [3, 5], sinus: 0.52, color: light, underside: [hairy, rusty], autumn: tan}
+    leaf: {length_in: [4, 12], ratio: 0.92, margin: [entire, toothed], base: flat, stalk: 0.3, lobes: [3, 5], sinus: 0.52, color: light, underside: [hairy, rusty], autumn: tan}
     fruit: {size_in: 1, cluster: spike, count: 5}
     bark: {type: mottled, color: tan, inner: white, twig: red-brown}
     account:
       look_for: Leaning, patchy white trunks along a creek, with large felted leaves and seed balls strung like beads.
       description: The great shade tree of California canyons, often forked near the ground, with limbs that twist outward or rest on the soil. It marks water close to the surface even where the bed is dry. Hummingbirds line their nests with down from its leaves, and a fungus often kills the first flush of foliage in wet springs.
       size: Usually 35 to 80 ft tall, sometimes 100 ft, with trunks up to 5 ft thick.
-      leaves: Alternate, 5 to 10 in long, cut about halfway into 3 or 5 pointed lobes with smooth or sparsely toothed edges and tawny fuzz beneath.
+      leaves: Alternate, 4 to 12 in long, cut about halfway into 3 or 5 pointed lobes with smooth or sparsely toothed edges and tawny fuzz beneath.
       flowers: Tiny, in strings of marble-sized heads from February to April, the female heads dark red.
       fruit: Bristly tan balls about 1 in wide, 3 to 7 set directly on one hanging, zigzag stalk.
       bark: Smooth and mottled white, gray and tan, dark and furrowed only at the base.

@@ -23,11 +23,11 @@ describe('writing the icons', () => {
   const inAssets = (file) => path.join(assets, file);
   const acorn = keyIconFile('fruit', 'acorn');
 
-  beforeEach(() => {
+  beforeAll(() => {
     assets = mkdtempSync(path.join(tmpdir(), 'key-icons-'));
     writeDrawings(assets, []);
   });
-  afterEach(() => rmSync(assets, { recursive: true }));
+  afterAll(() => rmSync(assets, { recursive: true }));
 
   test('gives the same bytes each time, where the app looks for them', () => {
     for (const [file, svg] of icons) expect(readFileSync(inAssets(file), 'utf8')).toBe(svg);
@@ -37,6 +37,7 @@ describe('writing the icons', () => {
     writeFileSync(inAssets(acorn), 'left alone');
     writeDrawings(assets, []);
     expect(readFileSync(inAssets(acorn), 'utf8')).toBe('left alone');
+    writeFileSync(inAssets(acorn), icons.get(acorn));
   });
 
   test('restores a missing icon, and removes one that answers nothing', () => {

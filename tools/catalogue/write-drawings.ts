@@ -43,6 +43,11 @@ function drawAll(subjects: Subject[]) {
   return { svgs, rows };
 }
 
+function save(file: string, text: string): void {
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(file, text);
+}
+
 /** Brings the drawings and key icons under `assetsDir` up to date, and lists the drawings. */
 export function writeDrawings(assetsDir: string, species: SpeciesRecord[]): DrawingRow[] {
   const subjects = species.map((record) =>
@@ -62,11 +67,7 @@ export function writeDrawings(assetsDir: string, species: SpeciesRecord[]): Draw
   const { svgs, rows } = drawAll(subjects);
   const files = [...svgs.keys()];
   for (const stale of difference(present, files)) rmSync(path.join(assetsDir, stale));
-  for (const [file, svg] of svgs) {
-    const target = path.join(assetsDir, file);
-    mkdirSync(path.dirname(target), { recursive: true });
-    writeFileSync(target, svg);
-  }
-  writeFileSync(manifestFile, JSON.stringify({ fingerprint, files, rows } satisfies Manifest));
+  for (const [file, svg] of svgs) save(path.join(assetsDir, file), svg);
+  save(manifestFile, JSON.stringify({ fingerprint, files, rows } satisfies Manifest));
   return rows;
 }

@@ -14,8 +14,9 @@ import { open } from '../flower/flat-faced';
 import { acorn } from '../fruit/acorn';
 import { ball } from '../fruit/ball';
 import { berry } from '../fruit/berry';
-import { capsule } from '../fruit/capsule';
+import { follicles } from '../fruit/capsule';
 import { cone } from '../fruit/cone';
+import { tuft } from '../fruit/downy';
 import type { FruitMaker } from '../fruit/fruit';
 import { bur, husk } from '../fruit/nut';
 import { pod } from '../fruit/pod';
@@ -68,7 +69,7 @@ export const fruit: Icons<'fruit'> = () => ({
       { type: 'bur', color: 'green', size_in: 2.3, details: 'spiny' },
       { at: point(0.65, 0.55) },
     ),
-    ...oneFruit(husk, { type: 'husk', size_in: 1.5, parts: 4 }),
+    ...oneFruit(husk, { type: 'husk', parts: 4, details: 'ribbed' }),
   ],
   winged: oneFruit(
     pairedSamara,
@@ -78,8 +79,17 @@ export const fruit: Icons<'fruit'> = () => ({
   pod: oneFruit(pod, { type: 'pod', size_in: 3, ratio: 4.5 }, { heading: 138 }),
   fleshy: berries('red', 'blue'),
   dry: [
-    ...oneFruit(ball, { type: 'ball', color: 'tan' }, { at: point(0.55, 1.45), scale: 0.8 }),
-    ...oneFruit(capsule, { type: 'capsule', ratio: 1.4, parts: 5 }, { heading: -12 }),
+    ...oneFruit(
+      ball,
+      { type: 'ball', color: 'tan' },
+      { at: point(0.1, 0.05), heading: 62, scale: 0.62 },
+    ),
+    ...oneFruit(tuft, { type: 'tuft', color: 'white' }, { at: point(0, 0.55), heading: 8 }),
+    ...oneFruit(
+      follicles,
+      { type: 'follicles', color: 'red-brown', parts: 3 },
+      { at: point(-0.2, 0), heading: -28, scale: 0.85 },
+    ),
   ],
 });
 

@@ -1,8 +1,9 @@
 import type { Trait } from '~/lib/key/questions';
 import { keyIconFile } from '~/lib/pictures';
-import { fit, FRAME, point, warp, writeSvg, type Part, type Point } from '../canvas';
+import { fit, FRAME, point, warp, WEIGHT, writeSvg, type Part, type Point } from '../canvas';
+import { CLOSE_UPS, edge, tip } from './close-ups';
 import { flowerColor, fruit, fruitColor } from './fruit';
-import { CLOSE_UPS, edge, leaflets, leafShape, lobes, outline, tip } from './leaves';
+import { leaflets, leafShape, lobes, outline } from './leaves';
 import { leafLength } from './lengths';
 import { habit, height } from './plants';
 import { persistence } from './seasons';
@@ -32,8 +33,7 @@ const ICONS: { [T in Trait]: Icons<T> } = {
   flower_color: flowerColor,
 };
 
-/** Lines that suit a whole plate would vanish on a tile. */
-const BOLDNESS = 2.6;
+const EXTRA_WEIGHT = 1.6;
 const FRAMING = { margin: 0.07 };
 
 interface Square {
@@ -48,10 +48,14 @@ const cropped = (part: Part, { center, side }: Square): Part =>
     point(FRAME * (0.5 + (x - center.x) / side), FRAME * (0.5 - (y - center.y) / side)),
   );
 
+/** Outlines and finer lines that suit a whole plate would vanish on a tile. */
+const emboldened = (weight: number): number =>
+  weight + EXTRA_WEIGHT * Math.min(weight, WEIGHT.outline);
+
 function finish(part: Part, crop?: Square): string {
   const framed = crop ? cropped(part, crop) : fit(part, FRAMING).part;
   return writeSvg(
-    framed.map((mark) => ({ ...mark, weight: mark.weight && mark.weight * BOLDNESS })),
+    framed.map((mark) => ({ ...mark, weight: mark.weight && emboldened(mark.weight) })),
   );
 }
 

@@ -1,15 +1,16 @@
 import { place, point, type Part } from '../canvas';
 import { foliagePart } from '../leaf';
-import { blade, type Cutter } from '../leaf/blade';
+import type { Cutter } from '../leaf/blade';
 import { mitten } from '../leaf/blade/mitten';
 import { bipinnateLeaf } from '../leaf/broad/bipinnate';
 import { palmateLeaf } from '../leaf/broad/palmate';
 import { pinnateLeaf } from '../leaf/broad/pinnate';
 import { singleLeaf } from '../leaf/broad/single';
+import { frond, type Build } from '../leaf/conifer/frond';
 import { palmAndCactus } from './plants';
 import { typical, type Icons, type Sketch } from './typical';
 
-type Leaf = Sketch<'leaf'>;
+export type Leaf = Sketch<'leaf'>;
 
 /** Prominences. A plain blade has fewer veins, and fewer and larger teeth. */
 export const DETAIL = { plain: 0.5, full: 1 };
@@ -18,8 +19,6 @@ const leaning = (part: Part, heading = 24): Part => place(part, { heading });
 
 export const oneLeaf = (leaf: Leaf = {}, cutter?: Cutter): Part =>
   singleLeaf(typical({ leaf }), DETAIL.plain, cutter);
-
-const oneBlade = (leaf: Leaf): Part => blade(typical({ leaf }), DETAIL.full);
 
 const palmate = (leaflets: number, ratio: number): Part =>
   palmateLeaf(typical({ leaf: { type: 'palmate', leaflets, ratio, stalk: 0.7 } }), DETAIL.full);
@@ -43,6 +42,15 @@ const TWICE_DIVIDED: Leaf = {
   ratio: 2,
   tip: 'round',
 };
+const STOUT_SCALES: Build = {
+  length: 18,
+  width: 1.25,
+  waist: 0.68,
+  branchGap: 1.25,
+  branchAngle: 42,
+  disorder: 0.08,
+  flare: 21,
+};
 
 export const leafShape: Icons<'leaf_shape'> = () => ({
   simple_entire: leaning(oneLeaf({ outline: 'ovate' })),
@@ -55,7 +63,7 @@ export const leafShape: Icons<'leaf_shape'> = () => ({
   pinnate: leaning(pinnate(9, 0.31), 36),
   bipinnate: leaning(bipinnateLeaf(typical({ leaf: TWICE_DIVIDED }), DETAIL.full)),
   needle: leaning(foliagePart(typical({ leaf: { type: 'bundle', length_in: 3, color: 'dark' } }))),
-  scale: leaning(foliagePart(typical({ leaf: { type: 'spray' } }))),
+  scale: leaning(frond(typical(), STOUT_SCALES, STOUT_SCALES.length, true)),
   other: palmAndCactus(),
 });
 
@@ -81,10 +89,10 @@ export const lobes: Icons<'lobes'> = () => ({
   tip: oneLeaf({
     type: 'tip-lobed',
     outline: 'wedge',
-    ratio: 2.6,
+    ratio: 2.1,
     lobes: 3,
     lobe_tip: 'round',
-    sinus: 0.28,
+    sinus: 0.32,
     stalk: 0.06,
   }),
   mitten: oneLeaf({ type: 'mitten' }, mitten),
@@ -106,25 +114,3 @@ export const outline: Icons<'outline'> = () => ({
   round: oneLeaf({ outline: 'round', tip: 'round', ratio: 1, stalk: 0.28 }),
   heart: oneLeaf({ outline: 'heart', tip: 'taper', ratio: 1.05, stalk: 0.32 }),
 });
-
-const edged = (margin: Leaf['margin']): Part => oneBlade({ margin, veins: 'straight' });
-
-export const edge: Icons<'edge'> = () => ({
-  smooth: edged('entire'),
-  fine: edged('fine'),
-  coarse: edged('coarse'),
-  double: edged('double'),
-  wavy: edged(['scalloped', 'coarse']),
-  spiny: edged('spiny'),
-});
-
-export const tip: Icons<'tip'> = () => ({
-  pointed: oneBlade({ tip: 'taper' }),
-  blunt: oneBlade({ tip: 'notched' }),
-});
-
-/** The squares of a blade that its close-ups fill. */
-export const CLOSE_UPS = {
-  edge: { center: point(0.17, 0.6), side: 0.48 },
-  tip: { center: point(0, 0.72), side: 0.72 },
-};

@@ -37,7 +37,7 @@ function besidePhone(length_in: number): Part {
   return [
     wash([slab(0)], CASE, { rounded: true }),
     wash([slab(PHONE.bezel)], SCREEN, { rounded: true }),
-    lines([speaker], CASE, { weight: 1.5 * WEIGHT.bold }),
+    lines([speaker], CASE, { weight: 3 * WEIGHT.bold }),
     ...place(leaf, {
       at: point(PHONE.width / 2 + PHONE.gap - boundsOf(leaf).left, -STALK * length_in),
     }),

@@ -36,7 +36,7 @@ function greenInSnow(): Part {
   const seats = [...byTurns(5, 52), { at: point(0, 0.96), heading: -8 }];
   return [
     ...place([...twig(), ...seats.flatMap((seat) => place(leaf, seat))], { heading: 32 }),
-    lines(SNOWFALL.flatMap(snowflake), FROST, { weight: 1.5 * WEIGHT.bold }),
+    lines(SNOWFALL.flatMap(snowflake), FROST, { weight: 3 * WEIGHT.bold }),
   ];
 }
 

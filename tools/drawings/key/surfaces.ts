@@ -27,20 +27,24 @@ import { DETAIL, oneLeaf } from './leaves';
 import { LEAF_STALK, typical, type Icons, type Sketch } from './typical';
 
 const STALK_TOP = point(0, LEAF_STALK);
-const HAIR = { rows: 13, gap: 0.085, length: 0.065, color: darker(WOOD.cinnamon, 0.45) };
+const HAIR = { rows: 28, gap: 0.06, length: 0.05, color: darker(WOOD.cinnamon, 0.3) };
 const WISP = '#8a6fae';
+
+/** Without jitter a blade does not sway, so whatever is laid over it stays in place. */
+function unswayed(leaf?: Sketch<'leaf'>) {
+  const sitter = typical({ leaf });
+  return { ...sitter, random: { ...sitter.random, jitter: () => 0 } };
+}
 
 /** A dark leaf with its main veins picked out. */
 function veined(sketch: Sketch<'leaf'>): Part {
-  const sitter = typical({ leaf: { ...sketch, color: 'dark' } });
-  // Without jitter the blade does not sway, so the veins laid over it stay in place.
-  const steady = { ...sitter, random: { ...sitter.random, jitter: () => 0 } };
+  const steady = unswayed({ ...sketch, color: 'dark' });
   const { ribs, veins, edge } = unlobed({ ...steady, side: 1, prominence: DETAIL.plain });
   const half = ribs.length > 0 ? ribs : veins;
   const picked = lines(
     [[ORIGIN, point(0, 0.94)], ...half, ...half.map(mirror)],
     lighter(FOLIAGE.light, 0.75),
-    { rounded: true, weight: WEIGHT.bold },
+    { rounded: true, weight: 2 * WEIGHT.bold },
   );
   return [
     ...singleLeaf(steady, DETAIL.plain, () => ({ edge, ribs: [], veins: [] })),
@@ -66,12 +70,12 @@ function hairs(): Part {
       }),
     ),
   );
-  return place([lines(strands, HAIR.color, { weight: WEIGHT.outline })], { at: STALK_TOP });
+  return place([lines(strands, HAIR.color, { weight: WEIGHT.fine })], { at: STALK_TOP });
 }
 
 /** A leaf lying face down across another that is face up. */
 function turnedOver(color: string, covering: Part = []): Part {
-  const beneath = singleLeaf({ ...typical(), color }, DETAIL.plain);
+  const beneath = singleLeaf({ ...unswayed(), color }, DETAIL.plain);
   return [
     ...place(oneLeaf({ color: 'dark' }), { heading: -20, scale: 0.86 }),
     ...place([...beneath, ...covering], { heading: 20 }),
@@ -92,7 +96,7 @@ function wisps(): Part {
       ),
     ),
   );
-  return [lines(rising, WISP, { weight: 2 * WEIGHT.bold })];
+  return [lines(rising, WISP, { weight: 4 * WEIGHT.bold })];
 }
 
 export const scent: Icons<'scent'> = () => {

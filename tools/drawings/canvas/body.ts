@@ -93,12 +93,12 @@ export function glintOn(body: Body, color: string, heading: number): Mark {
   });
 }
 
-/** A body outlined and modeled. A small one needs few knots and a finer line. */
+/** A body outlined and modeled. A small one has few knots, a finer line and no shadow. */
 export function paintBody(body: Body, color: string, heading: number, knots: number): Part {
   const outline = outlineOf(body, knots);
   const weight = knots > 8 ? WEIGHT.outline : WEIGHT.fine;
   return [
     solid([outline], color, { fill: modeled(color, 0.22), rounded: true, weight }),
-    ...(knots > 4 ? [shadowOn(outline, color, heading)] : []),
+    ...(knots > 6 ? [shadowOn(outline, color, heading)] : []),
   ];
 }

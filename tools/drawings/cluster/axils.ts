@@ -7,8 +7,8 @@ import { joined, moved, type Plan, type Skeleton } from './skeleton';
 const TWIG_HEADING = 64;
 /** More than this at one node, on short stalks, ring the twig in a tight knot. */
 const LOOSE_BUNCH = 5;
-/** The most units that are spread over three nodes rather than two. */
-const THREE_NODES = 9;
+/** Bunches of up to this many are drawn at three nodes, unless they need room. Others, at two. */
+const SMALL_BUNCH = 3;
 
 interface Axils {
   skeleton: Skeleton;
@@ -26,7 +26,8 @@ function bunchAt(plan: Plan, node: number): Skeleton {
 
 /** Small bunches at the nodes of a slanting twig. */
 export function inAxils(plan: Plan): Axils {
-  const nodes = plan.count * 3 <= THREE_NODES ? 3 : 2;
+  const roomy = plan.unit.stalk >= 1 || (plan.posture !== undefined && plan.count > 1);
+  const nodes = roomy || plan.count > SMALL_BUNCH ? 2 : 3;
   const bunches = series(nodes, (_, node) => bunchAt(plan, node));
   const widest = Math.max(...bunches.map((bunch) => extentOf(bunch, plan.unit)));
   const slender = plan.unit.width < 0.45 && plan.count < 3;
@@ -50,7 +51,7 @@ export function inAxils(plan: Plan): Axils {
         ])
       : [
           ...from(first, -74, 0.9),
-          ...(intricate ? [] : from(middle, 82, 0.8)),
+          ...(intricate || nodes === 2 ? [] : from(middle, 82, 0.8)),
           ...from(last, -34, 0.8),
         ];
     return { foliage: leaves, wood: twig(knots, 0.75) };

@@ -74,7 +74,7 @@ export function greeneryFor(
       ? []
       : foliagePart(subject, young ? sunlit(color, 0.3) : mix(color, PAPER, PALING));
   const trueShare = usualLength(subject.leaf) / inches / extent;
-  const largest = extent > 2 && extent * inches < SMALL_CLUSTER ? 1.3 : 0.88;
+  const largest = extent > 2 && extent * inches < SMALL_CLUSTER ? 1.1 : 0.88;
   const share = young ? 0.5 : hasShoots(subject) ? 0.8 : clamp(trueShare, 0.55, largest);
   const width = extent * 0.042;
   const wood = hasFronds(subject) ? mix(color, WOOD.tan, 0.5) : twigColor(subject);

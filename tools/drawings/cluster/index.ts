@@ -5,7 +5,7 @@ import { inAxils } from './axils';
 import { panicle, raceme, spikeOf } from './elongated';
 import { greeneryFor, hasFronds, hasShoots, isCactus, type Bearer, type Leafing } from './greenery';
 import { extentOf, paintStalks, paintUnits } from './paint-cluster';
-import { flatTop, head, umbel } from './radiating';
+import { flatTop, head, stalkedUmbel, umbel } from './radiating';
 import { beneathLeaf, bough, cactusStem, overhead, perch, upright } from './settings';
 import type { Plan, Skeleton } from './skeleton';
 import { isSpeck, reachOf, type Unit } from './unit';
@@ -14,7 +14,7 @@ export type Cluster = FruitTraits['cluster'];
 
 const SKELETONS: Record<Exclude<Cluster, 'axil'>, (plan: Plan) => Skeleton> = {
   single: umbel,
-  umbel,
+  umbel: stalkedUmbel,
   head,
   flat: flatTop,
   raceme,
@@ -27,7 +27,7 @@ const COUNTS: Record<Cluster, [usual: number, fewest: number, most: number]> = {
   single: [1, 1, 1],
   axil: [1.5, 1, 3],
   head: [6, 3, 14],
-  umbel: [6, 3, 14],
+  umbel: [5, 3, 9],
   flat: [13, 5, 40],
   raceme: [10, 5, 22],
   spike: [14, 5, 30],
@@ -39,7 +39,7 @@ const SMALL = 0.62;
 /** Bunches along a twig take up less of the picture than one cluster does. */
 const AXIL_SHARE = 0.9;
 /** The prominence to be shared among all units, so that crowds are drawn simply. */
-const DETAIL_BUDGET = 2.7;
+const DETAIL_BUDGET = 2.1;
 const CLOSE_UP = { share: 0.27, pose: { facing: 1, prominence: 0.3, index: 0 } };
 /** A cluster no more than this many units across is one or two large things. */
 const CLOSE_SET = 2.4;
@@ -80,7 +80,8 @@ function countOf({ cluster, count, inches, unit }: Arrangement): number {
   const [usual, fewest, most] = COUNTS[cluster];
   const likely = clamp(Math.round(usual * (0.5 / inches) ** 0.8), fewest, most);
   const room = (unit.most ?? MOST_UNITS) / (cluster === 'axil' ? 2 : 1);
-  return Math.min(count ?? likely, Math.ceil(room));
+  const solitary = cluster === 'axil' && (unit.stalk >= 1 || unit.nods);
+  return Math.min(count ?? (solitary ? 1 : likely), Math.ceil(room));
 }
 
 function bearerOf(subject: Subject, arrangement: Arrangement, extent: number): Bearer {
@@ -95,10 +96,8 @@ function bearerOf(subject: Subject, arrangement: Arrangement, extent: number): B
     return upright(greenery, extent, clearance, arrangement.pale && extent > CLOSE_SET);
   }
   const closeSet = extent < CLOSE_SET && unit.width > 0.36 && unit.stalk < 0.5;
-  return (closeSet || (unit.width > 2 * reachOf(unit) && unit.width > 1) ? beneathLeaf : overhead)(
-    greenery,
-    extent,
-  );
+  const sprawling = unit.width > Math.max(1, 2 * reachOf(unit));
+  return (closeSet || sprawling ? beneathLeaf : overhead)(greenery, extent);
 }
 
 function withEnlargement(scene: Part, { unit, posture }: Arrangement): Part {

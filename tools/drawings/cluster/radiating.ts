@@ -5,6 +5,8 @@ import { moved, settled, stalkTo, type Plan, type Skeleton } from './skeleton';
 import { girthOf, packingOf, reachOf } from './unit';
 
 const SLENDER = 0.5;
+/** In degrees: the most that two units on long stalks spread apart. */
+const STALKED_PAIR_ARC = 70;
 const aimOf = ({ posture }: Plan) => (posture === 'hanging' ? 170 : 5);
 
 /** Shares a count among rows, with the most in the outermost. */
@@ -22,7 +24,8 @@ export function umbel(plan: Plan, aim = aimOf(plan)): Skeleton {
   const gaps = (rows[0] ?? 1) - 1;
   const middle = reachOf(unit) * 0.55;
   const room = unit.width * spacing * (unit.nods ? 1.3 : hanging ? 1.1 : 1);
-  const widestArc = radians(unit.nods ? 100 : hanging ? 115 : 140);
+  const openArc = unit.nods ? 100 : hanging ? 115 : 140;
+  const widestArc = radians(gaps === 1 && unit.stalk > middle ? STALKED_PAIR_ARC : openArc);
   const rowGap = girthOf(unit) * 0.78 * spacing;
   const outermost = Math.max(unit.stalk + middle, (gaps * room) / widestArc);
   const seats = rows.flatMap((inRow, row) => {
@@ -39,6 +42,13 @@ export function umbel(plan: Plan, aim = aimOf(plan)): Skeleton {
     });
   });
   return { axes: [], stalks: seats.map((seat) => stalkTo(ORIGIN, seat)), seats };
+}
+
+/** A true umbel, whose stalks are always long enough to be seen. */
+export function stalkedUmbel(plan: Plan): Skeleton {
+  const { unit } = plan;
+  const stalk = Math.max(unit.stalk, Math.min(unit.width, reachOf(unit)) * 1.2);
+  return umbel({ ...plan, unit: { ...unit, stalk } });
 }
 
 /** Units packed together with no stalks to be seen. */

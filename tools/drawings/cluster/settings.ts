@@ -41,7 +41,7 @@ export function beneathLeaf({ twig, leaf, paired }: Greenery, extent: number): B
  * and a `backed` cluster has one leaf raised behind it.
  */
 export function upright(
-  { twig, leaf, paired }: Greenery,
+  { twig, leaf, paired, intricate }: Greenery,
   extent: number,
   clearance: number,
   backed: boolean,
@@ -51,7 +51,9 @@ export function upright(
   return {
     foliage: [
       ...leaf(nodeAt(0.8), backed ? -20 : -60, backed ? 1.2 : 0.85),
-      ...leaf(nodeAt(paired ? 0.8 : 0.5), backed ? 58 : 70, paired ? 0.85 : 0.78),
+      ...(backed && intricate && !paired
+        ? []
+        : leaf(nodeAt(paired ? 0.8 : 0.5), backed ? 58 : 70, paired ? 0.85 : 0.78)),
     ],
     wood: twig(knots, 0.85),
   };

@@ -109,7 +109,7 @@ const fluffy: Texture = (flower, spine) => {
   const { petal, random, eye, center } = flower;
   const width = widthOf(flower, 0.52);
   const stationAt = along(spine);
-  const filaments = series(clamp(Math.round(19 / width), 84, 96), (share, index) => {
+  const filaments = series(clamp(Math.round(19 / width), 72, 88), (share, index) => {
     const { at, heading } = stationAt(lerp(0.08, 0.96, share));
     const across = Math.sin(radians(index * GOLDEN_ANGLE));
     const girth = width * lerp(1, 0.6, (2 * share - 1) ** 4);
@@ -124,7 +124,7 @@ const fluffy: Texture = (flower, spine) => {
     lines([spine.slice(0, 2)], darker(SEPAL, 0.2), { weight: WEIGHT.bold * 1.6 }),
     wash([sausage(spine, width)], lighter(petal, 0.4), { rounded: true, opacity: 0.7 }),
     wash([sausage(spine, width * 0.7)], modeled(petal, 0.22), { rounded: true }),
-    lines(filaments, darker(petal, 0.42)),
+    lines(filaments, darker(petal, 0.42), { weight: WEIGHT.outline }),
     lines(
       filaments.map(([, tip = ORIGIN]) => ray(tip, 0, 0.004)),
       darker(eye ? center : petal, 0.22),
@@ -145,9 +145,10 @@ export const catkin: FlowerMaker = (flower) => {
   const { random, cluster, posture, size_in } = flower;
   const texture = textureOf(flower);
   const hanging = posture === 'hanging';
-  const grouped =
-    cluster === 'single' && size_in > SHORT && flower.subject.fruit.type !== 'fluffy-catkin';
-  const count = grouped ? Math.min(4, flower.count ?? (texture === beaded ? 4 : 3)) : 1;
+  const solitary =
+    texture !== beaded && (size_in <= SHORT || flower.subject.fruit.type === 'fluffy-catkin');
+  const grouped = cluster === 'single' && !solitary;
+  const count = grouped ? Math.min(texture === beaded ? 4 : 3, flower.count ?? Infinity) : 1;
   return {
     width: grouped ? 0.7 : 0.3,
     stalk: 0,

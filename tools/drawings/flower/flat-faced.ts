@@ -23,7 +23,7 @@ const USUAL_PETALS = 5;
 /** More petals than this stand in two or more whorls. */
 const ONE_WHORL = 7;
 
-function facing(face: (pose: Pose) => Part, most = 42): Unit {
+function facing(face: (pose: Pose) => Part, most = 38): Unit {
   return {
     width: 1,
     length: 0.2,
@@ -90,7 +90,7 @@ export const star: FlowerMaker = (flower) => {
         shape: 'pointed',
         count,
         whorls,
-        breadth: whorls > 1 ? 0.24 : flower.size_in > 0.6 ? 0.38 : 0.5,
+        breadth: whorls > 1 ? 0.24 : flower.size_in > 0.6 ? 0.44 : 0.52,
       },
       pose,
     ),
@@ -101,7 +101,7 @@ export const star: FlowerMaker = (flower) => {
 /** Large petals: in threes around a knob of pistils, or else in one ring around a boss of stamens. */
 export const saucer: FlowerMaker = (flower) => {
   const count = flower.petals ?? 6;
-  const inThrees = count % 3 === 0;
+  const inThrees = count > USUAL_PETALS;
   return {
     ...facing(
       (pose) => [
@@ -110,8 +110,8 @@ export const saucer: FlowerMaker = (flower) => {
           {
             shape: inThrees ? 'spoon' : 'round',
             count,
-            whorls: inThrees ? Math.min(3, count / 3) : 1,
-            breadth: inThrees ? 0.78 : 1,
+            whorls: inThrees ? Math.min(3, Math.floor(count / 3)) : 1,
+            breadth: inThrees ? 0.7 : 0.95,
           },
           pose,
         ),

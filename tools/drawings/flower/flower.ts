@@ -43,7 +43,7 @@ export const has = (flower: FlowerTraits, detail: FlowerTraits['details'][number
 export const petalMark = (outlines: Path[], color: string, pose: Pose): Mark =>
   wash(outlines, isLarge(pose) ? modeled(color, 0.11) : color, {
     stroke: inked(color),
-    weight: bySize(pose, WEIGHT.fine, WEIGHT.outline, WEIGHT.outline * 1.2),
+    weight: WEIGHT.outline * bySize(pose, 0.9, 1.2, 1.35),
     rounded: true,
   });
 

@@ -59,5 +59,5 @@ export function drawFlower(subject: Subject): Drawing | undefined {
     noun: 'flower',
     random,
   });
-  return plate(part, has(flower, 'bare-twig') ? ['It blooms before the leaves.', ...notes] : notes);
+  return plate(part, has(flower, 'bare-twig') ? ['It blooms on bare twigs.', ...notes] : notes);
 }

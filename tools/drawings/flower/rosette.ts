@@ -68,14 +68,16 @@ export function rosette({ petal, center, random }: Flower, form: Rosette, pose: 
   ]);
 
   return series(whorls, (_, whorl) => {
-    const color = darker(petal, (whorls - 1 - whorl) * 0.06);
-    const seats = around(inWhorl, turn + (whorl * 180) / inWhorl + (whorl > 1 ? 14 : 0)).map(
-      (heading) =>
-        placing({
-          heading: heading + random.jitter(4),
-          scale: 0.5 * (1 - whorl ** 2 * 0.07) * random.between(0.95, 1.03),
-          squeeze: breadth / 2,
-        }),
+    const color = darker(petal, (whorls - 1 - whorl) * 0.035);
+    const seats = around(
+      Math.min(inWhorl, count - whorl * inWhorl),
+      turn + (whorl * 180) / inWhorl + (whorl > 1 ? 14 : 0),
+    ).map((heading) =>
+      placing({
+        heading: heading + random.jitter(4),
+        scale: 0.5 * (1 - whorl ** 2 * 0.07) * random.between(0.95, 1.03),
+        squeeze: breadth / 2,
+      }),
     );
     const petals = seats.map((seat) => outline.map(seat));
     if (!isLarge(pose)) return [petalMark(petals, color, pose)];

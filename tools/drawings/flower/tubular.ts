@@ -80,7 +80,7 @@ const sideOn =
     nods:
       flower.posture === 'hanging' ||
       (nodsUnlessErect && (flower.cluster === 'panicle' || !flower.posture)),
-    most: 32,
+    most: nodsUnlessErect ? 17 : 30,
     draw: (pose) => [
       ...protruding(flower, 0.7, 0.65, pose),
       ...corolla(flower, WALLS[shape], pose),

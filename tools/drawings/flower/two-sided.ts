@@ -63,7 +63,7 @@ export const lipped: FlowerMaker = (flower) => {
     width: 0.7,
     length: 1,
     stalk: 0.18,
-    most: 18,
+    most: flower.size_in > 1 ? 7 : 18,
     draw: (pose) => [
       petalMark([THROAT], darker(petal, 0.12), pose),
       calyx(0.24, 0.22),

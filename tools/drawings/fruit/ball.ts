@@ -64,11 +64,11 @@ export const aggregate: FruitMaker = (fruit) => {
   return {
     width: body.width * 1.1,
     stalk: stalkOf(fruit) * 1.6,
-    most: 5,
+    most: warty ? 1 : 5,
     draw(pose) {
       const beads = studs(
         body,
-        warty ? 130 : fruit.cluster === 'single' && !fruit.count ? 44 : 26,
+        warty ? bySize(pose, 30, 60, 130) : fruit.cluster === 'single' && !fruit.count ? 44 : 26,
       ).map((bead) => ({ ...bead, at: between(bead.at, point(0, 0.5), 0.1) }));
       const radius = 0.74 * Math.sqrt(body.width / beads.length);
       const rings = series(RINGS, (share, ring) =>

@@ -21,6 +21,7 @@ import { isLarge, type Pose } from '../cluster/unit';
 import {
   bodyOf,
   has,
+  isDark,
   misshapen,
   skin,
   stalkOf,
@@ -37,7 +38,7 @@ const UNRIPE_EVERY = 5;
 
 /** A color as it looks under any waxy bloom. */
 export const bloomed = (fruit: Fruit, color: string): string =>
-  has(fruit, 'bloom') ? mix(color, WAX, 0.24) : color;
+  has(fruit, 'bloom') ? mix(color, WAX, isDark(fruit) ? 0.24 : 0.12) : color;
 
 function sheen(fruit: Fruit, body: Body, color: string, pose: Pose): Part {
   if (has(fruit, 'hairy') || has(fruit, 'warty')) return [];

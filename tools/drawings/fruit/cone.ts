@@ -1,5 +1,4 @@
 import {
-  ACCENT,
   between,
   clamp,
   darker,
@@ -12,24 +11,17 @@ import {
   step,
   type Part,
 } from '../canvas';
-import { outlineOf, roundBody, shadowOn } from '../canvas/body';
+import { outlineOf, shadowOn } from '../canvas/body';
 import { fanned } from '../cluster/layout';
-import {
-  bodyOf,
-  has,
-  misshapen,
-  stalkOf,
-  type Fruit,
-  type FruitMaker,
-  type FruitUnit,
-} from './fruit';
+import { bodyOf, has, misshapen, type Fruit, type FruitMaker, type FruitUnit } from './fruit';
 import { shingles } from './shingles';
-import { seedAt, studs, trimmings } from './trimmings';
+
 import { woodyScales } from './woody-scales';
 
 /** A cone of no more scales than this opens like a bill. */
 const FEW_SCALES = 6;
 
+const hasBundles = ({ subject }: Fruit) => subject.leaf.type[0] === 'bundle';
 const coneStalk = (fruit: Fruit) => (has(fruit, 'stalked') ? 0.14 : 0.05);
 
 function billed(fruit: Fruit): Part {
@@ -58,7 +50,7 @@ function billed(fruit: Fruit): Part {
 function thinScaled(fruit: Fruit): Pick<FruitUnit, 'width' | 'draw'> {
   // Large upright cones stay shut, as barrels of wide, shallow scales.
   const barrel = fruit.posture === 'erect' && fruit.size_in >= 2;
-  const tipped = fruit.subject.leaf.type[0] === 'bundle';
+  const tipped = hasBundles(fruit);
   const body = bodyOf(fruit, {
     ratio: 2,
     widestAt: 0.4,
@@ -85,11 +77,18 @@ function thinScaled(fruit: Fruit): Pick<FruitUnit, 'width' | 'draw'> {
   };
 }
 
+/** Even the thin scales of a pine are woody, unless its cone is long and slender. */
+function isWoody(fruit: Fruit): boolean {
+  const { scales = 'thin', ratio = 2 } = fruit;
+  if (scales === 'papery' || has(fruit, 'bracts')) return false;
+  return scales !== 'thin' || (hasBundles(fruit) && ratio < 2);
+}
+
 export const cone: FruitMaker = (fruit) => {
   const common = { stalk: coneStalk(fruit), woody: true, most: 1 };
   if ((fruit.parts ?? Infinity) <= FEW_SCALES)
     return { ...common, width: 0.6, draw: () => billed(fruit) };
-  if (!fruit.scales || fruit.scales === 'thin' || fruit.scales === 'papery') {
+  if (!isWoody(fruit)) {
     const { width, draw } = thinScaled(fruit);
     return { ...common, width, draw: (pose) => misshapen(fruit, draw(pose)) };
   }
@@ -112,81 +111,6 @@ export const cone: FruitMaker = (fruit) => {
           heading,
           0.16,
         ),
-      ]),
-  };
-};
-
-/** The small, soft or woody cones of flowering plants and jointfirs. */
-export const conelet: FruitMaker = (fruit) => {
-  const papery = fruit.scales === 'papery';
-  const body = bodyOf(fruit, { ratio: 1.6, widestAt: 0.45, fullness: papery ? 2 : 2.6 });
-  const across = papery ? 2 : 3;
-  const rows = Math.round((across / body.width) * (papery ? 1.2 : 1.5));
-  const seeds = fanned(2, 14).map((heading) =>
-    lens(point(0, 0.4), step(ORIGIN, heading, 1.2), 0.2),
-  );
-  return {
-    width: body.width,
-    stalk: has(fruit, 'stalked') ? 0.6 : papery ? 0.05 : 0.2,
-    woody: true,
-    most: 6,
-    draw: (pose) => [
-      ...(fruit.seed_color ? [solid(seeds, ACCENT[fruit.seed_color], { rounded: true })] : []),
-      ...shingles(fruit, body, pose, {
-        rows,
-        across,
-        edge: fruit.cluster === 'single' ? 'pointed' : 'round',
-        flare: 0.16,
-      }),
-      ...trimmings({ fruit, body, color: fruit.ripe, pose }, ['bracts']),
-    ],
-  };
-};
-
-/** A tight cone of long, winged seeds. */
-export const spindle: FruitMaker = (fruit) => {
-  const body = roundBody({ ratio: fruit.ratio ?? 3.5, widestAt: 0.4, pointed: 0.55 });
-  return {
-    width: body.width,
-    stalk: 0.12,
-    stands: true,
-    woody: true,
-    most: 3,
-    draw: (pose) =>
-      shingles(fruit, body, pose, { rows: 5, across: 5, edge: 'pointed', flare: 0.25 }),
-  };
-};
-
-/** A knobby cone of pockets, from which bright seeds push out. */
-export const seedCone: FruitMaker = (fruit) => {
-  const body = bodyOf(fruit, { ratio: 1.7, widestAt: 0.45, fullness: 2.3, pointed: 0.15 });
-  const seedSize = clamp(0.4 / fruit.size_in, 0.1, 0.17);
-  const seedColor = fruit.seed_color && ACCENT[fruit.seed_color];
-  return {
-    width: body.width,
-    stalk: stalkOf(fruit),
-    stands: true,
-    woody: true,
-    most: 2,
-    draw: (pose) =>
-      misshapen(fruit, [
-        ...shingles(fruit, body, pose, {
-          rows: Math.round(4.2 / body.width),
-          across: 4,
-          edge: 'pointed',
-          flare: 0.12,
-        }),
-        ...trimmings({ fruit, body, color: fruit.ripe, pose }),
-        ...studs(body, Math.round(24 * body.width))
-          .filter(({ out }) => out < 0.9)
-          .flatMap(({ at }) => [
-            solid(
-              [lens(step(at, 0, -seedSize * 0.85), step(at, 0, seedSize * 0.85), seedSize)],
-              darker(fruit.ripe, 0.55),
-              { rounded: true },
-            ),
-            ...(seedColor ? seedAt(at, seedSize, seedColor, pose.heading) : []),
-          ]),
       ]),
   };
 };

@@ -34,11 +34,12 @@ export const stalkOf = (fruit: Fruit): number =>
     : clamp(0.22 / fruit.size_in, 0.14, fruit.cluster === 'axil' ? 0.35 : 0.8);
 
 const DARK: Color[] = ['black', 'blue', 'purple'];
+export const isDark = ({ color: [ripe] }: FruitTraits): boolean => DARK.includes(ripe);
 
 /** A recorded color that comes before the ripe one, if there is one. */
-export function unripeColor({ color: [ripe, ...others] }: Fruit): string | undefined {
-  const earlier: Color[] = DARK.includes(ripe) ? ['red', 'pink', 'green'] : ['green'];
-  const unripe = others.find((color) => earlier.includes(color));
+export function unripeColor(fruit: Fruit): string | undefined {
+  const earlier: Color[] = isDark(fruit) ? ['red', 'pink', 'green'] : ['green'];
+  const unripe = fruit.color.slice(1).find((color) => earlier.includes(color));
   return unripe && ACCENT[unripe];
 }
 
@@ -51,11 +52,11 @@ export const bodyOf = (fruit: Fruit, usual: Proportions = {}): Body =>
   });
 
 export const skin = (body: Body, color: string, pose: Pose): Part =>
-  paintBody(body, color, pose.heading, bySize(pose, 6, 8, 20)).slice(0, bySize(pose, 1, 2, 2));
+  paintBody(body, color, pose.heading, bySize(pose, 6, 8, 20));
 
 /** Bends a curved fruit, and swells one side of a lopsided one. */
 export function misshapen(fruit: Fruit, part: Part): Part {
-  const bend = has(fruit, 'curved') ? 0.2 : 0;
+  const bend = has(fruit, 'curved') ? 0.27 : 0;
   const swell = has(fruit, 'lopsided') ? 0.3 : 0;
   if (!bend && !swell) return part;
   return warp(part, ({ x, y }) =>

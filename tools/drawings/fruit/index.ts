@@ -19,11 +19,14 @@ import { acorn } from './acorn';
 import { aggregate, ball } from './ball';
 import { berry, berryCone } from './berry';
 import { capsule, follicles } from './capsule';
-import { cone, conelet, seedCone, spindle } from './cone';
-import { fluffyCatkin, plume, tuft } from './downy';
+import { cone } from './cone';
+import { conelet, seedCone, spindle } from './conelet';
+import { plume, tuft } from './downy';
+import { fluffyCatkin } from './fluffy-catkin';
 import type { Fruit, FruitMaker, FruitUnit } from './fruit';
 import { globeCone } from './globe-cone';
-import { bur, husk, leafyHusk } from './nut';
+import { leafyHusk } from './leafy-husk';
+import { bur, husk } from './nut';
 import { nutlets } from './nutlets';
 import { bladder, bracted, hops, wafer, winged } from './papery';
 import { pod } from './pod';
@@ -70,8 +73,12 @@ function postureOf({ posture, cluster, size_in }: Fruit, unit: FruitUnit): Fruit
   return posture ?? (!unit.stands && (heavy || LIMP.includes(cluster)) ? 'hanging' : undefined);
 }
 
-/** Lone pods are shown as a pair, and crowds of small cones are spread along the twig. */
+/**
+ * A panicle of samaras is shown by one bunch, so that their shape is clear. Crowds of small cones
+ * are spread along the twig, and lone pods are shown as a pair.
+ */
 function grouping({ cluster, count, type, size_in }: Fruit): { cluster: Cluster; count?: number } {
+  if (type === 'samara' && cluster === 'panicle') return { cluster: 'umbel', count: Infinity };
   if (cluster !== 'single') return { cluster, count };
   if (type === 'cone' && count && size_in <= 1) return { cluster: 'axil', count: 1 };
   return { cluster, count: count ?? (type === 'pod' ? 2 : undefined) };
@@ -83,9 +90,10 @@ function stalkColorOf({ stalk_color, subject, ripe }: Fruit, unit: FruitUnit): s
   return unit.stands ? mix(WOOD.tan, darker(ripe, 0.3), 0.4) : GREEN_STALK;
 }
 
-/** Cones are woody, so even their purples are dull. Black is lifted enough to show an outline. */
-function ripeColor({ type, color: [ripe] }: FruitTraits): string {
+/** Cones are dull, blue is dark without a bloom, and black is lifted enough to show an outline. */
+function ripeColor({ type, color: [ripe], details }: FruitTraits): string {
   if (type === 'cone') return mix(ACCENT[ripe], WOOD.brown, 0.28);
+  if (ripe === 'blue' && !details.includes('bloom')) return mix(ACCENT.blue, ACCENT.black, 0.4);
   return ripe === 'black' ? lighter(ACCENT.black, 0.06) : ACCENT[ripe];
 }
 

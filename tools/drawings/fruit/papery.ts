@@ -53,7 +53,7 @@ export const wafer: FruitMaker = (fruit) => {
   return {
     width,
     stalk: stalkOf(fruit),
-    most: fruit.size_in < 0.3 ? 24 : 12,
+    most: fruit.size_in < 0.3 ? 24 : 8,
     draw(pose) {
       const veins = around(bySize(pose, 0, 10, 18), 180).map((heading) => {
         const { x, y } = step(ORIGIN, heading, 0.42);

@@ -23,7 +23,7 @@ import {
   type Part,
   type Path,
 } from '../canvas';
-import { dots } from '../cluster/layout';
+import { dots, DOWN } from '../cluster/layout';
 import { bySize, isSpeck, type Pose } from '../cluster/unit';
 import { bloomed } from './berry';
 import { has, type Fruit, type FruitMaker } from './fruit';
@@ -38,7 +38,7 @@ const SCREW_TURNS = 11;
 function spineOf(fruit: Fruit, { heading }: Pose): Path {
   const shape = has(fruit, 'coiled') ? 'coiled' : has(fruit, 'curved') ? 'curved' : 'straight';
   const bend =
-    BEND[shape] * fruit.random.between(0.8, 1.15) * (heading > 172 || heading < 0 ? -1 : 1);
+    BEND[shape] * fruit.random.between(0.8, 1.15) * (shape === 'coiled' && heading < DOWN ? -1 : 1);
   let at = ORIGIN;
   const onward = series(24, (share) => {
     at = step(at, bend * (shape === 'coiled' ? share ** 1.4 : share - 0.4), 1 / 24);
@@ -134,7 +134,7 @@ export const pod: FruitMaker = (fruit) => {
     nods:
       fruit.posture === 'hanging' && (fruit.cluster === 'raceme' || fruit.cluster === 'panicle'),
     stalk: has(fruit, 'stalked') ? 0.3 : 0.1,
-    most: fruit.size_in < 0.5 ? 30 : fruit.cluster === 'axil' ? 6 : 5,
+    most: fruit.size_in < 0.5 ? 22 : fruit.cluster === 'axil' ? 6 : 5,
     ...looseSeed(fruit, width * 0.85),
     draw: (pose) => drawPod(fruit, width, pose),
   };

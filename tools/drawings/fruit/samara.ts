@@ -96,7 +96,7 @@ export const pairedSamara: FruitMaker = (fruit) => {
     width: 2 * tip.x + 0.1,
     length: Math.max(0.4, tip.y),
     stalk: has(fruit, 'stalked') ? 1.1 : 0.6,
-    most: fruit.cluster === 'raceme' ? 4 : 2,
+    most: fruit.cluster === 'raceme' ? 4 : tip.x > 1 ? 1 : 2,
     draw(pose) {
       const right = place(key(fruit, pose), {
         heading,
@@ -135,8 +135,8 @@ export const samara: FruitMaker = (fruit) => {
   ];
   return {
     width: Math.max(0.24, width * 1.3),
-    stalk: 0.3,
-    most: 7,
+    stalk: 0.4,
+    most: 5,
     draw: () => [
       membrane([outline], fruit.ripe),
       wash(has(fruit, 'twisted') ? [fold] : [], darker(fruit.ripe, 0.15), { rounded: true }),

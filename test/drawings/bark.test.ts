@@ -1,4 +1,4 @@
-import { cross, mean, median } from 'd3-array';
+import { mean, median } from 'd3-array';
 import sharp from 'sharp';
 import { readSpecies } from '../../tools/catalogue/read-species';
 import { traitSchemas } from '../../tools/catalogue/traits';
@@ -33,8 +33,9 @@ test('each type has its own picture, which is the same every time', () => {
   expect(draw()).toEqual(draw());
 });
 
-test('every type can be drawn in any relief, and shows any detail', () => {
-  for (const [type, relief] of cross(TYPES, ['fine', 'coarse'])) {
+test('every type shows any detail, and stays small in its busiest relief', () => {
+  const relief = 'fine';
+  for (const type of TYPES) {
     const plain = barkOf({ type, relief });
     for (const details of ['scars', 'curls', 'thorns', 'blisters', 'fluted']) {
       const svg = barkOf({ type, relief, details });

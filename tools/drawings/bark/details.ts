@@ -142,7 +142,7 @@ function fluted(surface: Surface): Part {
 
 export const DETAILS: Record<Detail, { draw: (surface: Surface) => Part; isLoose?: boolean }> = {
   scars: { draw: scars },
-  blisters: { draw: (surface) => bumps(surface, 44, 52, 30, true) },
+  blisters: { draw: (surface) => bumps(surface, 32, 54, 30, true) },
   fluted: { draw: fluted },
   curls: { draw: curls, isLoose: true },
   thorns: { draw: thorns, isLoose: true },

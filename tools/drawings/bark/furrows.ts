@@ -52,7 +52,7 @@ export function interlacing(surface: Surface): Pattern {
   const { relief } = surface;
   return carve(
     surface,
-    lattice(surface, 190 * relief, 320 * Math.sqrt(relief), 0.17),
+    lattice(surface, 195 * relief ** 0.75, 320 * Math.sqrt(relief), 0.17),
     590 * Math.sqrt(relief),
     68 * relief,
     24,

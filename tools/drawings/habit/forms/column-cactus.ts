@@ -2,7 +2,6 @@ import {
   ACCENT,
   along,
   bezier,
-  lerp,
   lines,
   point,
   ribbon,

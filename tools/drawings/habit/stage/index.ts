@@ -13,8 +13,10 @@ const FRAMING = { margin: 0.04, foot: 0.045 };
 /** How far to the left the plant reaches below a given height. */
 function leftEdgeBelow(plant: Part, height: number): number {
   let edge = 0;
-  for (const path of plant.flatMap(({ paths }) => paths)) {
-    for (const { x, y } of path) if (y < height && x < edge) edge = x;
+  for (const { paths } of plant) {
+    for (const path of paths) {
+      for (const { x, y } of path) if (y < height && x < edge) edge = x;
+    }
   }
   return edge;
 }

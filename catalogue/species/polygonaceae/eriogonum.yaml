@@ -45,7 +45,7 @@ species:
       leaves: Leathery and ¼ to ¾ in long, in tufts along the stem, with the edges rolled over a woolly white underside.
       flowers: White or pinkish, in dense heads at the ends of bare, umbrella-branched stalks, mainly from April to September.
       fruit: A shiny, angled seed smaller than a pinhead, hidden in the papery flower.
-      bark: Reddish brown, peeling in thin strings.
+      bark: Reddish brown, graying with age and peeling in thin strings.
       twigs: Slender, brittle and often lying outward.
       habitat: Sage scrub, chaparral edges, road cuts and rocky desert slopes, to about 7,500 ft.
     similar:

@@ -109,7 +109,7 @@ species:
     states: AZ CO NM SD TX UT WY
     frequency: common
     plant: {form: mound, height_ft: [1, 5], spread: 2, thorns: always}
-    leaf: {persistence: [evergreen, deciduous], length_in: [0.4, 1.1], outline: [elliptic, lance, oblong], ratio: 2.4, margin: entire, tip: [acute, round], base: wedge, color: gray-green, underside: [hairy, pale, white-felt]}
+    leaf: {persistence: [evergreen, deciduous], length_in: [0.4, 1.1], outline: [elliptic, lance, oblong, ovate, round], ratio: 2.4, margin: entire, tip: [round, acute], base: wedge, color: gray-green, underside: [hairy, pale, white-felt]}
     flower: {color: [white, pink]}
     fruit: {color: [red-brown, brown, red]}
     bark: {color: gray-brown, twig: light-gray}
@@ -117,7 +117,7 @@ species:
       look_for: A low, thorny shrub under ponderosa pines, with narrow three-veined leaves and small white flower clusters.
       description: The common ceanothus of the southern Rockies and the Arizona high country. Deer and elk browse it so hard that it often stays a flat, prickly patch. It increases after ground fires, and its roots add nitrogen to the soil.
       size: Usually 1 to 3 ft tall, rarely 5 ft, and much wider.
-      leaves: Alternate, untoothed and about ½ to 1 in long, green above and gray-silky beneath. Many last through winter.
+      leaves: Alternate, untoothed and about ½ to 1 in long, narrowly oval to nearly round, green above and gray-silky beneath. Many last through winter.
       flowers: White or blushed pink, in short clusters at the twig ends, mainly in June and July.
       fruit: A three-lobed capsule about ⅕ in wide, glossy red before turning brown.
       bark: Grayish to reddish brown and thin.
@@ -134,7 +134,7 @@ species:
     states: AR CO DC IA IL IN KS KY LA MA MI MN MO MT ND NE NM NY OH OK SD TN TX VA VT WI WV WY
     frequency: occasional
     plant: {form: bushy, height_ft: [1.5, 3.5], spread: 1.3}
-    leaf: {persistence: deciduous, length_in: [1, 2.5], outline: [elliptic, lance, oblong], ratio: 2.8, margin: [fine, toothed], tip: [acute, round], base: wedge, stalk: 0.1, color: green, underside: [hairy, green]}
+    leaf: {persistence: deciduous, length_in: [1, 2.75], outline: [elliptic, lance, oblong], ratio: 2.8, margin: [fine, toothed], tip: [acute, round], base: wedge, stalk: 0.1, color: green, underside: [hairy, green]}
     flower: {cluster: umbel, posture: erect}
     fruit: {cluster: umbel, details: cupped}
     bark: {color: gray-brown, twig: tan}
@@ -142,9 +142,9 @@ species:
       look_for: A low, bushy shrub with narrow, three-veined leaves and domes of tiny white flowers at the tips of leafy twigs.
       description: This is the ceanothus of the Great Plains, with scattered outposts on Great Lakes sands and eastern river ledges. It blooms about a month before New Jersey tea where the two meet. A thick, reddish rootstock carries it through prairie fires. Caterpillars of the mottled duskywing, a declining butterfly, feed on the leaves.
       size: From 1½ to 3½ ft tall, with many upright stems.
-      leaves: Alternate, 1 to 2½ in long and usually under 1 in wide, edged with fine, gland-tipped teeth.
+      leaves: Alternate, 1 to 2¾ in long and usually under 1 in wide, edged with fine, gland-tipped teeth.
       flowers: In short-stalked, rounded clusters about 1 in across, from March in Texas to June in the North.
-      fruit: A dark brown, three-lobed capsule under ¼ in wide, seated on a lasting disc.
+      fruit: A dark brown to black, three-lobed capsule under ¼ in wide, seated on a lasting disc.
       bark: Gray-brown, with shallow splits.
       twigs: Slender and downy, tan to purplish.
       habitat: Rocky prairie hillsides, limestone glades, dunes and pine barrens.
@@ -157,15 +157,15 @@ species:
     states: AZ CA NM OR WA
     frequency: common
     plant: {form: arching, height_ft: [3, 13], spread: 1.1}
-    leaf: {persistence: [deciduous, evergreen], length_in: [0.8, 3], outline: [ovate, elliptic, oblong], ratio: 1.9, margin: entire, tip: [acute, round], color: light, underside: [green, pale, hairy]}
-    flower: {color: [white, blue, pink]}
+    leaf: {persistence: [deciduous, evergreen], length_in: [0.8, 3], outline: [ovate, elliptic, oblong, lance], ratio: 1.9, margin: entire, tip: [acute, round], color: light, underside: [green, pale, hairy]}
+    flower: {color: [white, blue, pink, lavender]}
     bark: {color: gray-brown, type: smooth, twig: green}
     account:
       look_for: A loose, thornless shrub with thin, smooth-edged leaves and long plumes of white or pale blue flowers.
       description: Deerbrush lines mountain roads with lilac-like sprays in early summer and can blanket the ground for years after logging or fire. Its soft foliage is among the most important summer browse for mule deer in the Sierra Nevada.
       size: Commonly 3 to 10 ft tall, sometimes 13 ft.
       leaves: Alternate and about 1 to 3 in long, usually with three veins from the base. Nearly all fall in winter.
-      flowers: Sweet-scented and occasionally pink, in branching clusters 2 to 6 in long from May to July.
+      flowers: Sweet-scented and occasionally pink or lavender, in branching clusters 2 to 10 in long from May to July.
       fruit: A sticky, rounded capsule about ⅕ in wide that splits in three.
       bark: Greenish on young stems, aging gray-brown.
       twigs: Slender, flexible and yellow-green, often drooping.
@@ -227,16 +227,16 @@ species:
     synonyms: [Ceanothus sorediatus]
     states: CA
     frequency: common
-    plant: {habit: [shrub, tree], form: upright, height_ft: [5, 18], spread: 0.95, thorns: sometimes}
-    leaf: {length_in: [0.5, 1.6], outline: [ovate, elliptic], ratio: 1.6, margin: fine, tip: [round, acute], color: dark, underside: [hairy, pale]}
-    flower: {color: [blue, purple, lavender], cluster: raceme}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [3, 20], spread: 0.95, thorns: sometimes}
+    leaf: {length_in: [0.3, 1.6], outline: [ovate, elliptic], ratio: 1.6, margin: fine, tip: [round, acute], color: dark, underside: [hairy, pale]}
+    flower: {color: [blue, purple, lavender, white], cluster: raceme}
     bark: {color: gray-brown, type: smooth, twig: red-brown}
     account:
       look_for: A tall wild lilac with deep blue flowers, round twigs and small, softly hairy, three-veined leaves.
       description: It favors the cooler side of a ridge, where it may become almost a tree among live oaks. The northern form, called jimbrush, has smoother leaves and stiff, hairless twigs that can feel thorny.
-      size: Usually 5 to 10 ft tall, sometimes 18 ft.
-      leaves: Alternate, evergreen and ½ to about 1½ in long, dark above and paler beneath, with tiny gland-tipped teeth.
-      flowers: Blue to violet, fading paler, in short, rather loose clusters up to 2 in long from February to May.
+      size: Usually 3 to 10 ft tall, sometimes 20 ft.
+      leaves: Alternate, evergreen and ⅓ to about 1½ in long, dark above and paler beneath, with tiny gland-tipped teeth.
+      flowers: Blue to violet, now and then white, in short, rather loose clusters up to 2 in long from February to May.
       fruit: A sticky capsule about ⅕ in wide, often with a ridge on each of its three lobes.
       bark: Fairly smooth and gray-brown on the trunk and larger limbs.
       twigs: Reddish, sometimes warty, and shaggy with short hair in the typical form.
@@ -347,17 +347,17 @@ species:
     synonyms: [Ceanothus griseus]
     states: CA OR
     frequency: common
-    plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 25], spread: 1.1, density: dense}
-    leaf: {length_in: [0.75, 2], outline: [elliptic, ovate, oblong], ratio: 2, margin: [fine, toothed], tip: [round, acute], base: wedge, color: dark, underside: [pale, green, hairy], details: glossy}
-    flower: {color: [blue, lavender]}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [2, 25], spread: 1.1, density: dense}
+    leaf: {length_in: [0.4, 2], outline: [elliptic, ovate, oblong], ratio: 2, margin: [fine, toothed], tip: [round, acute], base: wedge, color: dark, underside: [pale, green, hairy], details: glossy}
+    flower: {color: [blue, lavender, white]}
     fruit: {color: [black, brown], size_in: 0.15}
     bark: {color: red-brown, type: scaly, twig: green, relief: fine}
     account:
       look_for: Clouds of blue flowers over glossy, three-veined leaves on green twigs that are ridged lengthwise.
       description: The wild lilac of the redwood coast grows quickly along roads and on logged or burned slopes. In sheltered woods it becomes a small tree, while on windy headlands it hugs the ground. Many garden varieties descend from it.
-      size: Commonly 6 to 18 ft tall, ranging from 3 to 25 ft.
-      leaves: Alternate, evergreen and ¾ to 2 in long, finely toothed, with veins that stand out strongly on the paler underside.
-      flowers: Light to deep blue, in dense clusters 1 to 3 in long from March to June.
+      size: Commonly 6 to 18 ft tall, ranging from 2 to 25 ft.
+      leaves: Alternate, evergreen and about ½ to 2 in long, finely toothed, with veins that stand out strongly on the paler underside.
+      flowers: Light to deep blue or sometimes nearly white, in dense clusters 1 to 3 in long from March to June.
       fruit: A smooth, sticky capsule about ⅙ in wide, black when ripe.
       bark: Green when young, later red-brown with fine scales.
       twigs: Angled, flexible and thornless.
@@ -395,19 +395,19 @@ species:
     other_names: [Snowbrush ceanothus, Tobacco brush, Sticky laurel]
     states: CA CO ID MT NV OR SD UT WA WY
     frequency: common
-    plant: {form: mound, height_ft: [2, 13], spread: 1.7, density: dense}
-    leaf: {length_in: [1.5, 3.25], outline: [elliptic, ovate], ratio: 1.5, margin: fine, tip: round, stalk: 0.25, color: dark, underside: [pale, hairy], scent: strong, details: glossy}
+    plant: {habit: [shrub, tree], form: mound, height_ft: [2, 20], spread: 1.7, density: dense}
+    leaf: {length_in: [1.5, 3.25], outline: [elliptic, ovate], ratio: 1.5, margin: fine, tip: round, stalk: 0.25, color: dark, underside: [pale, hairy, green], scent: strong, details: glossy}
     flower: {color: [white, cream]}
     bark: {color: gray-brown, twig: green}
     account:
       look_for: Broad, varnished, three-veined evergreen leaves that scent a hot slope with balsam and cinnamon.
       description: Snowbrush covers old burns in springy, waist-high tangles, sprouting from seed that may have lain in the soil for two centuries. Its leaves curl lengthwise in drought and cold. Branches left exposed above the winter snow often turn brown and die. Its roots restore nitrogen to the burned soil.
-      size: Usually 2 to 6 ft tall and much wider; a coastal form reaches 13 ft or more.
+      size: Usually 2 to 6 ft tall and much wider; a coastal form can be a small tree of 20 ft.
       leaves: Alternate, 1½ to 3¼ in long and closely fine-toothed, sticky above and pale and usually velvety beneath.
       flowers: Creamy white, in dense, fragrant clusters 2 to 5 in long from May to August.
       fruit: A gummy, three-lobed capsule about ⅙ in wide that pops open in late summer.
       bark: Gray to reddish brown, smooth or lightly split.
-      twigs: Stout, olive green and thornless.
+      twigs: Stout, olive green to brown and thornless.
       habitat: Sunny mountainsides, clearcuts and open conifer forest, up to about 10,000 ft.
     similar:
       Ceanothus sanguineus: Has thin, dull, scentless leaves and purplish red stems.

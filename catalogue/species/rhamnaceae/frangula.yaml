@@ -78,7 +78,7 @@ species:
       flowers: Small, pale, five-parted bells, bunched at the leaf bases in May and June.
       fruit: Round and about ⅓ in wide, with three stones, fully black by October.
       bark: Thin and ash gray, often with dark blotches.
-      twigs: Slim and reddish brown, tipped with a tan, woolly bud that has no scales.
+      twigs: Slim and reddish brown, tipped with a tan, woolly bud that has no scales. They smell of almond when snapped.
       habitat: Limestone woods, glade edges, ravines and stream banks.
     similar:
       Rhamnus lanceolata: Has scaly buds, smaller leaves and four-parted flowers.
@@ -93,20 +93,20 @@ species:
     frequency: common
     caution:
       poison: The fresh bark and the berries cause violent cramps and diarrhea; do not use the sticks as skewers.
-    plant: {habit: [tree, shrub], form: oval, height_ft: [15, 40], spread: 0.65}
-    leaf: {length_in: [2.5, 6], outline: [oblong, elliptic, obovate], ratio: 2.1, margin: [fine, entire, wavy], tip: [acute, round], color: dark, underside: [green, hairy], autumn: yellow, details: clustered}
+    plant: {habit: [tree, shrub], form: oval, height_ft: [10, 50], spread: 0.65}
+    leaf: {persistence: [deciduous, evergreen], length_in: [2, 6], outline: [oblong, elliptic, obovate], ratio: 2.1, margin: [fine, entire, wavy], tip: [acute, round], color: dark, underside: [green, hairy], autumn: yellow, details: clustered}
     fruit: {size_in: 0.4}
     bark: {type: smooth, color: gray, inner: yellow, twig: red-brown}
     account:
       look_for: Oblong leaves ribbed like a washboard, gathered near twig tips that end in naked, rusty buds.
       description: A small, thornless tree of northwestern woods, easily mistaken for a young alder. Generations of cutting made large trunks uncommon, but stumps sprout readily. Seedlings often hold their leaves through a mild winter.
-      size: Usually 15 to 30 ft tall, up to 40 ft, and shrubby on dry sites.
-      leaves: Alternate, though sometimes nearly paired, 2½ to 6 in long, with 10 to 15 pairs of sunken parallel veins and very fine teeth.
-      flowers: Tiny greenish cups in stalked clusters among the leaves from April to June.
-      fruit: A purplish black berry under ½ in wide, red while ripening, and a favorite of band-tailed pigeons.
+      size: Usually 15 to 30 ft tall, up to 50 ft, with a trunk as much as 20 in thick. On dry sites it is a many-stemmed shrub under 15 ft.
+      leaves: Alternate, though sometimes nearly paired, 2 to 6 in long, with 9 to 15 pairs of sunken parallel veins and very fine teeth or none. In fall they turn clear yellow in shade, with orange, red or purple added in sun.
+      flowers: Tiny, five-parted greenish cups in stalked clusters of 10 to 25 among the leaves from April to June.
+      fruit: A purplish black berry under ½ in wide, red while ripening, and a favorite of band-tailed pigeons. Its yellowish pulp usually holds three smooth stones.
       bark: Thin, smooth and gray, often mottled with chalky patches, and yellow inside.
       twigs: Red-brown and finely hairy. The winter buds are tiny folded leaves.
-      habitat: Moist bottomlands, stream banks, forest edges and conifer understory below about 5,000 ft.
+      habitat: Moist bottomlands, stream banks, forest edges and conifer understory below about 5,000 ft, often with bigleaf maple and red alder.
     similar:
       Alnus rubra: Leaves have coarse, blunt teeth, and it bears catkins and small cones.
       Frangula californica: An evergreen shrub with smaller, leathery leaves.

@@ -38,14 +38,14 @@ species:
     synonyms: [Endotropis crocea]
     states: AZ CA
     frequency: common
-    plant: {form: mound, height_ft: [2, 6], spread: 1.5, density: dense, thorns: always}
-    leaf: {persistence: evergreen, length_in: [0.25, 0.7], outline: [obovate, elliptic, round], ratio: 1.35, margin: [fine, toothed, entire, spiny], tip: [round, notched], base: round, veins: faint, color: dark, underside: [green, rusty], details: [glossy, clustered]}
+    plant: {form: mound, height_ft: [2, 10], spread: 1.5, density: dense, thorns: always}
+    leaf: {persistence: evergreen, length_in: [0.25, 0.8], outline: [obovate, elliptic, round], ratio: 1.35, margin: [fine, toothed, entire, spiny], tip: [round, notched], base: round, veins: faint, color: dark, underside: [green, rusty], details: [glossy, clustered]}
     fruit: {color: red, size_in: 0.22}
     bark: {color: gray, twig: red-brown}
     account:
       look_for: A low, stiff, thorn-tipped evergreen with shiny leaves smaller than a fingernail and translucent red berries.
       description: Its tight green mounds stand out in summer, when the sages around it have withered. It sprouts again after fire. Near San Diego it is the only plant on which the rare Hermes copper butterfly lays its eggs.
-      size: Usually 2 to 4 ft tall, up to 6 ft, and wider than high.
+      size: Usually 2 to 6 ft tall, rarely 10 ft, and wider than high.
       leaves: Alternate or bunched, leathery and mostly about ½ in long, finely toothed or smooth, and often yellowish brown beneath.
       flowers: Tiny, yellow-green and four-parted, without petals, from January to April.
       fruit: A glossy, two-stoned berry nearly ¼ in wide, ripe in early summer.
@@ -53,7 +53,7 @@ species:
       twigs: Short, rigid and reddish, spreading widely and ending in points.
       habitat: Coastal sage scrub, chaparral and dry washes, mostly below 3,500 ft.
     similar:
-      Rhamnus ilicifolia: Taller and thornless, with larger, prickly-edged leaves.
+      Rhamnus ilicifolia: Taller and without true thorns, with larger, prickly-edged leaves.
       Ceanothus cuneatus: Has dull, opposite leaves and dry, horned capsules.
   - id: 746
     latin: Rhamnus ilicifolia
@@ -61,7 +61,7 @@ species:
     other_names: [Hollyleaf buckthorn]
     states: AZ CA NV OR
     frequency: common
-    plant: {habit: [shrub, tree], form: upright, height_ft: [4, 15], spread: 0.9, density: dense}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [4, 15], spread: 0.9, density: dense, thorns: sometimes}
     leaf: {persistence: evergreen, length_in: [0.75, 1.6], outline: [round, ovate, elliptic], ratio: 1.25, margin: [spiny, toothed, entire], tip: [round, notched], base: round, color: dark, underside: [green, rusty], details: glossy}
     fruit: {color: red}
     bark: {type: smooth, color: dark-gray, twig: gray-brown}
@@ -73,7 +73,7 @@ species:
       flowers: Small yellowish green stars with four points, clustered at the leaf bases from March to June.
       fruit: Shiny, oval and about ¼ in long, with two stones, in summer.
       bark: Dark gray, slightly rough with age.
-      twigs: Stiff and ascending, but not tipped with thorns.
+      twigs: Ascending and reddish when young. They lack true thorns, but some end in a stiff point.
       habitat: Chaparral, oak woodland and desert mountain canyons up to about 6,500 ft.
     similar:
       Prunus ilicifolia: Leaves are larger, wavier and pointed, with white flower spikes and big cherries.

@@ -9,15 +9,15 @@ species:
     other_names: [Greasewood, Chamiso]
     states: CA
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [3, 12], spread: 1}
-    leaf: {arrangement: [alternate, whorled], length_in: [0.15, 0.45], ratio: 8, color: dark, scent: faint, details: [clustered, glossy]}
+    plant: {habit: shrub, form: bushy, height_ft: [3, 13], spread: 1}
+    leaf: {arrangement: [alternate, whorled], length_in: [0.15, 0.5], ratio: 8, color: dark, scent: faint, details: [clustered, glossy]}
     fruit: {color: [red-brown, brown]}
     bark: {type: shaggy, color: gray-brown, twig: red-brown}
     account:
       look_for: Little bundles of short, needle-like leaves all along wiry stems, topped by white or rusty plumes.
       description: The most abundant shrub of California chaparral covers whole mountainsides in olive green, turning them cream in late spring and rust brown in summer. Its resinous foliage burns fiercely, and it resprouts within months from a woody burl.
-      size: Usually 3 to 8 ft tall, reaching 12 ft in long-unburned stands.
-      leaves: Evergreen, stiff and shiny, under ½ in long, in tufts that alternate up the stem.
+      size: Usually 3 to 8 ft tall, reaching 13 ft in long-unburned stands.
+      leaves: Evergreen, stiff and shiny, up to ½ in long, in tufts that alternate up the stem.
       flowers: White, five-petaled and barely over ⅛ in wide, massed in pointed clusters up to 5 in long from April to June.
       fruit: A single tiny seed inside a hard, ribbed cup; the dried sprays stay on for months.
       bark: Gray-brown, shredding in narrow strips with age.

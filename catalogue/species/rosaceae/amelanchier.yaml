@@ -12,14 +12,14 @@ species:
     states: AZ CA CO IA ID MN MT ND NE NM NV OR SD UT WA WY
     frequency: common
     plant: {habit: [shrub, tree], form: upright, height_ft: [3, 30], spread: 0.85}
-    leaf: {length_in: [1, 2.25], outline: [round, elliptic, oblong], ratio: 1.2, margin: [toothed, coarse], tip: round, veins: straight, stalk: 0.4, underside: [pale, green, hairy], autumn: yellow}
+    leaf: {length_in: [1, 2.5], outline: [round, elliptic, oblong], ratio: 1.2, margin: [toothed, coarse], tip: round, veins: straight, stalk: 0.4, underside: [pale, green, hairy], autumn: yellow}
     flower: {size_in: 1, count: 8, posture: erect}
     fruit: {color: [purple, blue, black, red], size_in: 0.42, count: 6}
     account:
       look_for: Small, rounded leaves that are toothed only across the outer half, on smooth gray stems.
       description: The common serviceberry of the Northwest and northern plains whitens hillsides for a week or two each spring. Deer, elk and moose browse it so hard in winter that many plants stay hedged, while near the Pacific it can grow into a slim tree.
       size: Mostly 3 to 15 ft tall, occasionally 30 ft west of the Cascades.
-      leaves: Alternate, 1 to 2¼ in long and blunt or squared at the tip, with straight side veins. The pale underside loses most of its down by summer.
+      leaves: Alternate, 1 to 2½ in long and blunt or squared at the tip, with straight side veins. The pale underside loses most of its down by summer.
       flowers: About 1 in wide, with five strap-shaped, slightly twisted white petals, in short upright clusters from April to July.
       fruit: Blue-purple, waxy and nearly ½ in across, with a small crown, ripe in midsummer.
       bark: Thin and gray, often with a reddish cast.
@@ -110,7 +110,7 @@ species:
     synonyms: [Amelanchier arborea var. laevis]
     states: AL CT DC DE GA IA IL IN KY MA MD ME MI MN NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
-    plant: {habit: [tree, shrub], form: oval, height_ft: [15, 50], spread: 0.65, stems: 2}
+    plant: {habit: [tree, shrub], form: oval, height_ft: [15, 55], spread: 0.65, stems: 2}
     leaf: {length_in: [1.5, 3], outline: [elliptic, ovate], ratio: 1.7, margin: fine, tip: [acute, taper], color: dark, underside: [green, pale], autumn: red}
     flower: {size_in: 1.3, count: 8, posture: hanging, details: loose}
     fruit: {color: [purple, black, red], size_in: 0.42, count: 6, posture: hanging, details: [crown, bloom, stalked]}
@@ -118,7 +118,7 @@ species:
     account:
       look_for: Drooping white flowers set against hairless, bronze-red young leaves on a small gray-barked tree.
       description: The most graceful of the serviceberries, and the usual one in northern hardwoods and on high Appalachian ridges. Its leaves are already half grown when it blooms, so a flowering tree looks pinkish from across a valley. It interbreeds with downy serviceberry, and some trees fall between the two.
-      size: Generally 15 to 35 ft tall, reaching 50 ft in the southern mountains, often with two or three trunks.
+      size: Generally 15 to 35 ft tall, reaching 55 ft in the southern mountains, often with two or three trunks.
       leaves: Alternate, 1½ to 3 in long, pointed and finely toothed, with a rounded base. They are smooth on both sides from the start, dark green in summer and orange-red in fall.
       flowers: Up to 1½ in wide, with five long, ribbon-like petals, in lax, hairless clusters from April to early June.
       fruit: Purple-black, juicy and nearly ½ in wide in early summer, the lowest on stalks 1 in long or more.
@@ -186,17 +186,17 @@ species:
     states: AZ CA CO ID MT NM NV OR TX UT WA WY
     frequency: common
     plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 15], spread: 1.1}
-    leaf: {length_in: [0.5, 1.25], outline: [round, elliptic, obovate], ratio: 1.3, margin: [toothed, coarse, entire], tip: [round, acute], veins: straight, color: gray-green, underside: [hairy, pale], autumn: yellow}
-    flower: {size_in: 0.65, count: 4, posture: erect}
-    fruit: {color: [purple, black, tan, orange], size_in: 0.3, count: 3, details: crown}
+    leaf: {length_in: [0.5, 1.5], outline: [round, elliptic, obovate], ratio: 1.3, margin: [toothed, coarse, entire], tip: [round, acute, notched], veins: straight, color: gray-green, underside: [hairy, pale], autumn: yellow}
+    flower: {color: [white, pink], size_in: 0.65, count: 4, posture: erect}
+    fruit: {color: [purple, black, blue, red, tan, orange], size_in: 0.3, count: 3, details: crown}
     bark: {color: light-gray, twig: gray-brown}
     account:
       look_for: A stiff gray shrub of dry slopes, with small, finely hairy oval leaves toothed toward the tip.
       description: The serviceberry of canyon and mesa country, growing with Gambel oak, pinyon and sagebrush on sites too dry for its relatives. It branches intricately and is an important browse for mule deer. In drought the fruit dries on the twig before it colors.
       size: Typically 3 to 10 ft tall and as broad, sometimes 15 ft.
-      leaves: Alternate, gray-green, slightly leathery and ½ to 1¼ in long. A short down lasts all season, and some leaves are nearly toothless.
-      flowers: White and about ⅔ in wide, only three to six in a cluster, from April to June.
-      fruit: Mealy and ⅓ in across, purplish black in good years but often staying tan or orange.
+      leaves: Alternate, gray-green, slightly leathery and ½ to 1½ in long. A short down lasts all season, and some leaves are nearly toothless.
+      flowers: White or sometimes pinkish and about ⅔ in wide, three to ten in a short cluster, from April to June.
+      fruit: Mealy and ⅓ in across, ripening through red to purplish or bluish black in good years but often staying tan or orange.
       bark: Ashy gray, smooth or slightly cracked.
       twigs: Rigid, short and downy, with fuzzy buds.
       habitat: Rocky hillsides, rimrock and open woodland, mostly from 3,000 to 9,000 ft.

@@ -36,7 +36,7 @@ species:
     synonyms: [Photinia melanocarpa, Pyrus melanocarpa, Sorbus melanocarpa]
     states: AL AR CT DC DE GA IA IL IN KY MA MD ME MI MN MO MS NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
-    plant: {form: thicket, height_ft: [2, 8], spread: 1.2}
+    plant: {form: thicket, height_ft: [2, 10], spread: 1.2}
     leaf: {length_in: [1, 3], outline: [obovate, elliptic], ratio: 1.9, underside: [green, pale], autumn: wine, details: glossy}
     flower: {color: white, count: 9}
     fruit: {color: [black, purple], size_in: 0.35, count: 7, posture: hanging}
@@ -44,7 +44,7 @@ species:
     account:
       look_for: Glossy, hairless leaves with minute black glands on the upper midrib, and hanging clusters of black fruit.
       description: A low, colony-forming shrub that is equally at home in a northern bog and on a windswept granite summit. Plants with slightly hairy leaves and dark purple fruit, known as purple chokeberry, come from crosses with the red species.
-      size: Mostly 2 to 5 ft tall, up to 8 ft in wet ground.
+      size: Mostly 2 to 5 ft tall, up to 10 ft in wet ground.
       leaves: Alternate, 1 to 3 in long, broadest toward the abruptly pointed tip and edged with even, fine teeth. Fall color is crimson to wine.
       flowers: Five-petaled, white and ½ in wide, with pink anthers, on smooth stalks in May and June.
       fruit: Shiny, about ⅓ in wide and puckered at the end. It ripens in late summer and soon shrivels or drops.

@@ -10,15 +10,15 @@ species:
     synonyms: [Cercocarpus montanus var. glaber]
     states: AZ CA OR
     frequency: common
-    plant: {habit: [shrub, tree], form: upright, height_ft: [6, 25], spread: 0.75}
-    leaf: {persistence: [evergreen, deciduous], length_in: [0.5, 1.75], outline: [obovate, elliptic], ratio: 1.6, margin: [toothed, fine], tip: [round, acute], underside: [pale, hairy]}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [5, 30], spread: 0.75}
+    leaf: {persistence: [evergreen, deciduous], length_in: [0.5, 2.5], outline: [obovate, elliptic], ratio: 1.6, margin: [toothed, fine], tip: [round, acute], underside: [pale, hairy, white-felt]}
     fruit: {size_in: 2.75}
     bark: {type: smooth, color: gray, twig: red-brown}
     account:
       look_for: Small, straight-veined evergreen leaves, smooth-edged below the middle and toothed above, with curling feathery seed tails.
       description: A tall, open member of the chaparral whose wand-like branches rise above the scrub oaks. In late summer the backlit plumes make the whole plant glow silver. The reddish wood is extremely hard.
-      size: Usually 6 to 15 ft tall, becoming a 25 ft tree in canyons.
-      leaves: Firm, wedge-based and ½ to 1¾ in long, dark green above and paler, often slightly downy, beneath.
+      size: Usually 5 to 15 ft tall, becoming a 30 ft tree in canyons.
+      leaves: Firm, wedge-based and ½ to 2½ in long, dark green above and paler, often downy or felted, beneath.
       flowers: Creamy cups ¼ in wide, full of stamens but lacking petals, in small bunches from March to May.
       fruit: One slim, hard seed with a silky, spiraling tail 2 to 3½ in long.
       bark: Smooth and gray, breaking into small scales on old trunks.
@@ -83,14 +83,14 @@ species:
     other_names: [Curlleaf cercocarpus, Desert mountain-mahogany]
     states: AZ CA CO ID MT NV OR UT WA WY
     frequency: common
-    plant: {habit: [tree, shrub], form: spreading, height_ft: [6, 35], spread: 1.05, stems: 3, details: crooked}
-    leaf: {length_in: [0.5, 1.5], outline: [lance, elliptic], ratio: 3.6, margin: entire, tip: acute, veins: faint, underside: [white-felt, hairy, rusty], scent: faint, details: [rolled, glossy, clustered]}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [6, 40], spread: 1.05, stems: 3, details: crooked}
+    leaf: {length_in: [0.5, 1.5], outline: [lance, elliptic, linear], ratio: 3.6, margin: entire, tip: acute, veins: faint, underside: [white-felt, hairy, rusty], scent: faint, details: [rolled, glossy, clustered]}
     fruit: {size_in: 2.5}
     bark: {type: furrowed, color: gray-brown, inner: red-brown, twig: red-brown}
     account:
       look_for: A gnarled little evergreen tree with narrow, leathery leaves whose smooth edges curl under.
       description: On high, dry ridges of the Great Basin and northern Rockies this tree forms open, dark groves that resemble old orchards. It can live for many centuries, and its wood is dense enough to sink in water. Deer, elk and bighorn sheep prune the crowns flat underneath as high as they can reach.
-      size: Usually 6 to 20 ft tall, occasionally 35 ft, with one or several leaning trunks.
+      size: Usually 6 to 20 ft tall, occasionally 40 ft, with one or several leaning trunks.
       leaves: Clustered on spurs, ½ to 1½ in long and pointed at both ends. They are shiny, dark and slightly resinous above, with pale or tawny wool and a strong midrib beneath.
       flowers: Small, stalkless, yellowish trumpets without petals, one to three together from April to June.
       fruit: A hard seed tipped with a feathery tail 2 to 3 in long, which coils as it dries and helps drill the seed into the soil.
@@ -110,7 +110,7 @@ species:
     caution:
       poison: The leaves can release cyanide and sometimes poison cattle and sheep.
     plant: {habit: [shrub, tree], form: upright, height_ft: [3, 15], spread: 0.95}
-    leaf: {persistence: [deciduous, evergreen], length_in: [0.6, 2], outline: [obovate, ovate, wedge], ratio: 1.5, margin: [toothed, coarse, scalloped], tip: round, color: gray-green, underside: [hairy, white-felt, pale], autumn: yellow}
+    leaf: {persistence: [deciduous, evergreen], length_in: [0.4, 2], outline: [obovate, ovate, wedge], ratio: 1.5, margin: [toothed, coarse, scalloped], tip: round, color: gray-green, underside: [hairy, white-felt, pale], autumn: yellow}
     flower: {color: [cream, yellow-green, pink]}
     fruit: {size_in: 2.5}
     bark: {type: smooth, color: gray-brown, twig: red-brown}
@@ -118,7 +118,7 @@ species:
       look_for: Small wedge-based leaves with pleat-like veins and coarse outer teeth, among fuzzy corkscrew seed tails.
       description: This shrub covers the dry foothills and hogbacks of the central and southern Rockies, often in nearly pure stands. Drab for much of the year, it looks frosted when the plumes ripen. It is a staple winter browse for mule deer and resprouts after fire.
       size: Mostly 3 to 8 ft tall, rarely a 15 ft tree.
-      leaves: Alternate or bunched, a little over ½ to 2 in long, dull green above and whitish-hairy below. They yellow and drop in fall, but may linger in the far south.
+      leaves: Alternate or bunched, about ½ to 2 in long, dull green above and whitish-hairy below. They yellow and drop in fall, but may linger in the far south.
       flowers: Slender greenish tubes flaring into a pinkish or cream cup about ¼ in wide, in May and June.
       fruit: Seed-like, with a twisted silvery plume 2 to 3 in long, from August into fall.
       bark: Gray to brown, thin and mostly unbroken.

@@ -112,18 +112,18 @@ species:
     states: CO CT IA ID IL IN KY MA MD ME MI MN MO MT ND NE NH NJ NM NY OH OR PA RI SD UT VA VT WA WI WV WY
     frequency: common
     plant: {habit: [shrub, tree], form: thicket, height_ft: [5, 20], spread: 1.1, density: dense}
-    leaf: {type: [pinnate-lobed, simple], length_in: [1.25, 2.75], outline: [round, diamond, ovate], ratio: 1.15, margin: [double, toothed], tip: acute, stalk: 0.4, lobes: [7, 9], lobe_tip: pointed, sinus: 0.2, color: yellow-green, underside: [green, hairy], autumn: yellow}
+    leaf: {type: [pinnate-lobed, simple], length_in: [1, 3.5], outline: [round, diamond, ovate], ratio: 1.15, margin: [double, toothed], tip: acute, stalk: 0.4, lobes: [7, 9], lobe_tip: pointed, sinus: 0.2, color: yellow-green, underside: [green, hairy], autumn: yellow}
     flower: {size_in: 0.65, count: 8, eye: cream}
     fruit: {color: [red, orange, yellow], size_in: 0.4, count: 6}
     account:
       look_for: A very thorny northern shrub with roundish, shallowly lobed leaves whose teeth end in tiny dark glands.
       description: The hardiest and most widespread of the red-fruited hawthorns, and the usual one in the wooded draws of the northern plains. Its close, crooked branching makes safe nest sites for thrashers, magpies and shrikes.
       size: Usually 5 to 12 ft tall, occasionally a 20 ft tree.
-      leaves: Alternate, firm and 1¼ to 2¾ in long, almost as wide, with three or four small pointed lobes on each side and a broadly tapered base.
-      flowers: White and about ⅔ in wide, typically with 10 ivory anthers, on hairy stalks in May and June.
-      fruit: Round and about ⅜ in across, passing through golden orange to deep red by September.
+      leaves: Alternate, firm and 1 to 3½ in long, almost as wide, with three or four small pointed lobes on each side and a broadly tapered base. The stalk is half the length of the blade and often carries a few glands near the top. Fall color is yellow, or purplish on parched ground.
+      flowers: White and about ⅔ in wide, typically with 10 ivory anthers, in tight, hairy-stalked clusters of 5 to 10 in May and June.
+      fruit: Round and about ⅜ in across, passing through golden orange to deep red by September. A few plants stay yellow-fruited.
       bark: Gray-brown to dark reddish, in small scales.
-      twigs: Set with many shiny, blackish, nearly straight thorns 1 to 2½ in long.
+      twigs: Set with many shiny, blackish, nearly straight thorns 1 to 3 in long. Winter buds are round, glossy and dark red.
       habitat: Rocky pastures, stream banks, coulees and the edges of aspen groves.
     similar:
       Crataegus succulenta: Leaves are less lobed, with deeply sunken veins and no glands on the stalk.
@@ -161,7 +161,7 @@ species:
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD MI MN MO MS NC NJ NY OH OK PA RI SC TN TX VA VT WI WV
     frequency: common
     plant: {form: spreading, height_ft: [15, 35], spread: 1.2, density: dense, details: layered}
-    leaf: {type: simple, length_in: [1, 3], outline: [obovate, oblanceolate], ratio: 2.1, margin: [fine, toothed], tip: [round, acute], veins: looping, stalk: 0.12, color: dark, underside: green, autumn: red, details: glossy}
+    leaf: {type: simple, length_in: [1, 3], outline: [obovate, oblanceolate, elliptic], ratio: 2.1, margin: [fine, toothed], tip: [round, acute], veins: looping, stalk: 0.12, color: dark, underside: green, autumn: red, details: glossy}
     flower: {size_in: 0.6, count: 12}
     fruit: {color: [red, green], size_in: 0.42, count: 6, posture: hanging}
     bark: {color: gray, details: thorns}
@@ -173,7 +173,7 @@ species:
       flowers: White, a little over ½ in wide and rank-smelling, in smooth-stalked clusters from April in the South to June in the North.
       fruit: Dull red or greenish, hard and nearly ½ in wide, with one to three stones. It often hangs into midwinter.
       bark: Gray and finely scaly, frequently sprouting branched thorns from the trunk.
-      twigs: Rigid and smooth, armed with straight or gently curved thorns 1½ to 3 in long.
+      twigs: Rigid and smooth, armed with straight or gently curved thorns 1½ to 4 in long.
       habitat: Pastures, fencerows, limestone glades and open woods, on both dry and low ground.
     similar:
       Crataegus punctata: Leaves are dull, with deeply sunken veins, and the fruit is larger.
@@ -185,15 +185,15 @@ species:
     other_names: [Douglas hawthorn, Western thornapple]
     states: CA ID MI MN MT ND NV OR SD WA WI WY
     frequency: common
-    plant: {form: round, height_ft: [8, 30], spread: 0.9, stems: 3, density: dense}
-    leaf: {type: [simple, pinnate-lobed], length_in: [1.25, 3], outline: [obovate, elliptic], ratio: 1.45, margin: [double, toothed], tip: [acute, round], stalk: 0.22, lobes: [5, 9], lobe_tip: pointed, sinus: 0.15, color: dark, underside: green, autumn: red, details: glossy}
+    plant: {form: round, height_ft: [6, 35], spread: 0.9, stems: 3, density: dense}
+    leaf: {type: [simple, pinnate-lobed], length_in: [1, 4], outline: [obovate, elliptic, ovate], ratio: 1.45, margin: [double, toothed], tip: [acute, round], stalk: 0.22, lobes: [5, 9], lobe_tip: pointed, sinus: 0.15, color: dark, underside: green, autumn: red, details: glossy}
     flower: {size_in: 0.55, count: 12, eye: pink}
     fruit: {color: [black, purple, wine], size_in: 0.38, count: 7, posture: hanging}
     account:
       look_for: Black fruit, short stout thorns, and leaves that are raggedly toothed or lobed across the broad tip.
       description: The common native hawthorn of the Pacific Northwest and northern Rockies, with an outpost far to the east around Lake Superior. It forms dense bands along creeks in otherwise open country, where magpies build their domed nests in it. Grouse, solitaires and bears feed on the fruit.
-      size: A thicket-forming shrub or small tree, 8 to 20 ft tall and sometimes 30 ft.
-      leaves: Alternate, 1¼ to 3 in long and somewhat leathery, finely toothed along the wedge-shaped base and more coarsely cut above. They are dark and lustrous in summer and red in fall.
+      size: A thicket-forming shrub or small tree, 6 to 20 ft tall and sometimes 35 ft.
+      leaves: Alternate, 1 to 4 in long and somewhat leathery, finely toothed along the wedge-shaped base and more coarsely cut above. They are dark and lustrous in summer and red in fall.
       flowers: White, cupped and about ½ in wide, with 10 pink anthers and a fishy odor, in May and June.
       fruit: About ⅜ in across, wine red in July and purple-black by August, soon withering on the stalk.
       bark: Gray-brown, smooth on young stems and rough and scaly on old ones.
@@ -236,14 +236,14 @@ species:
     states: AL AR CT DE GA IL IN KY MA MD ME MI MN NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
     plant: {form: irregular, height_ft: [10, 25], spread: 0.85, stems: 3}
-    leaf: {type: [pinnate-lobed, simple], length_in: [1.25, 3], outline: [ovate, triangle], ratio: 1.25, margin: [double, toothed], tip: [acute, taper], base: round, stalk: 0.45, lobes: [9, 11], lobe_tip: pointed, sinus: 0.26, underside: green, autumn: yellow}
+    leaf: {type: [pinnate-lobed, simple], length_in: [1.25, 3], outline: [ovate, triangle], ratio: 1.25, margin: [double, toothed], tip: [acute, taper], base: round, stalk: 0.45, lobes: [7, 13], lobe_tip: pointed, sinus: 0.26, underside: green, autumn: yellow}
     flower: {size_in: 0.6, count: 8, eye: magenta}
     fruit: {color: red, size_in: 0.48, ratio: 1.25, count: 5, posture: hanging}
     account:
       look_for: Thin, egg-shaped leaves with about five sharp, outward-flaring lobes on each side, and soft, oblong red fruit.
       description: Among the most frequent hawthorns of New England hill farms and Appalachian balds, usually growing as a clump of several angular trunks. The name misleads, since neither fruit nor seed is unusually big. It blooms early for a hawthorn and hangs on for years after forest closes over a field.
       size: From 10 to 25 ft tall, with trunks seldom more than 6 in thick.
-      leaves: Alternate, slender-stalked and 1¼ to 3 in long, rounded or squared at the base. They unfold bronze, with short flat hairs on top, and become smooth and green.
+      leaves: Alternate, slender-stalked and 1¼ to 3 in long, rounded or squared at the base, with three to six lobes a side. They unfold bronze, with short flat hairs on top, and become smooth and green.
       flowers: White and a little over ½ in wide, with only 5 to 10 red-purple anthers, on hairless stalks in late April or May.
       fruit: Bright red and about ½ in long, with soft flesh around three to five stones, dropping in September and October.
       bark: Pale gray-brown, lifting in narrow, loose strips.
@@ -260,7 +260,7 @@ species:
     states: AL AR FL GA IL KY LA MO MS NC OK SC TN TX VA
     frequency: common
     plant: {form: irregular, height_ft: [8, 25], spread: 0.85, density: sparse, thorns: sometimes}
-    leaf: {type: [pinnate-lobed, palmate-lobed], length_in: [0.75, 2], outline: [triangle, ovate], ratio: 1, margin: [toothed, double], tip: acute, base: flat, stalk: 0.8, lobes: [5, 7], lobe_tip: pointed, sinus: 0.7, color: light, underside: [green, hairy], autumn: yellow}
+    leaf: {type: [pinnate-lobed, palmate-lobed], length_in: [0.75, 2], outline: [triangle, ovate], ratio: 1, margin: [toothed, double], tip: acute, base: flat, stalk: 0.8, lobes: [5, 7], lobe_tip: pointed, sinus: 0.7, color: light, underside: [green, hairy], autumn: red}
     flower: {size_in: 0.6, count: 7, eye: red}
     fruit: {color: red, size_in: 0.3, ratio: 1.6, count: 5}
     bark: {type: mottled, color: gray, inner: cinnamon, twig: gray-brown}
@@ -268,7 +268,7 @@ species:
       look_for: Small, lacy, deeply cut leaves like flat parsley, fluttering on long, thin stalks.
       description: A dainty understory tree of southern bottomlands, and one of the few hawthorns that can be named from a single leaf. Its slim, often leaning trunks carry an open crown that casts hardly any shade. In spring the red anthers make each blossom look sprinkled with pepper.
       size: Typically 8 to 20 ft tall, rarely 25 ft, with trunks only a few inches thick.
-      leaves: Alternate, broadly triangular and ¾ to 2 in long, sliced most of the way to the midrib into 5 to 7 toothed lobes. Veins run to the notches as well as to the points.
+      leaves: Alternate, broadly triangular and ¾ to 2 in long, sliced most of the way to the midrib into 5 to 7 toothed lobes. Veins run to the notches as well as to the points. Fall color is orange to purplish red.
       flowers: White and a little over ½ in wide, in small, hairy-stalked clusters with the new leaves in March and April.
       fruit: Narrowly oblong, shiny scarlet and about ⅓ in long, ripening in October and lasting until songbirds find it.
       bark: Thin, smooth and gray, flaking away in patches to show tan and cinnamon.
@@ -284,20 +284,20 @@ species:
     synonyms: [Crataegus arkansana, Crataegus viburnifolia]
     states: AL AR GA IA IL IN KS KY LA MI MN MO MS ND NE OH OK PA SD TN TX VA WI WV
     frequency: common
-    plant: {habit: [tree, shrub], form: spreading, height_ft: [20, 40], spread: 1.1, thorns: sometimes}
-    leaf: {type: [pinnate-lobed, simple], length_in: [2, 4.5], outline: [ovate, triangle], ratio: 1.12, margin: [double, coarse, toothed], tip: acute, base: flat, stalk: 0.4, lobes: [9, 11], lobe_tip: pointed, sinus: 0.22, color: yellow-green, underside: hairy, autumn: yellow}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [12, 40], spread: 1.1, thorns: sometimes}
+    leaf: {type: [pinnate-lobed, simple], length_in: [1.5, 5], outline: [ovate, triangle], ratio: 1.12, margin: [double, coarse, toothed], tip: acute, base: flat, stalk: 0.4, lobes: [5, 11], lobe_tip: pointed, sinus: 0.22, color: yellow-green, underside: hairy, autumn: yellow}
     flower: {size_in: 0.95, count: 9, eye: cream}
     fruit: {color: red, size_in: 0.7, count: 4, posture: hanging}
     bark: {twig: gray}
     account:
       look_for: Big, broad, shallowly lobed leaves that are soft with down beneath, and red fruit like small crab apples.
       description: The familiar red haw of the Midwest is among the largest of its kind, with a stout trunk and a wide, silvery gray head of branches. It is the first hawthorn there to flower and the first to ripen. Rust and leaf blight often leave it nearly bare by September.
-      size: About 20 to 40 ft tall and as wide, with a trunk up to 18 in thick.
-      leaves: Alternate, 2 to 4½ in long and nearly as broad, squared at the base, with four or five toothed lobes on each side. They open white-woolly and stay hairy on the veins and stalk.
+      size: About 12 to 40 ft tall and as wide, with a trunk up to 18 in thick.
+      leaves: Alternate, 1½ to 5 in long and nearly as broad, squared at the base, with two to five toothed lobes on each side. They open white-woolly and stay hairy on the veins and stalk.
       flowers: White and almost 1 in wide, with about 20 cream anthers, in woolly clusters in April or early May.
       fruit: Scarlet, ½ to nearly 1 in across and slightly fuzzy at the ends, littering the ground in late August and September.
       bark: Brownish gray, split by shallow furrows into flaky plates.
-      twigs: Hairy when young and ashy later. Thorns are 1 to 2 in long, but some trees have hardly any.
+      twigs: Hairy when young and ashy later. Thorns are 1 to 2½ in long, but some trees have hardly any.
       habitat: River bottoms, pastures and woodland borders on rich, limy soil.
     similar:
       Crataegus coccinea: Leaves are nearly hairless by summer, and the anthers are pink.
@@ -367,13 +367,13 @@ species:
     account:
       look_for: Hairless blue-green leaves and hard, pinkish fruit dusted with wax, its sepals raised on a short neck.
       description: A stiff, intricately branched hawthorn of dry hillsides, smooth in every part. The fruit stays apple green long after that of its neighbors has reddened, and the pale coating that gives the frosted look rubs off under a thumb.
-      size: A large shrub or bushy tree, 6 to 23 ft tall.
-      leaves: Alternate, firm and 1¼ to 2½ in long, broadest near the base, with three or four pairs of shallow, pointed lobes. New growth is reddish.
+      size: A large shrub or bushy tree, 6 to 23 ft tall, with a wide, uneven crown and a trunk no more than about 8 in thick.
+      leaves: Alternate, firm and 1¼ to 2½ in long, broadest near the base, with three or four pairs of shallow, pointed lobes. The edges are doubly toothed, and the thin, often red stalks can be 2 in long. New growth is reddish.
       flowers: White and over ¾ in wide, usually with 20 pink or cream anthers, in few-flowered clusters in May.
       fruit: Slightly angular, dry and ½ in across, turning dull pink to purplish red in October.
-      bark: Gray, in thin, narrow plates.
-      twigs: Dark red-brown, with plenty of slim thorns 1 to 2 in long.
-      habitat: Rocky open woods, overgrown pastures and sunny roadside banks.
+      bark: Gray, in thin, narrow plates on the trunk, but smoother and sometimes waxy-looking on the limbs.
+      twigs: Dark red-brown and usually crooked, with plenty of slim, nearly straight thorns 1 to 2½ in long.
+      habitat: Rocky open woods, overgrown pastures, streamsides and sunny roadside banks.
     similar:
       Crataegus macrosperma: Young leaves are rough-hairy on top, and the fruit is soft and bright red.
       Crataegus intricata: Leafstalks are beaded with glands, and flowers have 10 stamens.
@@ -384,19 +384,19 @@ species:
     states: CT DE GA IA IL IN KY MA MD ME MI MN MO NC NH NJ NY OH PA RI SC TN VA VT WI WV
     frequency: common
     plant: {form: flat-topped, height_ft: [15, 35], spread: 1.25, details: layered}
-    leaf: {type: [simple, pinnate-lobed], length_in: [1.5, 3], outline: [obovate, wedge], ratio: 1.65, margin: [double, toothed], tip: [round, acute], stalk: 0.2, lobes: [5, 9], lobe_tip: pointed, sinus: 0.1, color: gray-green, underside: [hairy, green], autumn: orange}
+    leaf: {type: [simple, pinnate-lobed], length_in: [1, 3], outline: [obovate, wedge], ratio: 1.65, margin: [double, toothed], tip: [round, acute], stalk: 0.2, lobes: [5, 9], lobe_tip: pointed, sinus: 0.1, color: gray-green, underside: [hairy, green], autumn: orange}
     flower: {size_in: 0.7, count: 14}
-    fruit: {color: [red, yellow], size_in: 0.7, count: 5, posture: hanging}
+    fruit: {color: [red, yellow], size_in: 0.6, count: 5, posture: hanging}
     bark: {color: gray, twig: light-gray, details: thorns}
     account:
       look_for: Dull, wedge-based leaves ribbed with sunken parallel veins, on pale gray branches held in flat layers.
       description: A wide, table-topped little tree that can take over whole pastures in the Northeast and Great Lakes states. In winter its ashy, horizontal limbs make a grove look like low-lying smoke. Trees with red fruit and trees with yellow often grow side by side, and deer gather under both.
       size: Mostly 15 to 25 ft tall, up to 35 ft, and often broader than high.
-      leaves: Alternate, 1½ to 3 in long and widest beyond the middle, where they are doubly toothed or barely lobed. The base narrows into a winged stalk, and the veins are hairy beneath.
+      leaves: Alternate, 1 to 3 in long and widest beyond the middle, where they are doubly toothed or barely lobed. The base narrows into a winged stalk, and the veins are hairy beneath.
       flowers: White and nearly ¾ in wide, with about 20 pink or yellow anthers, in abundant downy clusters in May and early June.
-      fruit: Dull red or golden, about ¾ in across and speckled with pale dots, falling in September and October.
+      fruit: Dull red or golden, ½ to ¾ in across and speckled with pale dots, falling in September and October.
       bark: Gray and fissured into long scales, commonly with clumps of branched thorns on the trunk.
-      twigs: Stout and light gray, with straight gray thorns 1 to 2½ in long.
+      twigs: Stout and light gray, with straight gray thorns 1 to 3 in long.
       habitat: Old fields, floodplain terraces and rocky woodland edges, especially on limestone.
     similar:
       Crataegus crus-galli: Leaves are glossy and smooth, with veins that are not sunken.
@@ -408,7 +408,7 @@ species:
     states: AZ CO ID NM NV UT WY
     frequency: occasional
     plant: {habit: [shrub, tree], form: thicket, height_ft: [8, 20], spread: 0.9}
-    leaf: {type: simple, length_in: [1.5, 3.25], outline: [elliptic, lance], ratio: 2.2, margin: [toothed, fine, double], tip: [acute, taper], stalk: 0.25, underside: green, autumn: orange, details: glossy}
+    leaf: {type: simple, length_in: [1.25, 3.25], outline: [elliptic, lance], ratio: 2.2, margin: [toothed, fine, double], tip: [acute, taper], stalk: 0.25, underside: green, autumn: orange, details: glossy}
     flower: {size_in: 0.6, count: 9, eye: pink}
     fruit: {color: [black, wine], size_in: 0.4, count: 6, posture: hanging}
     bark: {type: lenticelled, color: red-brown}
@@ -416,11 +416,11 @@ species:
       look_for: Narrow, unlobed, toothed leaves, thin black thorns and dark fruit along an intermountain stream.
       description: The usual hawthorn of valley bottoms in Utah, western Colorado and southern Idaho. It suckers into tall thickets among cottonwoods and willows, and without its thorns could pass for a cherry.
       size: Erect and many-stemmed, 8 to 20 ft tall.
-      leaves: Elliptic, 1½ to 3¼ in long and at least twice as long as wide, tapering to both ends.
-      flowers: White and a little over ½ in across, with 10 pink anthers, in hairless clusters in May and June.
+      leaves: Elliptic, 1¼ to 3¼ in long and at least twice as long as wide, tapering to both ends. The blade is thin, sharply toothed and hairless beneath, on a smooth stalk up to 1 in long. It has only four or five veins on each side, and the larger ones often fork.
+      flowers: White and a little over ½ in across, with 10 pink or sometimes ivory anthers, in hairless clusters of 6 to 12 in May and June. The untoothed sepals narrow from a wide base to a slim point.
       fruit: Shiny and about ⅜ in wide, deepening from crimson to black in late summer.
-      bark: Coppery with horizontal pores on younger trunks, gray and scaly on the oldest.
-      twigs: Reddish and lustrous, with rather few fine thorns about 1 in long.
+      bark: Coppery or dark gray-brown with horizontal pores on younger trunks, gray and scaly on the oldest.
+      twigs: Greenish when new, then lustrous red-purple, with rather few fine, glossy thorns, straight or slightly curved and ½ to 1½ in long.
       habitat: Riverbanks, ditches and damp canyon floors, from about 4,500 to 8,000 ft.
     similar:
       Crataegus douglasii: Leaves are broader and shallowly lobed near the tip.
@@ -465,10 +465,10 @@ species:
       look_for: Very long, glossy, blackish thorns, leathery leaves with sunken veins, and bunches of shining red fruit.
       description: No hawthorn is better armed or ranges more widely, from New England across the plains to Rocky Mountain canyons. It grows as a dense, several-trunked clump with ascending branches. In spring the expanding bud scales are a conspicuous coral red. Plants with 10 stamens instead of 20 are often separated as large-thorn hawthorn.
       size: From 8 to 20 ft tall, infrequently 25 ft, with trunks to 6 in thick.
-      leaves: Alternate, broadly elliptic and 1½ to 3 in long, with small, shallow lobes only beyond the middle. They are dark and lustrous above, with fine hairs along the veins below.
+      leaves: Alternate, broadly elliptic and 1½ to 3 in long, with small, shallow lobes only beyond the middle. They are dark and lustrous above, often with fine hairs along the veins below.
       flowers: White and a little over ½ in wide, backed by jagged, glandular sepals, in full clusters in late May and June.
       fruit: Round and about ⅜ in across, turning soft and juicy in September. Each stone has a deep hollow on its inner side.
-      bark: Gray-brown, cracking into small oblong scales.
+      bark: Gray-brown, cracking into small oblong scales. Old trunks usually bear branched thorns.
       twigs: Hairless and dark purplish brown, with stout, slightly curved thorns 1½ to 3½ in long.
       habitat: Rocky pastures, bluffs, woodland margins and foothill gulches.
     similar:
@@ -480,7 +480,7 @@ species:
     other_names: [One-flowered hawthorn, Oneflower hawthorn]
     states: AL AR DC DE FL GA KY LA MD MO MS NC NJ NY OH OK PA SC TN TX VA WV
     frequency: occasional
-    plant: {habit: shrub, form: bushy, height_ft: [2, 10], spread: 1.1, density: sparse, details: crooked}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [2, 12], spread: 1.1, density: sparse, details: crooked}
     leaf: {type: simple, length_in: [0.6, 1.5], outline: [obovate, elliptic], ratio: 1.6, margin: [scalloped, toothed], tip: [round, acute], stalk: 0.08, color: dark, underside: hairy, autumn: orange, details: glossy}
     flower: {size_in: 0.6, cluster: single, eye: cream}
     fruit: {color: [yellow-green, yellow, red], size_in: 0.45, cluster: single, details: [crown, hairy]}
@@ -488,13 +488,13 @@ species:
     account:
       look_for: A waist-high hawthorn with needle-thin thorns and solitary flowers or fruits crowned by long, toothed sepals.
       description: The smallest of the widespread hawthorns, scattered through dry pinelands from Long Island to eastern Texas. It seldom forms thickets, and its wiry frame is easy to miss among the blueberries and oak sprouts until a thorn catches a sleeve.
-      size: Usually 2 to 6 ft tall, exceptionally 10 ft.
-      leaves: Alternate, almost stalkless and a little over ½ to 1½ in long, with blunt teeth around a rounded tip. They are shiny but rough above and hairy beneath.
-      flowers: White, just over ½ in wide and borne singly or sometimes in pairs on woolly stalks, in April and May.
+      size: Usually 2 to 6 ft tall, exceptionally 12 ft, with crooked, spreading branches. In northern Florida it can become a little tree.
+      leaves: Alternate, almost stalkless and a little over ½ to 1½ in long, with blunt teeth around a rounded tip. They are shiny but rough above and hairy beneath, especially on the veins, and turn orange or red in fall.
+      flowers: White, just over ½ in wide and borne singly or rarely in twos or threes on woolly stalks, in April and May.
       fruit: Fuzzy, nearly ½ in across and greenish yellow to dull red when ripe in early fall.
       bark: Gray and slightly scaly on thin stems.
-      twigs: Zigzag and densely hairy when new, with straight thorns up to 2 in long.
-      habitat: Sandhills, pine barrens, rocky woods and dry roadbanks.
+      twigs: Zigzag, reddish brown and densely hairy when new, graying later, with straight thorns ¾ to 3 in long.
+      habitat: Sandhills, pine barrens, rocky woods, outcrops, open fields and dry roadbanks.
     similar:
       Crataegus berberifolia: A tree with clustered flowers and short, plain sepals.
       Crataegus spathulata: Hairless, with many three-lobed leaves and clusters of tiny red fruit.
@@ -505,7 +505,7 @@ species:
     synonyms: [Crataegus glabriuscula, Crataegus arborescens]
     states: AL AR DE FL GA IL IN KS KY LA MD MO MS NC OK PA SC TN TX VA WV
     frequency: common
-    plant: {habit: [tree, shrub], form: vase, height_ft: [20, 45], spread: 0.9, thorns: sometimes}
+    plant: {habit: [tree, shrub], form: vase, height_ft: [16, 50], spread: 0.9, thorns: sometimes}
     leaf: {type: [simple, pinnate-lobed], length_in: [1, 2.75], outline: [elliptic, diamond, ovate], ratio: 1.7, margin: [toothed, double], tip: acute, stalk: 0.35, lobes: [3, 7], lobe_tip: pointed, sinus: 0.2, underside: green, autumn: red, details: glossy}
     flower: {size_in: 0.55, count: 16, eye: cream}
     fruit: {color: [red, orange], size_in: 0.27, count: 12, posture: hanging}
@@ -513,7 +513,7 @@ species:
     account:
       look_for: A nearly thornless swamp hawthorn with pale bark flaking over cinnamon, and drooping clusters of small orange-red fruit.
       description: The common hawthorn of southern river bottoms, where it tolerates weeks of flooding beneath oaks and sugarberries. It becomes a true tree, with a tall, often fluted trunk and a broad crown. The widely planted Winter King hawthorn is a selection of it, chosen for heavy, lasting fruit.
-      size: Generally 20 to 35 ft tall, reaching 45 ft, with a trunk as much as 18 in thick.
+      size: Generally 16 to 35 ft tall, reaching 50 ft, with a trunk as much as 18 in thick.
       leaves: Alternate, thin and 1 to 2¾ in long, oval to diamond-shaped and toothed above the tapered base, sometimes with a few short lobes. White tufts sit in the vein angles beneath.
       flowers: White and about ½ in wide, with 20 ivory anthers, in many smooth-stalked clusters from March to May.
       fruit: Pea-sized, about ¼ in across and usually five-stoned, coloring in October and often persisting through winter.

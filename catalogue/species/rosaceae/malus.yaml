@@ -41,15 +41,15 @@ species:
     frequency: occasional
     caution:
       poison: Its seeds give off cyanide when broken and swallowed.
-    plant: {form: round, height_ft: [15, 30], spread: 1.05, details: crooked}
-    leaf: {length_in: [1.5, 4], outline: [ovate, triangle], ratio: 1.5, margin: [toothed, double, coarse], tip: acute, lobes: [3, 7], lobe_tip: pointed, sinus: 0.22, underside: [green, pale], autumn: yellow}
+    plant: {form: round, height_ft: [8, 33], spread: 1.05, details: crooked}
+    leaf: {length_in: [1, 4], outline: [ovate, triangle, lance, elliptic], ratio: 1.5, margin: [toothed, double, coarse], tip: acute, lobes: [3, 7], lobe_tip: pointed, sinus: 0.22, underside: [green, pale], autumn: yellow}
     flower: {size_in: 1.4}
     fruit: {size_in: 1.25}
     account:
       look_for: Hairless, sharply toothed leaves, often notched into small lobes near the base, with pink flowers or greasy green apples.
       description: A crooked, bushy tree of the Ohio Valley, lower Great Lakes and Appalachians, named for the violet-like perfume of its blossoms. It flowers a week or two after orchard apples, when its leaves are well out. Escaped orchard trees differ in having unlobed leaves that are woolly beneath.
-      size: From 15 to 30 ft tall, with a broad, open crown and a trunk up to 1 ft thick.
-      leaves: Alternate, egg-shaped to triangular and 1½ to 4 in long, with a rounded base and slender stalk. They emerge bronze, and those on leading shoots are the most deeply cut.
+      size: From 8 to 25 ft tall, rarely 33 ft, with a broad, open crown and a trunk up to 18 in thick.
+      leaves: Alternate, egg-shaped, triangular or sometimes narrower, and 1 to 4 in long, with a rounded base and slender stalk. They emerge bronze, and those on leading shoots are the most deeply cut.
       flowers: Rose pink fading nearly white, about 1½ in wide, with salmon-colored anthers, in small clusters in May.
       fruit: Slightly flattened, 1 to 1½ in across, fragrant and still yellow-green when it falls in October.
       bark: Gray-brown, splitting lengthwise into scaly ridges with red-brown between.
@@ -95,7 +95,7 @@ species:
     caution:
       poison: Like other apple seeds, these can release cyanide if swallowed.
     plant: {form: spreading, height_ft: [10, 30], spread: 1.1, density: dense, details: crooked}
-    leaf: {length_in: [1.5, 4], outline: [elliptic, ovate, oblong], ratio: 1.75, margin: [coarse, double, toothed, scalloped], tip: [acute, round], stalk: 0.3, lobes: [5, 9], lobe_tip: [pointed, round], sinus: 0.2, color: dark, underside: [hairy, white-felt], autumn: yellow}
+    leaf: {length_in: [1.5, 4.5], outline: [elliptic, ovate, oblong], ratio: 1.75, margin: [coarse, double, toothed, scalloped], tip: [acute, round], stalk: 0.3, lobes: [5, 9], lobe_tip: [pointed, round], sinus: 0.2, color: dark, underside: [hairy, white-felt], autumn: yellow}
     flower: {size_in: 1.6, count: 4}
     fruit: {size_in: 1.15}
     bark: {twig: gray-brown}
@@ -103,8 +103,8 @@ species:
       look_for: Coarsely toothed or slightly lobed leaves that stay woolly beneath, with large pink flowers on felted stalks.
       description: The wild apple of the tallgrass country once edged nearly every prairie grove, sprouting back from its roots after fires. It makes low, rounded thickets that turn solid pink in spring. Where redcedars grow nearby, orange spots of cedar-apple rust freckle the leaves. An isolated race lives in the Texas Hill Country.
       size: Typically 10 to 20 ft tall, sometimes 30 ft, and at least as wide.
-      leaves: Alternate, firm, oblong to oval and 1½ to 4 in long, dark and shiny above and gray with hair below. Vigorous shoots bear leaves with several short lobes.
-      flowers: Fragrant, about 1½ in wide and pink aging to white, with narrow-based petals and white-woolly sepals, in April and May.
+      leaves: Alternate, firm, oblong to oval and 1½ to 4½ in long, dark and shiny above and gray with hair below. Vigorous shoots bear leaves with several short lobes.
+      flowers: Fragrant, 1½ to 2 in wide and pink aging to white, with narrow-based petals and white-woolly sepals, in April and May.
       fruit: A green to yellowish apple a little over 1 in wide, with a waxy, slightly sticky skin, in September and October.
       bark: Thin and reddish to gray-brown, peeling in long, narrow scales.
       twigs: Gray-felted in their first season, later bearing rough, sharp-ended spurs.

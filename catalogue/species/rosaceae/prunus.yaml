@@ -39,16 +39,16 @@ species:
     caution:
       poison: Pits and wilted foliage release cyanide and can poison people and livestock.
     plant: {habit: [tree, shrub], form: spreading, height_ft: [8, 30], spread: 1.05, stems: 3, thorns: sometimes}
-    leaf: {length_in: [2, 4], outline: [elliptic, ovate, obovate], ratio: 2, margin: [double, fine, toothed], tip: taper, base: round, underside: [green, pale, hairy], autumn: yellow}
-    flower: {size_in: 0.9, count: 4, details: [bare-twig, long-stamens]}
+    leaf: {length_in: [1.5, 4.75], outline: [elliptic, ovate, obovate], ratio: 2, margin: [double, fine, toothed], tip: taper, base: round, underside: [green, pale, hairy], autumn: yellow}
+    flower: {color: [white, pink], size_in: 0.9, count: 4, details: [bare-twig, long-stamens]}
     fruit: {color: [red, yellow, orange], size_in: 1, details: bloom}
     bark: {type: scaly, color: gray-brown, inner: red-brown, details: curls}
     account:
       look_for: A thicket of small trees with spiny side twigs and dull, long-pointed, sharply toothed leaves.
       description: The most widespread wild plum spreads by root suckers into dome-shaped colonies, tallest in the middle. For about a week in spring these become banks of heavily scented white along country roads. On the plains the thickets are vital shelter for quail, songbirds and deer, and foxes and coyotes scatter the stones.
       size: Usually 8 to 20 ft tall, occasionally 30 ft, with short, crooked trunks.
-      leaves: Alternate, oval and 2 to 4 in long, somewhat wrinkled above and narrowed abruptly to the tip. The teeth are often doubled and have no glands.
-      flowers: White and nearly 1 in wide, two to five in a cluster, opening just before the leaves from March to May.
+      leaves: Alternate, oval and 1½ to 4¾ in long, somewhat wrinkled above and narrowed abruptly to the tip. The teeth are often doubled and have no glands.
+      flowers: White, sometimes aging pink, and nearly 1 in wide, two to five in a cluster, opening just before the leaves from March to May.
       fruit: A round plum about 1 in across, yellow turning red under a light wax, with a flattened stone, from July to September.
       bark: Smooth, reddish gray and cross-lined at first, later breaking into curling plates.
       twigs: Slender and red-brown, with no true end bud; many stubby branchlets finish in a point.
@@ -66,7 +66,7 @@ species:
     caution:
       poison: Its seeds and leaves contain cyanide-forming compounds.
     plant: {habit: shrub, form: bushy, height_ft: [3, 8], spread: 1.3, thorns: always}
-    leaf: {length_in: [0.4, 1.1], outline: [oblanceolate, elliptic], ratio: 3.8, margin: [fine, entire], tip: acute, veins: faint, stalk: 0.08, color: gray-green, underside: green, details: clustered}
+    leaf: {length_in: [0.4, 1.1], outline: [oblanceolate, elliptic, lance], ratio: 3.8, margin: [fine, entire], tip: acute, veins: faint, stalk: 0.08, color: gray-green, underside: green, details: clustered}
     flower: {color: [pink, magenta], size_in: 0.75, cluster: axil}
     fruit: {also: dry, color: [orange, yellow-green, red], size_in: 0.55, ratio: 1.1, details: hairy}
     bark: {type: smooth, color: gray, twig: light-gray}
@@ -75,7 +75,7 @@ species:
       description: Along the eastern foot of the Sierra Nevada, desert peach makes patches of color visible a mile away. Each patch may be one clone linked by underground stems, blooming in its own shade and on its own schedule.
       size: About 3 to 6 ft tall, rarely 8 ft.
       leaves: Narrow, hairless and roughly ½ to 1 in long, bundled on spurs, with teeth almost too small to see. They may fall early in drought.
-      flowers: Five-petaled and ¾ in wide, mostly single, appearing with the leaves from March to May.
+      flowers: Five-petaled and ¾ in wide, mostly single, appearing with or just before the leaves from March to May.
       fruit: Like a fuzzy peach just over ½ in long, greenish yellow to rusty orange, with thin flesh that usually dries.
       bark: Gray and smooth, roughening at the base.
       twigs: Rigid and widely angled, tapering into spines.
@@ -128,7 +128,7 @@ species:
       look_for: Glossy evergreen leaves on short reddish stalks, some with a few tiny sharp teeth, and black fruit in winter.
       description: Originally a tree of coastal hammocks and river bluffs, it has been planted for hedges throughout the South, and birds now sow it along every fence. Robins and cedar waxwings descend on it in late winter, and seedlings come up thickly in its shade. Storm-broken or clipped foliage smells strongly of almond, a sign of the poison within.
       size: Usually 15 to 30 ft tall, reaching 40 ft, with a dense, upright crown.
-      leaves: Alternate, leathery and 2 to 4½ in long, pointed at both ends. Those of mature trees are mostly smooth-edged, while saplings have scattered prickly teeth.
+      leaves: Alternate, leathery and 2 to 4½ in long, pointed at both ends. Those of mature trees are mostly smooth-edged, while saplings have scattered prickly teeth. Two flat glands mark the underside near the base.
       flowers: Creamy white and under ¼ in wide, in stubby spikes about 1 in long among the leaves from February to April.
       fruit: Nearly ½ in long and short-pointed, with a thin, dry black skin over a large stone. It often remains until the next flowering.
       bark: Gray and smooth, darkening and cracking shallowly on old trunks.
@@ -146,20 +146,20 @@ species:
     frequency: common
     caution:
       poison: The pits, leaves and bark produce cyanide and have killed livestock.
-    plant: {habit: [shrub, tree], form: thicket, height_ft: [4, 50], spread: 1}
+    plant: {habit: [shrub, tree], form: thicket, height_ft: [4, 65], spread: 1}
     leaf: {length_in: [1, 3], outline: [elliptic, obovate, oblong], ratio: 2.3, margin: [fine, scalloped], tip: [round, acute], stalk: 0.15, underside: [green, hairy], autumn: yellow, scent: faint}
     flower: {size_in: 0.5, cluster: flat, count: 7}
-    fruit: {color: [red, wine], size_in: 0.38, ratio: 1.1, cluster: umbel, count: 4, details: stalked}
+    fruit: {color: [red, wine, black], size_in: 0.38, ratio: 1.1, cluster: umbel, count: 4, details: stalked}
     bark: {color: red-brown, twig: red}
     account:
       look_for: Small, blunt, finely toothed leaves, bright red cherries, and shiny bark banded with orange pores.
       description: This cherry has two ways of life. In the mountains it is a silvery-stemmed shrub, bent by snow into broad thickets. In the lowlands of western Washington and Oregon it shoots up after logging as a straight, short-lived tree.
-      size: From 4 to 12 ft as a shrub, and up to 50 ft as a tree.
-      leaves: Alternate and 1 to 3 in long, usually with one or two small glands where the blade meets the stalk.
-      flowers: White, almond-scented and ½ in wide, 5 to 10 in a short, flattish cluster from April to June.
-      fruit: Translucent and about ⅜ in long, darkening as it ripens in late summer.
+      size: From 4 to 12 ft as a shrub, and up to 50 ft or rarely 65 ft as a narrow-crowned tree with a trunk about 18 in thick.
+      leaves: Alternate and 1 to 3 in long, usually with one or two small glands where the blade meets the stalk. They are thin, dull and often widest above the middle, and may be hairless or downy beneath.
+      flowers: White, almond-scented and ½ in wide, 5 to 12 in a short, flattish cluster, opening among half-grown leaves from April to June.
+      fruit: Translucent and about ⅜ in long, on a thin stalk, darkening to deep red or nearly black in late summer.
       bark: Bronze to gray, peeling around the trunk in tough bands.
-      twigs: Thin, flexible and deep red under a grayish film.
+      twigs: Thin, flexible and deep red under a grayish film, with several pointed buds bunched at the tip.
       habitat: Burns, rocky slopes, streamsides and young forest, up to about 9,000 ft.
     similar:
       Prunus virginiana: Leaves are broader and pointed, and the flowers form long, narrow spikes.
@@ -175,7 +175,7 @@ species:
     caution:
       poison: Despite the name, the kernels are poisonous with cyanide compounds.
     plant: {habit: shrub, form: bushy, height_ft: [3, 8], spread: 1.4, density: dense, thorns: sometimes}
-    leaf: {arrangement: [alternate, whorled], length_in: [0.25, 0.8], outline: [oblanceolate, linear], ratio: 5.5, margin: entire, tip: [acute, round], veins: faint, stalk: 0, color: gray-green, underside: [hairy, green], details: clustered}
+    leaf: {arrangement: [alternate, whorled], length_in: [0.2, 1], outline: [oblanceolate, linear], ratio: 5.5, margin: entire, tip: [acute, round], veins: faint, stalk: 0, color: gray-green, underside: [hairy, green], details: clustered}
     flower: {color: [white, cream], type: star, size_in: 0.25, cluster: axil}
     fruit: {also: [dry, nut], color: [tan, green, red-brown], size_in: 0.42, ratio: 1.25, details: hairy}
     bark: {type: smooth, color: gray, twig: light-gray}
@@ -183,7 +183,7 @@ species:
       look_for: Bundles of tiny, narrow leaves on stiff gray branches, with fuzzy fruits like miniature almonds.
       description: A tangled shrub of Mojave Desert washes, common among the boulders of Joshua Tree National Park. In spring it is often most easily picked out by the silken webs of tent caterpillars. The male bushes never bear fruit.
       size: From 3 to 8 ft tall and usually wider.
-      leaves: About ¼ to ¾ in long, stalkless, untoothed and slightly broadened toward the tip, generally with a minute down.
+      leaves: About ¼ to 1 in long, stalkless, almost always untoothed and slightly broadened toward the tip, generally with a minute down.
       flowers: Off-white and just ¼ in wide, seated in the leaf tufts from March to May.
       fruit: Dry, egg-shaped and under ½ in long, with a bristly felt that turns from green to tan.
       bark: Gray, darker and rougher on old stems.
@@ -308,7 +308,7 @@ species:
       poison: The seeds and wilted leaves contain cyanide-releasing compounds.
     plant: {habit: tree, form: spreading, height_ft: [15, 35], spread: 0.95, thorns: sometimes}
     leaf: {length_in: [2, 4.5], outline: [ovate, elliptic, obovate], ratio: 1.75, margin: [double, fine, toothed], tip: [taper, acute], base: round, color: yellow-green, underside: hairy, autumn: yellow, details: drooping}
-    flower: {size_in: 0.85, count: 3, details: bare-twig}
+    flower: {color: [white, pink], size_in: 0.85, count: 3, details: bare-twig}
     fruit: {color: [purple, wine, red, yellow], size_in: 1.1, details: bloom}
     bark: {type: scaly, color: dark-gray, twig: gray-brown, relief: coarse, details: curls}
     account:
@@ -316,7 +316,7 @@ species:
       description: Unlike most wild plums, this one stands alone on a single trunk instead of suckering into a thicket. It is scattered through the woods of Texas, Oklahoma and the Ozarks, where it flowers alongside the redbuds and hums with the year's first bees. By late summer its limp foliage always looks a little thirsty.
       size: Usually 15 to 25 ft tall, up to 35 ft, with a trunk as much as 1 ft thick.
       leaves: Alternate, thick and 2 to 4½ in long, sharply and often doubly toothed, with a rounded base and a net of raised veins below. The downy stalk usually bears glands.
-      flowers: Fragrant, white and ¾ to 1 in wide, in small clusters on leafless twigs from February to April.
+      flowers: Fragrant, white or pale pink and ¾ to 1 in wide, in small clusters on leafless twigs from February to April.
       fruit: A plum about 1 in across that passes from yellow through rose to dusty purple between July and September.
       bark: Satiny gray and banded on limbs, becoming blackish, plated and finally furrowed on the trunk.
       twigs: Stiff and gray-brown, often finely hairy and only rarely spiny.
@@ -385,7 +385,7 @@ species:
     caution:
       poison: Leaves, bark and pits all yield cyanide if swallowed.
     plant: {habit: [tree, shrub], form: oval, height_ft: [10, 50], spread: 0.55, density: sparse}
-    leaf: {length_in: [2.5, 5], outline: [lance, oblong, ovate], ratio: 3, tip: taper, base: round, color: yellow-green, underside: green, autumn: orange, scent: faint, details: [glossy, red-stalk]}
+    leaf: {length_in: [2.5, 6], outline: [lance, oblong, ovate], ratio: 3, tip: taper, base: round, color: yellow-green, underside: green, autumn: orange, scent: faint, details: [glossy, red-stalk]}
     flower: {size_in: 0.5, count: 5}
     fruit: {color: red, size_in: 0.25, cluster: umbel, count: 4, details: stalked}
     bark: {color: red-brown, inner: orange, twig: red}
@@ -393,7 +393,7 @@ species:
       look_for: Shiny red-brown bark with orange bands, narrow drooping leaves, and tiny red cherries on long separate stalks.
       description: A fast-growing pioneer that springs up by the thousand after fire, logging or windstorm in northern forests. Its seeds can wait in the soil for fifty years or more. The trees shelter young maples and spruces, then die in their shade at about thirty. In the Rockies it is usually a shrub.
       size: Commonly 10 to 30 ft tall, reaching 50 ft in the Appalachians, with a slim, straight trunk.
-      leaves: Alternate, thin, hairless and 2½ to 5 in long, tapering gradually to a point and edged with tiny incurved teeth. They turn orange and red early.
+      leaves: Alternate, thin, hairless and 2½ to 6 in long, tapering gradually to a point and edged with tiny incurved teeth. They turn orange and red early.
       flowers: White and ½ in wide, about five from a single point, opening with the leaves from April to June.
       fruit: Light red, translucent and ¼ in across, like a glass-headed pin, in July and August.
       bark: Smooth and lustrous, with powdery horizontal pores, sometimes peeling in papery strips.
@@ -494,7 +494,7 @@ species:
     caution:
       poison: Its seeds and wilted leaves are poisonous, forming cyanide.
     plant: {habit: [tree, shrub], form: round, height_ft: [8, 20], spread: 1, thorns: sometimes, details: crooked}
-    leaf: {length_in: [1.25, 2.75], outline: [elliptic, oblong, obovate], ratio: 2.1, tip: acute, stalk: 0.14, underside: [green, hairy], autumn: yellow}
+    leaf: {length_in: [1.25, 2.75], outline: [elliptic, oblong, obovate, lance], ratio: 2.1, tip: acute, stalk: 0.14, underside: [green, hairy], autumn: yellow}
     flower: {size_in: 0.55, count: 4, details: bare-twig}
     fruit: {color: [purple, black, red, yellow], size_in: 0.55, details: [bloom, stalked]}
     bark: {type: scaly, color: dark-gray, twig: dark-brown}
@@ -504,7 +504,7 @@ species:
       size: About 8 to 20 ft tall and as wide, with a trunk seldom over 6 in thick.
       leaves: Alternate, oval and 1¼ to 2¾ in long, short-pointed, with very fine teeth that lack glands. The midrib is often hairy beneath.
       flowers: White and about ½ in wide, two to five on slender stalks from one bud, before the leaves from February to April.
-      fruit: Round, waxy and a little over ½ in across, usually dark purple but sometimes red or yellow, from June to September.
+      fruit: Round, waxy and a little over ½ in across, usually dark purple but sometimes red or yellow, from June to October.
       bark: Dark gray-brown, roughened by small, tight scales.
       twigs: Wiry and dark reddish brown, now and then ending in a weak spine.
       habitat: Sandy pinewoods, hammock edges, river bluffs and rocky Piedmont woods.

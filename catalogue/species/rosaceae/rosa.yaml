@@ -11,18 +11,18 @@ species:
     synonyms: [Rosa sayi, Rosa engelmannii]
     states: CO CT IA ID IL MA ME MI MN MT ND NH NM NY SD VT WI WV WY
     frequency: common
-    plant: {form: bushy, height_ft: [1.5, 6], spread: 1.1}
-    leaf: {length_in: [3, 6], outline: [elliptic, ovate], ratio: 1.7, margin: [toothed, double, coarse], leaflet_in: 1.4, underside: [hairy, pale], autumn: red}
-    flower: {color: [pink, magenta], size_in: 2.2}
-    fruit: {size_in: 0.7, ratio: 1.5, posture: hanging, details: [crown, pear]}
+    plant: {form: bushy, height_ft: [1, 8], spread: 1.1}
+    leaf: {length_in: [2, 6], outline: [elliptic, ovate], ratio: 1.7, margin: [toothed, double, coarse], leaflets: [3, 9], leaflet_in: 1.4, underside: [hairy, pale], autumn: red}
+    flower: {color: [pink, magenta], size_in: 2}
+    fruit: {color: [red, orange, purple], size_in: 0.7, ratio: 1.5, posture: hanging, details: [crown, pear]}
     bark: {color: red-brown, twig: red}
     account:
       look_for: Stems covered to their very tips in straight, needle-like bristles, with solitary pink flowers and long hips.
       description: The wild rose of the boreal forest circles the globe and reaches south along the Rockies and around the Great Lakes. It tolerates more shade than most roses and sprouts quickly from underground stems after fire. Snowshoe hares and grouse feed on it in winter.
-      size: Usually 1½ to 4 ft tall, occasionally 6 ft.
-      leaves: Alternate and 3 to 6 in long, with 5 or 7 dull, coarsely toothed leaflets that are downy beneath. Small glands dot the stalk.
-      flowers: Deep pink, fragrant and 2 to 2½ in wide, on short side branches in June and July.
-      fruit: A smooth, bright red, oval or pear-shaped hip about ¾ in long, beaked with upright sepals.
+      size: Usually 1 to 5 ft tall, occasionally 8 ft.
+      leaves: Alternate and 2 to 6 in long, with 3 to 9 (usually 5 or 7) dull, coarsely toothed leaflets that are downy beneath. Small glands dot the stalk.
+      flowers: Deep pink, fragrant and 1¼ to 2½ in wide, on short side branches in June and July.
+      fruit: A smooth, red to purplish, oval or pear-shaped hip about ¾ in long, beaked with upright sepals.
       bark: Reddish brown, staying bristly even on old canes.
       twigs: Crowded with slender prickles of unequal length, none of them hooked.
       habitat: Spruce and aspen woods, rocky shores, cold talus and clearings.
@@ -38,9 +38,9 @@ species:
     states: AR CO IA IL IN KS MI MN MO MT ND NE NM OH OK SD TX WI WY
     frequency: common
     plant: {form: thicket, height_ft: [0.5, 3.5], spread: 1.4}
-    leaf: {length_in: [2, 4], outline: [obovate, elliptic], ratio: 1.8, base: wedge, leaflets: [7, 11], leaflet_in: 1, underside: [hairy, pale], autumn: red}
+    leaf: {length_in: [2, 4], outline: [obovate, elliptic], ratio: 1.8, base: wedge, leaflets: [7, 11], leaflet_in: 1, underside: [hairy, pale, green], autumn: red}
     flower: {color: [pink, white], size_in: 1.75, cluster: flat, count: 4}
-    fruit: {size_in: 0.5, cluster: flat, count: 3}
+    fruit: {color: [red, orange, purple], size_in: 0.5, cluster: flat, count: 3}
     bark: {color: red-brown, twig: red}
     account:
       look_for: A knee-high, bristly rose of open grassland, usually with nine leaflets and flowers clustered atop the new shoots.
@@ -48,7 +48,7 @@ species:
       size: From 6 in to 2 ft tall, seldom 3½ ft.
       leaves: Alternate and 2 to 4 in long, with 7 to 11 closely set, wedge-based leaflets, sharply toothed and commonly soft-hairy below.
       flowers: About 1¾ in wide, from nearly white to deep pink and sometimes streaked, from late May to August.
-      fruit: A round red hip ½ in across that keeps its spreading sepals and stands above the snow.
+      fruit: A round red or purplish hip ½ in across that keeps its spreading sepals and stands above the snow.
       bark: Dull red-brown on short-lived stems no thicker than a pencil.
       twigs: Reddish, thickly set with fine, straight prickles.
       habitat: Prairies, sandhills, bluffs, road ditches and railroad banks.
@@ -63,8 +63,8 @@ species:
     states: CT IA IL IN KS MA MD ME MI MN MO MT ND NE NH NJ NY OH PA SD VA VT WI WV
     frequency: common
     plant: {form: thicket, height_ft: [2, 6], spread: 1.3, thorns: sometimes}
-    leaf: {length_in: [3, 4.5], outline: [elliptic, obovate, oblong], ratio: 1.9, margin: [toothed, coarse], base: wedge, leaflets: [5, 9], leaflet_in: 1.25, underside: [pale, hairy], autumn: orange}
-    flower: {size_in: 2.25, cluster: flat, count: 3}
+    leaf: {length_in: [3, 4.5], outline: [elliptic, ovate, obovate, oblong], ratio: 1.9, margin: [toothed, coarse], base: wedge, leaflets: [5, 9], leaflet_in: 1.25, underside: [pale, hairy, green], autumn: orange}
+    flower: {size_in: 2, cluster: flat, count: 3}
     fruit: {size_in: 0.45, cluster: flat, count: 3}
     bark: {type: smooth, color: red-brown, twig: red}
     account:
@@ -72,7 +72,7 @@ species:
       description: This nearly thornless rose is most plentiful around the Great Lakes and along northern rivers, where it suckers into loose, waist-high patches. It is usually the first native rose of its region to open. In winter the red canes and hips stand out against the snow.
       size: Generally 2 to 4 ft tall, up to 6 ft.
       leaves: Alternate and 3 to 4½ in long, most often with 5 or 7 dull green leaflets, coarsely toothed except at the base and paler beneath.
-      flowers: Soft pink and 2 to 2½ in wide, alone or a few together on hairless stalks from late May to July.
+      flowers: Soft pink and 1¼ to 2½ in wide, alone or a few together on hairless stalks from late May to July.
       fruit: A smooth, roundish red hip nearly ½ in wide, with the sepals still standing at its tip.
       bark: Red-brown to purplish, with weak bristles only toward the ground.
       twigs: Green at first and then glossy red, sometimes with a waxy film.
@@ -87,7 +87,7 @@ species:
     states: CA OR
     frequency: common
     plant: {form: thicket, height_ft: [3, 9], spread: 1.5, density: dense}
-    leaf: {length_in: [2, 5], outline: [ovate, elliptic], ratio: 1.6, margin: [toothed, double], leaflet_in: 1.1, underside: hairy, autumn: yellow}
+    leaf: {persistence: [deciduous, evergreen], length_in: [2, 5], outline: [ovate, elliptic], ratio: 1.6, margin: [toothed, double], leaflet_in: 1.1, underside: hairy, autumn: yellow}
     flower: {size_in: 1.5, cluster: flat, count: 7}
     fruit: {size_in: 0.5, ratio: 1.15, cluster: flat, count: 5}
     bark: {color: gray-brown, twig: red-brown}
@@ -95,7 +95,7 @@ species:
       look_for: Head-high streamside thickets with stout, curved prickles and many pink flowers to a cluster.
       description: The common rose of lowland California forms impenetrable banks beneath valley oaks and sycamores, giving refuge to quail and brush rabbits. Where its roots stay damp it keeps blooming long after the hills have turned brown.
       size: About 3 to 6 ft tall, clambering to 9 ft.
-      leaves: From 2 to 5 in long, with 5 or 7 oval, toothed leaflets that are downy and sometimes glandular beneath.
+      leaves: From 2 to 5 in long, with 5 or 7 oval, toothed leaflets that are downy and sometimes glandular beneath. Some may stay on through winter.
       flowers: Fragrant and about 1½ in wide, usually on hairy stalks, mainly from May to August.
       fruit: A red-orange hip ½ in long, narrowed to a slight neck below the lasting sepals.
       bark: Gray-brown on the older canes.
@@ -113,7 +113,7 @@ species:
     frequency: common
     plant: {form: open, height_ft: [1, 5], spread: 1.3, density: sparse}
     leaf: {length_in: [2, 4], outline: [elliptic, ovate, lance], ratio: 2, margin: [toothed, coarse], base: wedge, leaflets: [3, 7], leaflet_in: 1.1, underside: [green, pale, hairy], autumn: red}
-    flower: {size_in: 2.1}
+    flower: {color: [pink, white], size_in: 2.1}
     fruit: {size_in: 0.4, details: hairy}
     bark: {color: brown, twig: green}
     account:
@@ -121,7 +121,7 @@ species:
       description: The most widespread native rose in the East sends up scattered, little-branched stems from creeping roots and rarely makes a real bush. The invasive multiflora rose is far larger, with arching canes, hooked prickles and a comb-like fringe at the base of each leafstalk.
       size: Mostly 1 to 3 ft tall, rarely 5 ft.
       leaves: Alternate and 2 to 4 in long, with 3 to 7 coarsely toothed, scarcely shiny leaflets and narrow wings at the foot of the stalk.
-      flowers: Clear pink, about 2 in wide and usually solitary, from May to July.
+      flowers: Clear pink or occasionally white, about 2 in wide and usually solitary, from May to July.
       fruit: A round red hip about ⅜ in wide, sprinkled with gland-tipped hairs. The sepals drop as it ripens.
       bark: Dull brown, often bristly near the soil.
       twigs: Thin and green or red-tinged, with prickles that are round in section.
@@ -135,9 +135,9 @@ species:
     other_names: [Wood rose, Dwarf rose]
     states: CA ID MT OR WA
     frequency: common
-    plant: {form: open, height_ft: [1, 6], spread: 1, density: sparse}
+    plant: {form: open, height_ft: [1, 6], spread: 1, density: sparse, thorns: sometimes}
     leaf: {length_in: [1.5, 4], outline: [elliptic, round, ovate], ratio: 1.55, margin: [double, toothed, fine], tip: [round, acute], leaflets: [5, 9], leaflet_in: 0.75, underside: [green, pale], autumn: yellow}
-    flower: {size_in: 1}
+    flower: {size_in: 1.2}
     fruit: {size_in: 0.38, ratio: 1.35, details: [pear, stalked]}
     bark: {color: gray-brown, twig: green}
     account:
@@ -145,10 +145,10 @@ species:
       description: This is the rose of deep western shade, at home under Douglas-firs and redwoods where others would not bloom. The sepals fall off in one piece while the fruit is still green, leaving the bald hip that names it.
       size: Usually 1 to 4 ft tall, stretching to 6 ft.
       leaves: Delicate and 1½ to 4 in long, with 5 to 9 thin, hairless leaflets whose doubled teeth end in glands.
-      flowers: Only about 1 in wide, pink with a paler center, borne singly on slim, sticky stalks from May to July.
+      flowers: Only 1 to 1½ in wide, pink with a paler center, mostly borne singly on slim, sticky stalks from May to July.
       fruit: Scarlet, pear-shaped or oval and ⅜ in long, holding just a few seeds.
       bark: Grayish brown on thin older stems.
-      twigs: Green, typically furred with fine prickles, though the newest may be smooth.
+      twigs: Green, typically furred with fine prickles, though some, especially the newest, are smooth.
       habitat: Moist to dry conifer woods and shaded brush, from sea level to about 6,000 ft.
     similar:
       Rosa nutkana: Has stout paired prickles, much larger flowers, and hips crowned with long sepals.
@@ -160,18 +160,18 @@ species:
     synonyms: [Rosa spaldingii, Rosa macdougalii]
     states: CA CO ID MT NM NV OR UT WA WY
     frequency: common
-    plant: {form: thicket, height_ft: [3, 10], spread: 1.2}
+    plant: {form: thicket, height_ft: [2, 10], spread: 1.2}
     leaf: {length_in: [2.5, 5], outline: [elliptic, ovate], ratio: 1.55, margin: [toothed, double], leaflet_in: 1.4, underside: [pale, hairy], autumn: orange, scent: faint}
     flower: {color: [pink, magenta], size_in: 2.6}
-    fruit: {color: [red, wine], size_in: 0.7}
+    fruit: {color: [red, wine, purple], size_in: 0.7}
     bark: {color: dark-brown, twig: red-brown}
     account:
       look_for: Large, mostly solitary pink flowers and big round hips, with a pair of stout prickles at each leaf.
       description: The largest-flowered wild rose of the Northwest makes tall hedges along shorelines and farm lanes. Coastal plants are heavily armed and have glandular foliage that scents the air after rain; those of the interior mountains have slimmer, fewer prickles. It is named for Nootka Sound on Vancouver Island.
-      size: From 3 to 6 ft inland, and up to 10 ft near the sea.
+      size: From 2 to 6 ft inland, and up to 10 ft near the sea.
       leaves: Alternate and 2½ to 5 in long, with 5 or 7 rounded, toothed leaflets, paler on the underside.
       flowers: Sweet-scented and 2 to 3 in wide, at the ends of side branches from May to July.
-      fruit: A purplish red globe about ¾ in across, topped all winter by long sepals.
+      fruit: A red to purplish globe about ¾ in across, topped all winter by long sepals.
       bark: Dark brown to blackish on old canes.
       twigs: Reddish, mostly smooth between the flattened, nearly straight prickles.
       habitat: Coastal bluffs, meadows, stream banks and forest openings, up to about 10,000 ft in the Rockies.
@@ -233,20 +233,20 @@ species:
     synonyms: [Rosa fendleri, Rosa ultramontana, Rosa arizonica, Rosa neomexicana]
     states: AZ CA CO IA ID KS MN MT ND NE NM NV OK OR SD TX UT WA WI WY
     frequency: common
-    plant: {form: thicket, height_ft: [2, 9], spread: 1.4}
-    leaf: {length_in: [1.5, 4], outline: [elliptic, obovate], ratio: 1.75, base: wedge, leaflets: [5, 9], leaflet_in: 0.95, underside: [pale, hairy, green], autumn: orange}
+    plant: {form: thicket, height_ft: [2, 10], spread: 1.4, thorns: sometimes}
+    leaf: {length_in: [1.5, 5], outline: [elliptic, obovate, ovate], ratio: 1.75, base: wedge, leaflets: [5, 9], leaflet_in: 0.95, underside: [pale, hairy, green], autumn: orange}
     flower: {size_in: 1.5, cluster: flat, count: 4}
-    fruit: {size_in: 0.4, ratio: 1.05, cluster: flat, count: 4}
+    fruit: {color: [red, orange, purple], size_in: 0.4, ratio: 1.05, cluster: flat, count: 4}
     bark: {color: red-brown, twig: red}
     account:
       look_for: Small clusters of modest pink flowers or round red hips, on reddish canes with slender paired prickles.
       description: The everyday wild rose of the interior West lines creeks and ditches from the plains to the high aspen groves. Its thickets shelter nesting birds, and the hips feed wildlife when snow covers all else. The name honors the English botanist Joseph Woods, not its habitat.
-      size: Typically 2 to 5 ft tall, reaching 9 ft beside water.
-      leaves: Alternate and 1½ to 4 in long, with 5 to 9 small leaflets that taper at the base and are toothed mostly toward the tip.
+      size: Typically 2 to 5 ft tall, reaching 10 ft beside water.
+      leaves: Alternate and 1½ to 5 in long, with 5 to 9 small leaflets that taper at the base and are toothed mostly toward the tip.
       flowers: Light to deep pink and about 1½ in wide, on side shoots of older wood from May to July.
-      fruit: Smooth, shiny and roughly ⅜ in across, with narrow sepals that stay attached.
+      fruit: Smooth, orange-red to dark purple and roughly ⅜ in across, with narrow sepals that stay attached.
       bark: Red-brown, weathering gray low down.
-      twigs: Armed with straight or slightly curved prickles, and often bristly on new suckers.
+      twigs: Armed with straight or slightly curved prickles, and often bristly on new suckers; some plants are almost unarmed.
       habitat: Stream banks, prairie draws, desert springs and open forest, up to about 11,000 ft.
     similar:
       Rosa nutkana: Flowers are usually solitary and 2 to 3 in wide, and the hips are much larger.

@@ -16,7 +16,7 @@ species:
       size: Usually 3 to 7 ft tall, up to 10 ft, and intricately branched.
       leaves: Alternate and nearly stalkless, with three firm leaflets about ½ in long, or sometimes only one.
       flowers: About ¾ in long, with a yellowish mark on the upper petal, borne singly near the twig ends from May to August.
-      fruit: A flat, straight pod 1 to 2 in long that is rarely found.
+      fruit: A flat pod 1¼ to 2½ in long, slightly pinched between the seeds and rarely found.
       bark: Gray and smooth to slightly rough.
       twigs: Olive green and widely spreading, each hardening into a long thorn.
       habitat: Dry ridges and rocky slopes with chamise and manzanita, below about 5,500 ft.

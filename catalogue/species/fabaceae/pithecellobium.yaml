@@ -14,7 +14,7 @@ species:
     plant: {height_ft: [6, 20], spread: 1.1, density: dense}
     leaf: {length_in: [2, 4.5], outline: [obovate, elliptic, round], ratio: 1.5, stalk: 0.2, leaflet_in: 2.2, color: green}
     flower: {color: [pink, white, cream], size_in: 1}
-    fruit: {size_in: 4, ratio: 10}
+    fruit: {size_in: 5, ratio: 10}
     bark: {type: smooth, color: gray, twig: gray-brown}
     account:
       look_for: A usually spineless coastal shrub whose leaves have just four leathery leaflets, set in two pairs.
@@ -22,7 +22,7 @@ species:
       size: Usually 6 to 15 ft tall, sometimes a leaning tree of 20 ft.
       leaves: Alternate and evergreen, with a short stalk that forks once. Each rounded, lopsided leaflet is 1½ to 3 in long.
       flowers: Fragrant pink or white puffs about 1 in wide, mostly from late winter into spring.
-      fruit: A coiled pod 2 to 6 in long that splits to dangle shiny black seeds, each capped with red flesh.
+      fruit: A coiled pod 3 to 8 in long that splits to dangle shiny black seeds, each capped with red flesh.
       bark: Gray and smooth, shallowly fissured with age.
       twigs: Stiff, crooked and dotted with pores.
       habitat: Coastal thickets, pine rocklands and hammock margins on sand or limestone.

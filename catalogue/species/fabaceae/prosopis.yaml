@@ -46,11 +46,11 @@ species:
       description: No other native tree has fruit like this. Screwbean needs water near the surface and forms thickets along desert rivers and around oases. It has lost much ground to dams and tamarisk, and many stands have died back in recent years.
       size: Usually 8 to 20 ft tall, up to 30 ft, with several thin trunks.
       leaves: Alternate, 1 to 3 in long and forked into two or sometimes four branches, each with 5 to 9 pairs of small, downy leaflets.
-      flowers: Yellow bottlebrush spikes about 2 in long, mainly in May and June.
+      flowers: Yellow bottlebrush spikes about 2 in long, from April into summer.
       fruit: A tan cylinder 1 to 2 in long, made of a dozen or so close coils.
       bark: Light brown, peeling in long, thin, shaggy strips.
       twigs: Slim, with pale spines under 1 in long joined to the leaf bases.
-      habitat: Floodplains, springs and damp alkaline washes below about 4,000 ft.
+      habitat: Floodplains, springs and damp alkaline washes below about 5,200 ft.
     similar:
       Prosopis glandulosa: Has far longer, hairless leaflets and straight pods.
       Vachellia constricta: Leaves have more branches, and the flowers are round balls.

@@ -10,15 +10,15 @@ species:
     synonyms: [Dalea fremontii]
     states: AZ CA NV UT
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [1.5, 6], spread: 1.3, thorns: sometimes}
-    leaf: {type: pinnate, length_in: [0.75, 2], outline: [linear, elliptic, oblong], ratio: 4, tip: [round, acute], leaflets: [3, 9], leaflet_in: 0.35, scent: faint}
+    plant: {habit: shrub, form: bushy, height_ft: [1, 6], spread: 1.3, thorns: sometimes}
+    leaf: {type: pinnate, length_in: [0.4, 2], outline: [linear, elliptic, oblong], ratio: 4, tip: [round, acute], leaflets: [3, 9], leaflet_in: 0.35, scent: faint}
     flower: {color: [purple, blue, magenta], size_in: 0.35, posture: erect}
     fruit: {color: [red-brown, tan], size_in: 0.35, ratio: 1.6, cluster: raceme, details: [plump, beaked, warty]}
     bark: {color: light-gray, twig: white}
     account:
       look_for: A white-stemmed desert shrub with sparse gray leaflets and spikes of intense indigo pea flowers.
       description: For a few weeks in spring its dark blossoms make a startling contrast with its bleached branches and the red rock where it often grows. It is a familiar sight around Lake Mead and the Virgin River. By midsummer it is mostly bare.
-      size: Usually 1½ to 4 ft tall, sometimes 6 ft.
+      size: Usually 1 to 3 ft tall, sometimes 6 ft.
       leaves: Alternate and up to 2 in long, with 3 to 9 narrow, silky leaflets bearing scattered glands.
       flowers: About ⅓ in long, in loose, upright clusters 2 to 5 in long from April to June.
       fruit: A plump, beaked pod about ⅓ in long, with reddish glands that run together in lines.

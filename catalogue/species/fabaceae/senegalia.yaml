@@ -12,16 +12,16 @@ species:
     frequency: common
     caution:
       poison: The foliage is poisonous in quantity and causes a staggering illness in sheep and goats.
-    plant: {form: bushy, height_ft: [3, 15], spread: 1.1, thorns: sometimes}
-    leaf: {persistence: [deciduous, evergreen], length_in: [3.5, 6], outline: [linear, oblong], ratio: 5, tip: [acute, round], pinnae: [10, 24], leaflets: [48, 80], leaflet_in: 0.16, color: gray-green, underside: [hairy, green]}
+    plant: {form: bushy, height_ft: [3, 20], spread: 1.1, thorns: sometimes}
+    leaf: {persistence: [deciduous, evergreen], length_in: [1.5, 6.5], outline: [linear, oblong], ratio: 5, tip: [acute, round], pinnae: [10, 28], leaflets: [50, 110], leaflet_in: 0.16, color: gray-green, underside: [hairy, green]}
     flower: {color: [cream, white], type: globe, size_in: 0.5, cluster: raceme}
     fruit: {color: [brown, gray], size_in: 4.5, ratio: 5, details: hairy}
     bark: {type: smooth, color: gray, twig: light-gray}
     account:
       look_for: A soft-looking, barely prickly shrub with large fernlike leaves and creamy flower balls.
       description: Guajillo covers the caliche ridges of South Texas together with blackbrush and cenizo. It is one of the few acacias a person can push through unharmed. Bees work its early bloom heavily, and it holds its leaves in mild winters.
-      size: Usually 3 to 10 ft tall, sometimes 15 ft, with many stems fanning from the base.
-      leaves: Alternate, twice divided and up to 6 in long, with 5 to 12 pairs of branches, each with dozens of pairs of minute leaflets.
+      size: Usually 3 to 10 ft tall, sometimes 20 ft, with many stems fanning from the base.
+      leaves: Alternate, twice divided and up to 6½ in long, with 5 to 14 pairs of branches, each with dozens of pairs of minute leaflets.
       flowers: Sweet-scented globes ½ in wide, mostly from February to April.
       fruit: A broad, flat, velvety pod 3 to 6 in long with thickened rims.
       bark: Gray and smooth, shallowly fissured when old.
@@ -66,8 +66,8 @@ species:
     states: NM TX
     frequency: occasional
     plant: {form: open, height_ft: [3, 20], spread: 1.1}
-    leaf: {length_in: [1.5, 4], outline: [oblong, obovate], ratio: 2.3, tip: round, pinnae: [2, 8], leaflets: [8, 20], leaflet_in: 0.38, color: green, underside: [green, pale]}
-    flower: {color: [cream, white], type: globe, size_in: 0.5, cluster: axil}
+    leaf: {length_in: [1.5, 4], outline: [oblong, obovate], ratio: 2.3, tip: round, pinnae: [2, 8], leaflets: [6, 20], leaflet_in: 0.38, color: green, underside: [green, pale]}
+    flower: {color: [cream, white, yellow-green], type: globe, size_in: 0.5, cluster: axil}
     fruit: {color: [red-brown, red, brown], size_in: 3.2, ratio: 3.7, details: curved}
     bark: {type: scaly, color: gray-brown, twig: red-brown}
     account:
@@ -75,7 +75,7 @@ species:
       description: A common catclaw of the Texas Hill Country, often leaning through junipers and oaks on weak, wandering stems. It is named for Ferdinand Roemer, a German geologist who collected plants around New Braunfels in the 1840s.
       size: Usually 3 to 10 ft tall, rarely a tree of 20 ft.
       leaves: Alternate, twice divided and 1½ to 4 in long, with 1 to 4 pairs of well-spaced branches and veiny leaflets about ⅜ in long.
-      flowers: Scented balls ½ in wide, opening from reddish buds between March and May.
+      flowers: Scented, cream to greenish balls ½ in wide, opening from reddish buds in spring and sometimes on into summer.
       fruit: A flat, leathery, slightly curved pod 2 to 4 in long and up to about 1 in wide.
       bark: Gray-brown, flaking in thin scales on larger stems.
       twigs: Reddish when young, with short, curved prickles set singly.

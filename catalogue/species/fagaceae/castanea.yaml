@@ -37,7 +37,7 @@ species:
     frequency: scarce
     rare: true
     plant: {habit: [tree, shrub], form: oval, height_ft: [10, 65], spread: 0.75, stems: 3}
-    leaf: {length_in: [5, 9], outline: [oblong, lance, elliptic], ratio: 2.7, tip: [taper, acute], base: round, color: yellow-green, underside: [pale, hairy]}
+    leaf: {length_in: [5, 9], outline: [oblong, oblanceolate, obovate, lance, elliptic], ratio: 2.7, tip: [taper, acute], base: round, color: yellow-green, underside: [pale, hairy]}
     flower: {size_in: 6}
     fruit: {size_in: 1.2, cluster: spike, count: 5}
     bark: {type: furrowed, color: gray-brown, twig: gray}
@@ -45,7 +45,7 @@ species:
       look_for: Large, saw-toothed chestnut leaves with pale undersides, and strings of small spiny burs that hold one nut each.
       description: This was a canopy tree of the Ozark and Ouachita highlands until chestnut blight reached them in the mid-1900s. It persists mainly as clumps of stump sprouts, sometimes beside the rot-resistant logs of the original trunks.
       size: Sprouts reach 10 to 30 ft; unblighted trees grow to 65 ft.
-      leaves: Alternate, broadly lance-shaped and 5 to 9 in long, with long, coarse teeth. Sun leaves are finely downy beneath.
+      leaves: Alternate and 5 to 9 in long, often widest above the middle, with long, coarse, bristle-tipped teeth. Sun leaves are finely downy beneath.
       flowers: Whitish, strong-scented spikes 4 to 8 in long, in late May and June.
       fruit: Burs about 1¼ in across, with hairy spines, splitting in two in September to free a round, dark brown nut.
       bark: Gray-brown, with broad, flat, parallel ridges on older stems.

@@ -87,16 +87,16 @@ species:
     frequency: common
     plant: {habit: [tree, shrub], form: spreading, height_ft: [15, 60], spread: 1.05, details: crooked}
     leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [1.5, 3.5], outline: [oblong, obovate, elliptic], ratio: 2.1, margin: [entire, toothed, wavy], tip: [round, acute], base: heart, stalk: 0.1, color: blue-green, underside: hairy}
-    flower: {size_in: 1.5}
-    fruit: {size_in: 0.65, ratio: 1.5, cup: 0.45}
+    flower: {size_in: 2.5}
+    fruit: {size_in: 0.75, ratio: 1.5, cup: 0.45}
     bark: {type: furrowed, color: light-gray, twig: tan}
     account:
       look_for: Pale, ridged bark and stiff, dull blue-green leaves with a raised net of veins on the fuzzy underside.
       description: Among the largest and most common oaks of the southwestern mountains, with a stout trunk and an irregular crown of twisting limbs. It stays green through winter, then yellows and changes its leaves in late spring. On exposed slopes it may be no more than a big shrub.
       size: Usually 15 to 40 ft tall, reaching 60 ft in canyons, with a trunk up to 3 ft thick.
       leaves: Alternate, oblong and 1½ to 3½ in long, often broadest past the middle, smooth-edged or with a few teeth near the tip. The veins are sunken above.
-      flowers: Short, woolly, yellowish catkins come with the fresh foliage in April and May.
-      fruit: A nearly stalkless acorn ½ to ¾ in long, up to half enclosed in a bowl of thickened scales.
+      flowers: Woolly, yellowish catkins 2 to 3 in long come with the fresh foliage in April and May.
+      fruit: A nearly stalkless acorn ½ to 1 in long, up to half enclosed in a bowl of thickened scales.
       bark: Whitish gray and thick, fissured into long, scaly ridges.
       twigs: Felted with yellowish hair during their first season.
       habitat: Oak and pine woodland on foothills and canyon sides, mostly from 4,500 to 7,500 ft.
@@ -111,7 +111,7 @@ species:
     frequency: scarce
     rare: true
     plant: {habit: tree, form: oval, height_ft: [20, 60], spread: 0.65, details: crooked}
-    leaf: {type: [tip-lobed, simple], persistence: deciduous, length_in: [2, 5.5], outline: [obovate, diamond, wedge], ratio: 1.35, margin: [entire, wavy], tip: [round, bristle], base: wedge, stalk: 0.15, lobes: [3, 3], lobe_tip: [round, bristle], sinus: 0.12, color: yellow-green, underside: [green, hairy]}
+    leaf: {type: [tip-lobed, simple], persistence: deciduous, length_in: [2, 6], outline: [obovate, diamond, wedge], ratio: 1.35, margin: [entire, wavy], tip: [round, bristle], base: wedge, stalk: 0.15, lobes: [3, 3], lobe_tip: [round, bristle], sinus: 0.12, color: yellow-green, underside: [green, hairy]}
     flower: {size_in: 2}
     fruit: {size_in: 0.5, ratio: 1.05, cup: 0.25}
     bark: {type: furrowed, color: dark-gray, twig: gray-brown}
@@ -119,7 +119,7 @@ species:
       look_for: Broad, thin, kite-shaped leaves, barely three-lobed at the end, on a small tree of shady sand slopes.
       description: An overlooked understory oak, scattered in small groves across the Gulf Coastal Plain. It looks halfway between water oak and blackjack oak and was once suspected of being their hybrid, but is now thought an old species in retreat. Many stands have been lost to pine plantations.
       size: Mostly 20 to 40 ft tall, occasionally 60 ft, with a trunk about 1 ft thick.
-      leaves: Alternate and 2 to 5½ in long, widest near the rounded end, with a few small bristles and tufts of hair in the vein angles beneath.
+      leaves: Alternate and 2 to 6 in long, widest near the rounded end, with a few small bristles and tufts of hair in the vein angles beneath.
       flowers: Hairy, yellowish catkins about 2 in long, in late March or April.
       fruit: A roundish acorn about ½ in long, perched in a thin, shallow cup and ripe in two seasons.
       bark: Smooth and gray at first, becoming black and deeply fissured.
@@ -211,7 +211,7 @@ species:
     frequency: scarce
     rare: true
     plant: {habit: [shrub, tree], form: thicket, height_ft: [3, 20], spread: 1.4, details: crooked}
-    leaf: {type: [tip-lobed, pinnate-lobed], persistence: [deciduous, evergreen], length_in: [2, 4], outline: [obovate, wedge], ratio: 1.9, margin: entire, base: wedge, stalk: 0.1, lobes: [3, 5], lobe_tip: round, sinus: 0.3, color: dark, underside: [hairy, pale], details: glossy}
+    leaf: {type: [tip-lobed, pinnate-lobed], persistence: [deciduous, evergreen], length_in: [2, 4], outline: [obovate, oblanceolate, wedge], ratio: 1.9, margin: entire, base: wedge, stalk: 0.1, lobes: [3, 5], lobe_tip: round, sinus: 0.3, color: dark, underside: [hairy, pale, white-felt], details: glossy}
     flower: {size_in: 2}
     fruit: {size_in: 0.55, ratio: 1.3, cup: 0.42}
     bark: {type: scaly, color: gray-brown, twig: tan}
@@ -219,7 +219,7 @@ species:
       look_for: A dwarf oak of sandstone outcrops, with glossy, wedge-shaped leaves that end in three rounded lobes.
       description: This miniature relative of post oak survives in a handful of counties in north-central Alabama, rooted in cracks and thin soil around bare rock. It was also collected in the pinelands of eastern Texas, where searches have failed to find it again.
       size: Commonly 3 to 7 ft tall and sprawling, sometimes a gnarled tree of 20 ft.
-      leaves: Alternate and 2 to 4 in long, with 3 or sometimes 5 shallow lobes toward the tip and grayish down beneath. They fall late, and some may last the winter.
+      leaves: Alternate and 2 to 4 in long, with 3 or sometimes 5 shallow lobes toward the tip and gray or silvery down beneath. They fall late, and some may last the winter.
       flowers: Small yellowish catkins accompany the new leaves in April.
       fruit: A blunt, light brown acorn about ½ in long, up to half sunk in a gray, downy cup.
       bark: Brownish gray and scaly.
@@ -260,15 +260,15 @@ species:
     states: AL FL GA SC
     frequency: common
     plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 30], spread: 0.95}
-    leaf: {type: [simple, tip-lobed], persistence: [deciduous, evergreen], length_in: [1.5, 3.5], outline: [obovate, oblong], ratio: 1.9, margin: [wavy, entire], tip: round, base: wedge, stalk: 0.04, lobes: [3, 3], lobe_tip: round, sinus: 0.12, color: green, underside: [green, hairy], details: glossy}
+    leaf: {type: [simple, tip-lobed], persistence: [deciduous, evergreen], length_in: [1.2, 3.5], outline: [obovate, oblanceolate, oblong], ratio: 1.9, margin: [wavy, entire], tip: [round, notched], base: wedge, stalk: 0.04, lobes: [3, 5], lobe_tip: round, sinus: 0.12, color: green, underside: [green, hairy], details: glossy}
     flower: {size_in: 2}
     fruit: {size_in: 0.75, ratio: 1.45, cup: 0.42}
     bark: {type: scaly, color: light-gray, twig: tan}
     account:
-      look_for: A scrub oak with pale, flaky bark and shiny, wavy-edged leaves that have neither bristles nor rolled margins.
+      look_for: A scrub oak with pale, flaky bark and shiny, wavy-edged leaves that have neither bristles nor plainly rolled margins.
       description: One of three shrubby oaks that make up most Florida scrub, along with myrtle oak and sand live oak. Its foliage is larger and thinner than theirs and looks tattered by late winter, when it finally drops. Florida scrub-jays bury the acorns in open sand.
       size: Generally 3 to 10 ft tall, reaching 30 ft where fire is kept out.
-      leaves: Alternate, nearly stalkless and 1½ to 3½ in long, widest toward the blunt and sometimes faintly lobed tip, with thin yellowish down beneath.
+      leaves: Alternate, nearly stalkless and 1¼ to 3½ in long, widest toward the blunt and sometimes faintly lobed tip, with thin yellowish down beneath.
       flowers: Pale catkins 1 to 3 in long, in late February and March.
       fruit: A stalkless acorn about ¾ in long, set nearly halfway into a gray, downy cup.
       bark: Light gray, in thin, irregular plates.
@@ -406,7 +406,7 @@ species:
     states: CA
     frequency: occasional
     plant: {habit: shrub, form: mound, height_ft: [3, 10], spread: 1.35, density: dense}
-    leaf: {type: simple, persistence: evergreen, length_in: [0.6, 1.25], outline: [elliptic, oblong], ratio: 1.7, margin: [toothed, spiny, entire], tip: [round, bristle], base: round, stalk: 0.1, color: gray-green, underside: hairy, details: rolled}
+    leaf: {type: simple, persistence: evergreen, length_in: [0.5, 1.5], outline: [elliptic, oblong], ratio: 1.7, margin: [toothed, spiny, entire], tip: [round, bristle], base: round, stalk: 0.1, color: gray-green, underside: [hairy, rusty], details: rolled}
     flower: {size_in: 1.2}
     fruit: {size_in: 0.8, ratio: 1.3, cup: 0.45, details: warty}
     bark: {type: scaly, color: gray, twig: tan}
@@ -414,7 +414,7 @@ species:
       look_for: Small, dull, dusty-looking leaves that are domed above, with their edges curled under.
       description: A compact evergreen oak that is one of the surest signs of serpentine, the greenish rock whose soil stunts or excludes most plants. It grows there with whiteleaf manzanita, gray pine and cypresses. A form with flatter leaves lives on granitic slopes of the San Gabriel Mountains.
       size: Usually 3 to 6 ft tall, at most about 10 ft.
-      leaves: Alternate, thick, hard and ⅝ to 1¼ in long, with tiny star-shaped hairs on both faces. Short teeth are often hidden by the rolled margin.
+      leaves: Alternate, thick, hard and ½ to 1½ in long, with tiny star-shaped hairs on both faces, often golden beneath. Short teeth are often hidden by the rolled margin.
       flowers: Fuzzy yellowish catkins about 1 in long, in April and May.
       fruit: A round-ended acorn ⅝ to 1 in long, up to half enclosed by a strongly warty cup.
       bark: Gray and scaly, usually concealed by foliage.
@@ -455,7 +455,7 @@ species:
     states: AZ NM TX
     frequency: common
     plant: {habit: [tree, shrub], form: round, height_ft: [15, 60], spread: 0.95, density: dense}
-    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [1, 3], outline: [lance, oblong, ovate], ratio: 2.5, margin: [spiny, entire, toothed], tip: [bristle, acute], base: heart, stalk: 0.1, color: green, underside: green, details: glossy}
+    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [1, 3.75], outline: [lance, oblong, ovate, obovate], ratio: 2.5, margin: [spiny, entire, toothed], tip: [bristle, acute], base: heart, stalk: 0.1, color: green, underside: green, details: glossy}
     flower: {size_in: 1.5}
     fruit: {color: [brown, black, green], size_in: 0.65, ratio: 1.7, cup: 0.35}
     bark: {type: blocky, color: dark-gray, twig: red-brown, relief: coarse}
@@ -463,12 +463,12 @@ species:
       look_for: Black, checkered bark and glossy, holly-like leaves with a dab of fuzz beneath, at the base of the midrib.
       description: The most abundant oak of the borderland foothills, forming open groves where grassland meets the mountains. Its leaves last through winter, then turn gold and drop in spring as new ones push out. The acorns ripen with the summer rains, months before most others, and draw jays, pigeons, deer and javelinas.
       size: Commonly 15 to 40 ft tall, up to 60 ft along drainages.
-      leaves: Alternate, stiff, broadly lance-shaped and 1 to 3 in long, shiny green on both sides, with a spine at the tip and usually a few short teeth.
+      leaves: Alternate, stiff, broadly lance-shaped and 1 to 3¾ in long, shiny green on both sides, with a spine at the tip and usually a few short teeth.
       flowers: Hairy golden catkins 1 to 2 in long, in April.
       fruit: An oblong, thin-shelled acorn ½ to ¾ in long, dark brown to nearly black, falling from June to August.
       bark: Very dark and thick, split into rectangular plates.
       twigs: Slender, rigid and dark reddish.
-      habitat: Foothills, canyon floors and grassy slopes on acid soil, at about 4,000 to 7,000 ft.
+      habitat: Foothills, canyon floors and grassy slopes on acid soil, at about 3,300 to 7,200 ft.
     similar:
       Quercus arizonica: Bark is pale, and the dull leaves are hairy across the underside.
       Quercus hypoleucoides: Leaves are white-woolly beneath, with rolled edges.
@@ -481,15 +481,15 @@ species:
     frequency: occasional
     rare: true
     plant: {habit: tree, form: spreading, height_ft: [20, 60], spread: 1.2, density: sparse, details: crooked}
-    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [1, 3], outline: [oblong, elliptic], ratio: 2.3, margin: [entire, wavy, toothed], tip: round, base: round, stalk: 0.09, color: blue-green, underside: pale}
-    flower: {size_in: 1.8}
+    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [1, 3], outline: [oblong, elliptic], ratio: 2.3, margin: [entire, wavy, toothed], tip: [round, acute], base: round, stalk: 0.09, color: blue-green, underside: [pale, hairy]}
+    flower: {size_in: 2.5}
     fruit: {size_in: 0.8, ratio: 1.55, cup: 0.38, details: warty}
     bark: {type: scaly, color: light-gray, twig: tan}
     account:
       look_for: An open, angular oak of southern California mesas, with flat, oblong, blue-gray leaves that lack spines.
       description: A survivor from a time of summer rains, whose nearest kin live in Arizona and Mexico. Most remaining trees are in San Diego County and on the Santa Rosa Plateau; suburbs have replaced the groves around Pasadena. It holds its leaves until new ones come, unless drought strips it first.
       size: Usually 20 to 40 ft tall, occasionally 60 ft, with a wide crown.
-      leaves: Alternate, leathery, blunt and 1 to 3 in long, smooth-edged or a little wavy, with a few low teeth on vigorous shoots.
+      leaves: Alternate, leathery, usually blunt and 1 to 3 in long, smooth-edged or a little wavy, with a few low teeth on vigorous shoots. The underside may stay thinly fuzzy.
       flowers: Pale yellow-green catkins appear during the change of leaves in March and April.
       fruit: A round-tipped acorn ⅝ to 1 in long, in a gray, somewhat knobby cup.
       bark: Light gray, thick and narrowly furrowed, with scaly ridges.
@@ -530,16 +530,16 @@ species:
     synonyms: [Quercus virginiana var. fusiformis]
     states: OK TX
     frequency: common
-    plant: {habit: [tree, shrub], form: spreading, height_ft: [12, 50], spread: 1.35, stems: 3, density: dense, details: crooked}
-    leaf: {type: simple, persistence: evergreen, length_in: [1.2, 3.2], outline: [oblong, elliptic, lance], ratio: 2.6, margin: [entire, toothed], tip: [round, acute], base: round, veins: faint, stalk: 0.08, color: dark, underside: [pale, white-felt], details: glossy}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [12, 80], spread: 1.35, stems: 3, density: dense, details: crooked}
+    leaf: {type: simple, persistence: evergreen, length_in: [1.2, 3.5], outline: [oblong, elliptic, lance, ovate], ratio: 2.6, margin: [entire, toothed], tip: [round, acute], base: round, veins: faint, stalk: 0.08, color: dark, underside: [pale, white-felt], details: glossy}
     flower: {size_in: 2.5}
     fruit: {size_in: 1, ratio: 2.3, cup: 0.3, count: 2, details: stalked}
     bark: {type: blocky, color: dark-gray, twig: gray}
     account:
       look_for: Clumps of leaning, dark-barked trunks with small, leathery evergreen leaves and long, spindle-shaped acorns.
       description: The live oak of inland Texas spreads by root sprouts into groves called mottes, which dot the pastures of the Hill Country. It is smaller than the coastal live oak and hardier to both cold and drought. Old leaves fall in March as the new ones open. Gray tufts of ball moss often line its inner branches.
-      size: Usually 20 to 40 ft tall, sometimes 50 ft, or a thicket of about 12 ft on thin soil.
-      leaves: Alternate, narrowly oblong and 1¼ to 3¼ in long, shiny above and gray beneath. Sprout leaves often have a few sharp teeth.
+      size: Usually 20 to 40 ft tall, rarely as much as 80 ft, or a thicket of about 12 ft on thin soil.
+      leaves: Alternate, narrowly oblong and 1¼ to 3½ in long, shiny above and gray beneath. Sprout leaves often have a few sharp teeth.
       flowers: Catkins 2 to 3 in long shed clouds of yellow pollen in late March and April.
       fruit: A dark brown acorn about 1 in long, narrowed at both ends, in a tapered cup on a stalk.
       bark: Nearly black, broken into rough, short ridges.
@@ -608,7 +608,7 @@ species:
     synonyms: [Quercus virginiana var. geminata]
     states: AL FL GA LA MS NC SC
     frequency: common
-    plant: {habit: [tree, shrub], form: spreading, height_ft: [6, 50], spread: 1.15, stems: 2, details: crooked}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [6, 80], spread: 1.15, stems: 2, details: crooked}
     leaf: {type: simple, persistence: evergreen, length_in: [1.2, 3], outline: [elliptic, oblong, lance], ratio: 3, margin: entire, tip: [round, acute], base: wedge, veins: looping, stalk: 0.1, color: dark, underside: [white-felt, hairy], details: [rolled, glossy]}
     flower: {size_in: 2}
     fruit: {size_in: 0.8, ratio: 1.7, cup: 0.35, count: 2, details: stalked}
@@ -616,11 +616,11 @@ species:
     account:
       look_for: Hard, narrow leaves shaped like overturned boats, with sunken veins above and gray felt beneath.
       description: A smaller, tougher version of live oak that thrives on deep sand and salt wind. Behind beaches it is sculpted into low, slanting thickets; inland it makes domed groves of twisting trunks joined at the root. It leafs out two or three weeks later than live oak growing nearby.
-      size: From a 6 ft shrub in burned scrub to a tree of 30 or even 50 ft.
+      size: From a 6 ft shrub in burned scrub to a tree of 30 to 50 ft, rarely 80 ft.
       leaves: Alternate, evergreen and 1¼ to 3 in long, untoothed, with edges strongly curled under and a wrinkled, shiny top.
       flowers: Yellowish catkins about 2 in long, in late March and April.
       fruit: Dark brown acorns about ¾ in long, typically in pairs at the end of a stalk.
-      bark: Gray-brown and thick, in rough, broken ridges.
+      bark: Dark gray-brown to blackish and thick, in rough, broken ridges.
       twigs: Tan and closely downy, with minute rounded buds.
       habitat: Coastal dunes, scrub, sandhills and dry hammocks of the lower Coastal Plain.
     similar:
@@ -760,7 +760,7 @@ species:
     states: TX
     frequency: scarce
     rare: true
-    plant: {habit: shrub, form: mound, height_ft: [1.5, 4], spread: 1.8, density: dense}
+    plant: {habit: shrub, form: mound, height_ft: [1.5, 5], spread: 1.8, density: dense}
     leaf: {type: simple, persistence: evergreen, length_in: [0.2, 0.6], outline: [round, ovate], ratio: 1.05, margin: spiny, tip: bristle, base: heart, veins: faint, stalk: 0.12, color: blue, underside: pale}
     flower: {size_in: 0.3}
     fruit: {size_in: 0.55, ratio: 1.2, cup: 0.22}
@@ -768,7 +768,7 @@ species:
     account:
       look_for: A knee-high desert thicket of tiny, blue-gray, holly-like leaves, each smaller than a fingernail.
       description: Ancient pack rat middens show that this dwarf oak was common in the Big Bend region at the end of the last ice age. As the climate dried it shrank to a few patches in Presidio County, which spread mainly by underground stems. It is federally listed as threatened.
-      size: Usually 1½ to 3 ft tall, never much over 4 ft.
+      size: Usually 1½ to 3 ft tall, rarely 5 ft.
       leaves: Alternate, evergreen, hairless and waxy, about ½ in long and wide, with two or three long spines on each wavy side.
       flowers: Very short, few-flowered catkins, easily missed, in spring.
       fruit: A solitary, oval acorn about ½ in long in a shallow saucer.
@@ -795,7 +795,7 @@ species:
       size: Commonly 10 to 35 ft tall, reaching 60 ft beside streams.
       leaves: Alternate, evergreen, lance-shaped and 2 to 4½ in long, usually smooth-edged but now and then with a few spiny teeth near the point.
       flowers: Loose, white-hairy catkins about 3 in long, in April and May.
-      fruit: An oblong acorn ½ to ⅔ in long, a third covered by a silvery-downy cup.
+      fruit: An oblong acorn ½ to ¾ in long, a third covered by a silvery-downy cup.
       bark: Blackish, deeply cracked into ridges and plates.
       twigs: Dark red-brown under a coat of pale hair.
       habitat: Pine and oak forest in canyons and on ridges, from about 5,000 to 8,500 ft.
@@ -883,7 +883,7 @@ species:
     synonyms: [Quercus turbinella subsp. californica]
     states: CA
     frequency: occasional
-    plant: {habit: [shrub, tree], form: bushy, height_ft: [4, 18], spread: 1.1}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 18], spread: 1.1}
     leaf: {type: simple, persistence: evergreen, length_in: [0.5, 1.4], outline: [elliptic, obovate, oblong], ratio: 1.5, margin: [spiny, toothed], tip: [acute, round], base: round, stalk: 0.12, color: gray-green, underside: [pale, hairy]}
     flower: {size_in: 1}
     fruit: {size_in: 1, ratio: 2.1, cup: 0.25}
@@ -891,7 +891,7 @@ species:
     account:
       look_for: A gray, prickly-leaved shrub of California's dry inner ranges, with stalkless, tapering acorns in thin cups.
       description: This is the scrub oak of the rain shadow, from the inner South Coast Ranges over Tejon Pass to the Mojave side of the San Gabriel Mountains. It honors the botanist John Tucker. Where it meets blue oak the two blend into half-evergreen hybrids.
-      size: Usually 4 to 12 ft tall, sometimes treelike and 18 ft.
+      size: Usually 3 to 12 ft tall, sometimes treelike and 18 ft.
       leaves: Alternate, evergreen, brittle and ½ to 1⅜ in long, with unevenly spaced spiny teeth. They are dull grayish above, and paler and finely hairy beneath.
       flowers: Small yellowish catkins, from February to April.
       fruit: A conical, dark brown acorn ¾ to 1¼ in long, its cup scales flat or barely thickened.
@@ -934,7 +934,7 @@ species:
     states: TX
     frequency: occasional
     plant: {habit: tree, form: round, height_ft: [18, 50], spread: 0.95}
-    leaf: {type: [pinnate-lobed, simple], persistence: deciduous, length_in: [1.5, 4.5], outline: [obovate, oblong, elliptic], ratio: 1.8, margin: [entire, wavy], tip: [round, notched], base: wedge, stalk: 0.1, lobes: [3, 7], lobe_tip: round, sinus: 0.2, color: blue-green, underside: pale, autumn: tan}
+    leaf: {type: [pinnate-lobed, simple], persistence: deciduous, length_in: [1.5, 4.5], outline: [obovate, oblong, elliptic], ratio: 1.8, margin: [entire, wavy], tip: [round, notched], base: wedge, stalk: 0.1, lobes: [3, 9], lobe_tip: round, sinus: 0.2, color: blue-green, underside: pale, autumn: tan}
     flower: {size_in: 2}
     fruit: {size_in: 0.65, ratio: 1.3, cup: 0.3}
     bark: {type: scaly, color: light-gray, twig: red-brown}
@@ -942,7 +942,7 @@ species:
       look_for: A small Hill Country oak with smooth, smoky blue-green leaves that are wavy or shallowly lobed.
       description: In the United States this tidy, round-crowned tree grows wild only on the southern and western Edwards Plateau. Its foliage opens peach pink, matures to a chalky blue, and returns to peach or gold in autumn. It is named for Howard Lacey, a rancher and naturalist near Kerrville.
       size: Usually 18 to 35 ft tall, up to 50 ft on canyon floors.
-      leaves: Alternate, oblong and 1½ to 4½ in long, blunt and hairless, with a few low, rounded lobes or none.
+      leaves: Alternate, oblong and 1½ to 4½ in long, blunt and hairless, with a few low, rounded lobes or none. Shade leaves can be deeply lobed.
       flowers: Sparse yellowish catkins about 2 in long, in March and April.
       fruit: A barrel-shaped acorn ½ to ¾ in long, often flattened at both ends, in a saucer-like cup.
       bark: Light gray, with shallow furrows and papery scales.
@@ -1159,17 +1159,17 @@ species:
     synonyms: [Quercus virginiana var. minima]
     states: AL FL GA LA MS NC SC
     frequency: occasional
-    plant: {habit: shrub, form: thicket, height_ft: [0.7, 3], spread: 2, stems: 12}
-    leaf: {type: [simple, pinnate-lobed], persistence: evergreen, length_in: [1.5, 4], outline: [obovate, oblanceolate], ratio: 2.3, margin: [entire, toothed, spiny], tip: [round, acute], base: wedge, stalk: 0.04, lobes: [3, 7], lobe_tip: pointed, sinus: 0.2, color: dark, underside: [pale, hairy], details: glossy}
-    flower: {size_in: 1.3}
+    plant: {habit: shrub, form: thicket, height_ft: [0.7, 6], spread: 2, stems: 12}
+    leaf: {type: [simple, pinnate-lobed], persistence: evergreen, length_in: [1, 4.5], outline: [obovate, oblanceolate, oblong, lance], ratio: 2.3, margin: [entire, toothed, spiny], tip: [round, acute], base: wedge, stalk: 0.04, lobes: [3, 7], lobe_tip: pointed, sinus: 0.2, color: dark, underside: [pale, hairy], details: glossy}
+    flower: {size_in: 2}
     fruit: {size_in: 0.7, ratio: 1.7, cup: 0.42, count: 2, details: stalked}
     bark: {type: smooth, color: gray-brown, twig: tan}
     account:
       look_for: Shin-high evergreen oak shoots in pine flatwoods, with toothed lower leaves, smooth upper ones and full-sized acorns.
       description: A live oak that keeps its trunk underground. Its buried runners send up carpets of short, mostly unbranched stems, which burn off in each fire and are fruiting again within a year or two. Without acorns it is hard to tell from the root sprouts of its tree-sized relatives.
-      size: From 8 in to 3 ft tall, in patches many yards wide.
-      leaves: Alternate, stiff, flat and 1½ to 4 in long, glossy above, with a very fine whitish coat beneath.
-      flowers: Short yellowish catkins, in March and April.
+      size: From 8 in to 3 ft tall, rarely 6 ft, in patches many yards wide.
+      leaves: Alternate, stiff, flat and 1 to 4½ in long, glossy above, with a very fine whitish coat beneath.
+      flowers: Yellowish catkins up to 3 in long, in March and April.
       fruit: A narrow, dark brown acorn about ¾ in long, in a goblet-shaped cup on a stalk.
       bark: Smooth and brownish gray on pencil-thick stems.
       twigs: Light brown and minutely downy, with tiny globular buds.
@@ -1183,21 +1183,21 @@ species:
     other_names: [Mohr shin oak, Limestone shin oak]
     states: NM OK TX
     frequency: occasional
-    plant: {habit: [shrub, tree], form: thicket, height_ft: [3, 20], spread: 1.5}
+    plant: {habit: [shrub, tree], form: thicket, height_ft: [2, 20], spread: 1.5}
     leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [1, 3], outline: [oblong, elliptic], ratio: 2, margin: [entire, wavy, toothed], tip: [round, acute], base: round, stalk: 0.09, color: dark, underside: white-felt, details: glossy}
-    flower: {size_in: 1.2}
+    flower: {color: [yellow-green, yellow, red], size_in: 1.2}
     fruit: {size_in: 0.5, ratio: 1.35, cup: 0.48}
     bark: {type: furrowed, color: gray, twig: light-gray, relief: fine}
     account:
       look_for: A thicket-forming oak of limestone breaks, with oblong leaves that are dark and shiny above and white-woolly below.
       description: One of several low western Texas oaks known as shin oak, this one keeps strictly to limy rock. It spreads by underground stems along mesa rims and caprock ledges, usually with redberry juniper. Where limestone meets sand it crosses with shinnery oak.
-      size: Generally 3 to 10 ft tall, occasionally a small tree of 20 ft.
+      size: Generally 2 to 10 ft tall, occasionally a small tree of 20 ft.
       leaves: Alternate, leathery and 1 to 3 in long, with smooth or rippled edges and sometimes a few teeth. They last through mild winters.
-      flowers: Hairy catkins ¾ to 1½ in long, in April.
+      flowers: Hairy, often reddish catkins ¾ to 1½ in long, in April.
       fruit: A broad acorn about ½ in long, half enclosed by a felted cup and ripe in one season.
       bark: Gray, thin and roughly furrowed near the base.
       twigs: Whitish or yellowish with dense wool.
-      habitat: Dry limestone hills, escarpments and desert grassland, from about 2,000 to 7,000 ft.
+      habitat: Dry limestone hills, escarpments and desert grassland, from about 2,000 to 8,000 ft.
     similar:
       Quercus grisea: Leaves are dull and grayish on both sides.
       Quercus havardii: Grows on deep sand, with lobed or coarsely toothed leaves and much larger acorns.
@@ -1259,7 +1259,7 @@ species:
     other_names: [Scrub oak]
     states: AL FL GA MS SC
     frequency: common
-    plant: {habit: [shrub, tree], form: thicket, height_ft: [4, 35], spread: 1.1, density: dense, details: crooked}
+    plant: {habit: [shrub, tree], form: thicket, height_ft: [4, 40], spread: 1.1, density: dense, details: crooked}
     leaf: {type: simple, persistence: evergreen, length_in: [0.7, 2], outline: [obovate, elliptic, round], ratio: 1.6, margin: entire, tip: [round, bristle], base: round, veins: faint, stalk: 0.06, color: dark, underside: green, details: [glossy, rolled]}
     flower: {size_in: 1.2}
     fruit: {size_in: 0.45, ratio: 1.05, cup: 0.3}
@@ -1267,7 +1267,7 @@ species:
     account:
       look_for: A dense evergreen scrub oak with small, rounded, shiny leaves that are smooth and yellowish green beneath.
       description: Often the most abundant shrub in Florida scrub, where its interlocking branches make walls along the sandy trails. It resprouts thickly after fire and is a favorite nest site of the Florida scrub-jay. On the coast, salt spray clips it into smooth, sloping hedges.
-      size: Usually 4 to 15 ft tall, becoming a crooked tree of 35 ft if long unburned.
+      size: Usually 4 to 15 ft tall, becoming a crooked tree of up to 40 ft if long unburned.
       leaves: Alternate, leathery and ¾ to 2 in long, with untoothed, slightly turned-down edges and sometimes a tiny bristle at the tip.
       flowers: Yellow-green catkins 1 to 1½ in long, in February and March.
       fruit: A nearly round acorn under ½ in long in a shallow cup, maturing the second year.
@@ -1310,7 +1310,7 @@ species:
     states: AZ NM TX
     frequency: occasional
     plant: {habit: [tree, shrub], form: spreading, height_ft: [12, 35], spread: 1.15}
-    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [1, 2.3], outline: [oblong, elliptic], ratio: 2.3, margin: [entire, coarse], tip: round, base: heart, veins: faint, stalk: 0.09, color: blue, underside: pale}
+    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [1, 2.3], outline: [oblong, elliptic], ratio: 2.3, margin: [entire, wavy, coarse], tip: [round, acute], base: heart, veins: faint, stalk: 0.09, color: blue, underside: pale}
     flower: {size_in: 1.3}
     fruit: {size_in: 0.65, ratio: 1.6, cup: 0.33, details: warty}
     bark: {type: blocky, color: light-gray, twig: red-brown, relief: fine}
@@ -1318,7 +1318,7 @@ species:
       look_for: Small, hairless, waxy blue leaves, rounded at both ends, above a pale, checkered trunk.
       description: This is usually the first oak met on the climb out of the desert in southeastern Arizona, dotting the grassy foothills like an old orchard. The leaves stay through winter, then yellow and fall in spring. After a very dry season the tree may stand bare until the July rains.
       size: About 12 to 25 ft tall, sometimes 35 ft, and shrubby at its upper limit.
-      leaves: Alternate, firm, oblong and 1 to 2¼ in long, with smooth edges and inconspicuous veins.
+      leaves: Alternate, firm, oblong and 1 to 2¼ in long, with smooth or wavy edges and inconspicuous veins. Some are pointed or have a few teeth near the tip.
       flowers: Pale yellow catkins 1 to 1½ in long, with the reddish new growth in March or April.
       fruit: An egg-shaped acorn ½ to ¾ in long, a third covered by a finely warty cup.
       bark: Ash gray, cracked into small, squarish plates.
@@ -1335,7 +1335,7 @@ species:
     frequency: scarce
     rare: true
     plant: {habit: tree, form: oval, height_ft: [35, 80], spread: 0.6, details: crooked}
-    leaf: {type: simple, persistence: deciduous, length_in: [2, 5], outline: [elliptic, oblanceolate, oblong], ratio: 3, margin: [entire, wavy], tip: [round, acute], base: wedge, veins: looping, stalk: 0.05, color: dark, underside: hairy, autumn: red-brown}
+    leaf: {type: simple, persistence: deciduous, length_in: [2, 6], outline: [elliptic, oblanceolate, oblong], ratio: 3, margin: [entire, wavy], tip: [round, acute], base: wedge, veins: looping, stalk: 0.05, color: dark, underside: hairy, autumn: red-brown}
     flower: {size_in: 2.3}
     fruit: {size_in: 0.45, ratio: 1.25, cup: 0.36}
     bark: {type: scaly, color: light-gray, twig: red-brown}
@@ -1343,7 +1343,7 @@ species:
       look_for: Narrow, unlobed leaves with no bristle at the tip, on a tree with the pale, scaly bark of a white oak.
       description: Mistaken for shingle oak until 1940, this rarity is named for Oglethorpe County, Georgia. Its main range is a small part of the Piedmont, with distant outposts west to Louisiana. The trunk is often cluttered with short sprouts and may be cankered by chestnut blight.
       size: Usually 35 to 60 ft tall, occasionally 80 ft.
-      leaves: Alternate, blunt and 2 to 5 in long, sometimes wavy-edged, with a thin yellowish velvet beneath.
+      leaves: Alternate, blunt and 2 to 6 in long, sometimes wavy-edged, with a thin yellowish velvet beneath.
       flowers: Yellow-green catkins 2 to 2½ in long, in April.
       fruit: An egg-shaped acorn just under ½ in long, a third or more within its cup, ripening in one season.
       bark: Whitish gray, in thin, loose plates.
@@ -1486,15 +1486,15 @@ species:
     states: AL AR CT DC DE GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC NE NH NJ NY OH OK PA RI SC TN VA VT WI WV
     frequency: scarce
     plant: {habit: [shrub, tree], form: thicket, height_ft: [2, 16], spread: 1.35, stems: 8}
-    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [1.5, 5], outline: obovate, ratio: 1.9, margin: [coarse, scalloped], tip: [acute, round], base: wedge, veins: straight, stalk: 0.1, lobes: [7, 17], lobe_tip: [pointed, round], sinus: 0.15, color: green, underside: [pale, hairy], autumn: orange}
+    leaf: {type: [simple, pinnate-lobed], persistence: deciduous, length_in: [1.5, 5.5], outline: [obovate, oblanceolate, lance], ratio: 1.9, margin: [coarse, scalloped], tip: [acute, round], base: wedge, veins: straight, stalk: 0.1, lobes: [7, 17], lobe_tip: [pointed, round], sinus: 0.15, color: green, underside: [pale, hairy], autumn: orange}
     flower: {size_in: 1.7}
-    fruit: {size_in: 0.6, ratio: 1.35, cup: 0.4, count: 2, details: warty}
+    fruit: {size_in: 0.7, ratio: 1.45, cup: 0.35, count: 2, details: warty}
     bark: {type: scaly, color: gray, twig: gray-brown, relief: fine}
     account:
-      look_for: A waist-high oak loaded with acorns, its small leaves edged by a few blunt, even teeth.
+      look_for: A waist-high oak loaded with acorns, its small leaves edged by a few large, even teeth.
       description: A shrubby counterpart of chinkapin oak that spreads by runners and begins to fruit when only a few years old. In the Northeast it mixes with bear oak in pine barrens. On the prairies its tough roots were notorious for stopping plows.
       size: Usually 2 to 10 ft tall, rarely 16 ft, in clumps or low colonies.
-      leaves: Alternate and 1½ to 5 in long, widest above the middle, with 3 to 8 teeth on each side and a fine grayish down beneath.
+      leaves: Alternate and 1½ to 5½ in long, widest above the middle, with 3 to 8 teeth on each side and a fine grayish down beneath.
       flowers: Yellow catkins 1 to 2½ in long, in April or May.
       fruit: A shiny, stalkless acorn ½ to ¾ in long in a slightly knobby cup, ripe the first fall.
       bark: Thin and gray, turning flaky on the largest stems.
@@ -1511,17 +1511,17 @@ species:
     states: AL FL GA MS NC SC
     frequency: occasional
     plant: {habit: shrub, form: thicket, height_ft: [1, 4], spread: 1.9, stems: 12}
-    leaf: {type: simple, persistence: [deciduous, evergreen], length_in: [1.2, 4], outline: [oblong, elliptic, oblanceolate], ratio: 3.3, margin: [entire, wavy], tip: [bristle, acute, round], base: wedge, veins: looping, stalk: 0.04, color: green, underside: [hairy, white-felt], details: rolled}
+    leaf: {type: simple, persistence: [deciduous, evergreen], length_in: [1, 4], outline: [oblong, elliptic, oblanceolate], ratio: 3.3, margin: [entire, wavy], tip: [bristle, acute, round], base: wedge, veins: looping, stalk: 0.04, color: green, underside: [hairy, white-felt], details: rolled}
     flower: {size_in: 1.3}
-    fruit: {size_in: 0.5, ratio: 1.1, cup: 0.45}
+    fruit: {color: [brown, black, green], size_in: 0.5, ratio: 1.1, cup: 0.45}
     bark: {type: smooth, color: gray-brown, twig: gray-brown}
     account:
       look_for: Knee-high colonies of wiry stems with narrow, untoothed, bristle-tipped leaves, gray and downy beneath.
       description: This oak is part of the ground cover in longleaf pine country, no taller than the grasses around it. Most of its wood lies safe from fire below the surface. Unlike other eastern red oaks it ripens acorns in a single season, in time to feed quail and turkeys between burns.
       size: Usually 1 to 3 ft tall, occasionally 4 ft.
-      leaves: Alternate and 1¼ to 4 in long, with slightly turned-under edges. They linger through much of the winter.
+      leaves: Alternate and 1 to 4 in long, with slightly turned-under edges. They linger through much of the winter.
       flowers: Short, hairy, yellowish catkins, in March and April.
-      fruit: A round, nearly stalkless acorn about ½ in long in a deep saucer.
+      fruit: A round, nearly stalkless acorn about ½ in long, brown to almost black, in a deep saucer.
       bark: Thin, smooth and gray to dark brown.
       twigs: Grayish with fine hair, and little branched.
       habitat: Pine flatwoods and savannas on sandy loam, on the outer Coastal Plain.
@@ -1585,7 +1585,7 @@ species:
     states: AZ NM TX
     frequency: occasional
     plant: {habit: [tree, shrub], form: round, height_ft: [6, 40], spread: 0.9}
-    leaf: {type: simple, persistence: evergreen, length_in: [1.5, 4], outline: [obovate, round], ratio: 1.35, margin: [toothed, spiny], tip: round, base: heart, veins: looping, stalk: 0.07, color: dark, underside: [rusty, hairy], details: rolled}
+    leaf: {type: simple, persistence: evergreen, length_in: [1.5, 4], outline: [obovate, round, elliptic], ratio: 1.35, margin: [toothed, spiny], tip: round, base: heart, veins: looping, stalk: 0.07, color: dark, underside: [rusty, hairy, pale], details: rolled}
     flower: {size_in: 2}
     fruit: {size_in: 0.7, ratio: 1.6, cup: 0.35, count: 3, details: stalked}
     bark: {type: scaly, color: gray-brown, twig: brown}
@@ -1595,7 +1595,7 @@ species:
       size: From 6 ft tall on exposed ridges to 40 ft in canyons.
       leaves: Alternate, stiff and 1½ to 4 in long, widest near the rounded end, where there are several small, sharp teeth.
       flowers: Woolly yellowish catkins 1 to 2½ in long, from April to June.
-      fruit: Two or three acorns, each about ¾ in long, on a slender stalk of 1 to 2½ in.
+      fruit: Usually one to three acorns, each about ¾ in long, on a slender stalk of 1 to 2½ in.
       bark: Light gray-brown, thin and flaky.
       twigs: Brown, with a tawny felt in the first year.
       habitat: Wooded canyons and pine and oak forest, mostly from 6,000 to 8,500 ft.
@@ -1609,7 +1609,7 @@ species:
     states: CA OR
     frequency: occasional
     plant: {habit: shrub, form: thicket, height_ft: [3, 10], spread: 1.5}
-    leaf: {type: simple, persistence: evergreen, length_in: [3, 5.5], outline: [elliptic, obovate, oblong], ratio: 1.8, margin: [toothed, coarse], tip: acute, base: round, veins: straight, stalk: 0.17, color: dark, underside: [green, pale], details: glossy}
+    leaf: {type: simple, persistence: evergreen, length_in: [2.5, 6], outline: [elliptic, obovate, oblong], ratio: 1.8, margin: [toothed, coarse], tip: acute, base: round, veins: straight, stalk: 0.17, color: dark, underside: [green, pale], details: glossy}
     flower: {size_in: 3}
     fruit: {size_in: 0.7, ratio: 1.3, cup: 0.35}
     bark: {type: smooth, color: gray, twig: red-brown}
@@ -1617,7 +1617,7 @@ species:
       look_for: A mountain shrub with large, evergreen, chestnut-like leaves and silky, shaggy buds.
       description: Found only in the Klamath and Siskiyou mountains, this relict looks like no other western oak; its closest relative grows in the Caucasus. It spreads by rooting stems into broad, loose thickets under firs, often with rhododendron. Deer and bears feed heavily on the acorns.
       size: Usually 3 to 6 ft tall, up to 10 ft.
-      leaves: Alternate and 3 to 5½ in long, shiny above and paler beneath, with prominent parallel veins that each run out to a sharp tooth.
+      leaves: Alternate and 2½ to 6 in long, shiny above and paler beneath, with prominent parallel veins that each run out to a sharp tooth.
       flowers: Pale yellow catkins about 3 in long, from April to June.
       fruit: An oval acorn about ¾ in long in a thin cup, maturing in one season.
       bark: Gray and smooth on slender, supple stems.
@@ -1685,7 +1685,7 @@ species:
     states: AL AR FL GA LA MS NC OK SC TX
     frequency: occasional
     plant: {habit: [tree, shrub], form: round, height_ft: [8, 90], spread: 0.75}
-    leaf: {type: [simple, pinnate-lobed, tip-lobed], persistence: deciduous, length_in: [1.5, 5], outline: [obovate, oblanceolate, oblong], ratio: 2.1, margin: [wavy, entire, scalloped], tip: round, base: wedge, stalk: 0.05, lobes: [3, 7], lobe_tip: round, sinus: 0.18, color: green, underside: [pale, white-felt, green], autumn: red-brown, details: glossy}
+    leaf: {type: [simple, pinnate-lobed, tip-lobed], persistence: deciduous, length_in: [1.2, 5], outline: [obovate, oblanceolate, oblong], ratio: 2.1, margin: [wavy, entire, scalloped], tip: round, base: wedge, stalk: 0.05, lobes: [3, 7], lobe_tip: round, sinus: 0.18, color: green, underside: [pale, white-felt, green], autumn: red-brown, details: glossy}
     flower: {size_in: 2}
     fruit: {size_in: 0.55, ratio: 1.15, cup: 0.18}
     bark: {type: scaly, color: light-gray, twig: gray-brown}
@@ -1693,7 +1693,7 @@ species:
       look_for: Blunt, irregularly wavy leaves, silvery beneath, with pale, flaking bark and acorns on nearly flat cups.
       description: This lime-loving white oak comes in two forms. From eastern Texas to the Carolinas it is a tall and uncommon tree of river bluffs and prairie soils. In central Texas and Oklahoma it is the abundant Bigelow or shin oak, which makes thickets of thin, shaggy trunks on rocky hilltops, where black-capped vireos nest. Golden-cheeked warblers forage in the taller stands, where it mixes with old Ashe junipers.
       size: The eastern tree reaches 50 to 90 ft; the western form is mostly 8 to 20 ft.
-      leaves: Alternate and 1½ to 5 in long, broadest toward the tip, unlobed or with a few low, rounded lobes. Those grown in shade are green beneath.
+      leaves: Alternate and 1¼ to 5 in long, broadest toward the tip, unlobed or with a few low, rounded lobes. Those grown in shade are green beneath.
       flowers: Yellow-green catkins about 2 in long, in March and April.
       fruit: A shiny, roundish acorn about ½ in long, held only at its base and ripe in one season.
       bark: Light gray to almost white, peeling in thin strips.
@@ -1736,7 +1736,7 @@ species:
     states: AL AR IL KY LA MO MS OK TN TX
     frequency: occasional
     plant: {habit: tree, form: oval, height_ft: [60, 110], spread: 0.66, details: buttressed}
-    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [3, 8], outline: [elliptic, obovate], ratio: 1.4, margin: [coarse, entire], base: wedge, stalk: 0.28, lobes: [5, 11], lobe_tip: bristle, sinus: 0.8, color: dark, underside: green, autumn: red}
+    leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [3, 8], outline: [elliptic, obovate, ovate], ratio: 1.4, margin: [coarse, entire], base: wedge, stalk: 0.28, lobes: [5, 11], lobe_tip: bristle, sinus: 0.8, color: dark, underside: green, autumn: red}
     flower: {size_in: 3}
     fruit: {size_in: 1, ratio: 1.5, cup: 0.44}
     bark: {type: furrowed, color: gray-brown, twig: gray-brown, relief: fine}
@@ -1748,7 +1748,7 @@ species:
       flowers: Yellow-green catkins about 3 in long, in March and April.
       fruit: About ¾ to 1¼ in long, in a thin cup drawn down to a stubby base, maturing the second year.
       bark: Gray-brown and smooth for many years, then shallowly fissured.
-      twigs: Slender and hairless, with gray-brown, slightly angled buds.
+      twigs: Slender, hairless and red-brown to gray, with gray-brown, slightly angled buds.
       habitat: Poorly drained flats and low floodplains that hold water in winter.
     similar:
       Quercus palustris: Acorns are round and about ½ in long, in flat saucers.
@@ -1761,9 +1761,9 @@ species:
     frequency: scarce
     rare: true
     plant: {habit: tree, form: round, height_ft: [20, 65], spread: 0.8, density: dense}
-    leaf: {type: simple, persistence: evergreen, length_in: [2, 4], outline: [oblong, elliptic, ovate], ratio: 2, margin: [toothed, scalloped, entire], tip: [acute, round], base: round, veins: straight, stalk: 0.11, color: dark, underside: [hairy, white-felt], details: [glossy, rolled]}
+    leaf: {type: simple, persistence: evergreen, length_in: [2, 4], outline: [oblong, elliptic, lance, ovate], ratio: 2, margin: [toothed, scalloped, entire], tip: [acute, round], base: round, veins: straight, stalk: 0.11, color: dark, underside: [hairy, white-felt], details: [glossy, rolled]}
     flower: {size_in: 2.5}
-    fruit: {size_in: 1.2, ratio: 1.35, cup: 0.3, details: [hairy, warty]}
+    fruit: {size_in: 1.1, ratio: 1.35, cup: 0.3, details: [hairy, warty]}
     bark: {type: scaly, color: gray, twig: red-brown}
     account:
       look_for: Glossy, dark evergreen leaves corrugated by parallel veins and woolly beneath, on an island ridge or canyon tree.
@@ -1771,7 +1771,7 @@ species:
       size: Usually 20 to 40 ft tall, reaching 65 ft out of the wind.
       leaves: Alternate, leathery and 2 to 4 in long, usually with low, evenly spaced teeth, and grayish tan underneath.
       flowers: Downy yellowish catkins 2 to 3 in long, in April and May.
-      fruit: A broad, blunt acorn 1 to 1⅜ in long in a thick, felted cup, ripening in two years.
+      fruit: A broad, blunt acorn ¾ to 1⅜ in long in a thick, felted cup, ripening in two years.
       bark: Gray to reddish brown, becoming scaly and furrowed.
       twigs: Red-brown under dense, short wool.
       habitat: Moist canyons, north slopes and foggy ridgetops, up to about 2,000 ft.
@@ -1785,7 +1785,7 @@ species:
     states: AZ NM TX
     frequency: occasional
     plant: {habit: [shrub, tree], form: bushy, height_ft: [4, 25], spread: 1.1, density: dense}
-    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [0.5, 1.2], outline: [elliptic, oblong, ovate], ratio: 2.1, margin: [entire, spiny], tip: acute, base: round, veins: faint, stalk: 0.11, color: yellow-green, underside: [green, hairy], details: glossy}
+    leaf: {type: simple, persistence: [evergreen, deciduous], length_in: [0.5, 1.2], outline: [elliptic, oblong, lance, ovate], ratio: 2.1, margin: [entire, spiny, toothed], tip: [acute, round], base: round, veins: faint, stalk: 0.11, color: yellow-green, underside: [green, pale, hairy], details: glossy}
     flower: {size_in: 0.9}
     fruit: {size_in: 0.5, ratio: 1.6, cup: 0.35}
     bark: {type: scaly, color: dark-gray, twig: brown}
@@ -1793,7 +1793,7 @@ species:
       look_for: A shrubby border oak crowded with tiny, pointed, shiny yellow-green leaves.
       description: Its leaves are so small that the plant might be taken for a manzanita or a boxwood until acorns appear. It is locally plentiful on volcanic rock in southeastern Arizona, as among the pinnacles of the Chiricahua Mountains, and barely reaches New Mexico and Texas. The name honors the forester James Toumey.
       size: Usually 4 to 12 ft tall, occasionally a tree of 25 ft.
-      leaves: Alternate and ½ to 1¼ in long, smooth-edged or with a few sharp teeth, and lightly hairy beneath. They yellow and are replaced in spring.
+      leaves: Alternate and ½ to 1¼ in long, smooth-edged or with a few sharp teeth, and dull grayish and lightly hairy beneath. They yellow and are replaced in spring.
       flowers: Few-flowered catkins about 1 in long, in April or May.
       fruit: A light brown, nearly stalkless acorn about ½ in long, ripe by late summer.
       bark: Dark gray, thin and flaky.
@@ -1861,18 +1861,18 @@ species:
     synonyms: [Quercus pungens var. vaseyana]
     states: TX
     frequency: occasional
-    plant: {habit: [shrub, tree], form: upright, height_ft: [6, 35], spread: 0.95, stems: 4}
-    leaf: {type: [simple, pinnate-lobed], persistence: [evergreen, deciduous], length_in: [0.8, 2.5], outline: [oblong, lance], ratio: 2.4, margin: [coarse, toothed, entire], tip: [acute, round], base: wedge, stalk: 0.1, lobes: [5, 9], lobe_tip: pointed, sinus: 0.2, color: green, underside: [green, hairy], details: glossy}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [3, 35], spread: 0.95, stems: 4}
+    leaf: {type: [simple, pinnate-lobed], persistence: [evergreen, deciduous], length_in: [0.8, 2.5], outline: [oblong, lance], ratio: 2.4, margin: [coarse, toothed, entire], tip: [acute, round], base: wedge, stalk: 0.1, lobes: [5, 11], lobe_tip: pointed, sinus: 0.2, color: green, underside: [green, hairy], details: glossy}
     flower: {size_in: 1.2}
-    fruit: {size_in: 0.6, ratio: 1.5, cup: 0.24}
+    fruit: {size_in: 0.5, ratio: 1.3, cup: 0.28, details: warty}
     bark: {type: scaly, color: gray-brown, twig: gray-brown}
     account:
       look_for: A shaggy-barked little oak with narrow, glossy, nearly flat leaves edged by a few short-pointed teeth.
       description: It forms thickets on the dry western side of the Edwards Plateau and along the Devils and lower Pecos rivers, growing into a graceful small tree where a canyon gives it water. Older guides treat it as a smooth-leaved variety of sandpaper oak.
-      size: Commonly 6 to 20 ft tall, up to 35 ft.
-      leaves: Alternate and ¾ to 2½ in long, with 2 to 4 teeth or shallow lobes on a side, rarely none, and fine down beneath. Most stay green until spring.
+      size: Commonly 3 to 20 ft tall, up to 35 ft.
+      leaves: Alternate and ¾ to 2½ in long, with 3 to 5 teeth or shallow lobes on a side, rarely none, and fine down beneath. Most stay green until spring.
       flowers: Short, hairy, pale catkins, in March and April.
-      fruit: A glossy, light brown acorn about ⅝ in long in a shallow, slightly bumpy cup.
+      fruit: A glossy, light brown acorn about ½ in long in a shallow, warty cup.
       bark: Gray-brown, peeling in long, thin strips.
       twigs: Slender, reddish to gray and lightly fuzzy.
       habitat: Limestone hills, rimrock and canyon slopes, mostly from 1,000 to 3,500 ft.

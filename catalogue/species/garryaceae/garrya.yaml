@@ -34,18 +34,18 @@ species:
     states: AZ CA NM NV UT
     frequency: occasional
     rare: true
-    plant: {habit: shrub, form: bushy, height_ft: [4, 10], spread: 1.1}
-    leaf: {length_in: [1, 3], outline: [elliptic, obovate], ratio: 2, margin: [entire, wavy], tip: [acute, round], color: gray-green, underside: [hairy, white-felt, pale]}
+    plant: {habit: shrub, form: bushy, height_ft: [4, 12], spread: 1.1}
+    leaf: {length_in: [0.75, 4], outline: [elliptic, obovate], ratio: 2, margin: [entire, wavy], tip: [acute, round], color: gray-green, underside: [hairy, white-felt, pale]}
     flower: {color: [gray, cream, yellow-green], size_in: 2}
-    fruit: {also: dry, color: [gray, purple, white], size_in: 0.28, ratio: 1.2, details: hairy}
+    fruit: {also: dry, color: [gray, purple, white, blue, black], size_in: 0.32, ratio: 1.2, details: hairy}
     bark: {color: gray, twig: light-gray}
     account:
       look_for: Stiff, paired, ash-gray leaves with silky undersides, and dangling chains of silky fruit.
       description: A dusty-looking evergreen scattered among manzanita and scrub oak in dry interior mountains, including the rims of Zion and the Grand Canyon. It sprouts from a woody crown after fire, and only female plants set fruit.
-      size: From 4 to 10 ft tall, with many erect stems.
-      leaves: Opposite, 1 to 3 in long, flat or slightly wavy and tipped with a tiny point. Straight hairs lie pressed against the lower side.
+      size: From 4 to 12 ft tall, with many erect stems.
+      leaves: Opposite, ¾ to 4 in long, flat or slightly wavy and tipped with a tiny point. Straight hairs lie pressed against the lower side.
       flowers: Grayish yellow, in soft hanging catkins mostly 1 to 3 in long, from February to April.
-      fruit: Egg-shaped and about ¼ in long, its purple skin hidden by pale hairs.
+      fruit: Egg-shaped and about ⅓ in long, its purple to blue-black skin hidden by pale hairs.
       bark: Gray and smooth, roughening near the ground.
       twigs: Four-angled and coated in ashy down.
       habitat: Chaparral, desert slopes and pinyon-juniper woodland, from about 2,000 to 8,000 ft.
@@ -59,17 +59,17 @@ species:
     other_names: [Bearbrush, Mountain silktassel]
     states: CA OR WA
     frequency: occasional
-    plant: {habit: shrub, form: upright, height_ft: [3, 10], spread: 1}
-    leaf: {length_in: [1, 3], outline: [elliptic, oblong, obovate], ratio: 1.9, margin: entire, tip: [acute, round], stalk: 0.2, color: yellow-green, underside: [green, pale], details: glossy}
-    flower: {color: [yellow-green, cream, purple], size_in: 4}
-    fruit: {color: [purple, black, blue], size_in: 0.25, details: bloom}
+    plant: {habit: shrub, form: upright, height_ft: [3, 15], spread: 1}
+    leaf: {length_in: [1, 4.75], outline: [elliptic, oblong, obovate, ovate], ratio: 1.9, margin: entire, tip: [acute, round], stalk: 0.2, color: yellow-green, underside: [green, pale], details: glossy}
+    flower: {color: [yellow-green, cream, purple, pink], size_in: 4}
+    fruit: {color: [purple, black, blue], size_in: 0.25}
     bark: {color: gray-brown, twig: red-brown}
     account:
       look_for: Flat, smooth, yellow-green leaves in crosswise pairs, with hanging tassels or strings of purple berries.
       description: The silktassel of the Sierra Nevada and Cascades, ranging north to the Columbia Gorge. It blends into manzanita brushfields until the paired leaves are noticed. Mule deer browse it in winter, and it resprouts strongly after burning.
-      size: An erect, rounded bush 3 to 10 ft tall.
-      leaves: Opposite, leathery and 1 to 3 in long, glossy above and paler below, with few hairs or none once grown.
-      flowers: Yellowish or purple-tinged, in clustered catkins 2 to 6 in long, between January and May according to elevation.
+      size: An erect, rounded bush 3 to 10 ft tall, rarely 15 ft.
+      leaves: Opposite, leathery and 1 to 3 in long, sometimes 4¾ in, glossy above and paler below, with few hairs or none once grown.
+      flowers: Yellowish, pinkish or purple-tinged, in clustered catkins 2 to 8 in long, between January and May according to elevation.
       fruit: Round, nearly hairless and ¼ in wide, ripening from buff to blue-black in late summer.
       bark: Grayish brown and tight, never peeling.
       twigs: Green at first, soon reddish purple and smooth.
@@ -84,7 +84,7 @@ species:
     synonyms: [Garrya lindheimeri, Garrya goldmanii]
     states: NM TX
     frequency: occasional
-    plant: {habit: shrub, form: bushy, height_ft: [3, 12], spread: 0.9}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 16], spread: 0.9}
     leaf: {length_in: [1, 3], outline: [elliptic, ovate, obovate], ratio: 1.8, margin: [entire, wavy], tip: [round, acute], color: dark, underside: [hairy, white-felt]}
     flower: {color: [green, yellow-green], size_in: 1.1}
     fruit: {color: [blue, purple], size_in: 0.3, count: 5, details: bloom}
@@ -92,9 +92,9 @@ species:
     account:
       look_for: Thick, dark, paired leaves, gray-fuzzy beneath, on an evergreen bush of limestone ledges.
       description: In the Texas Hill Country this is a tall shrub with broad, flat leaves, growing in the shade of junipers. Plants in the mountains west of the Pecos are lower, with smaller, crinkled leaves, and some botanists treat the two as separate species.
-      size: Anywhere from 3 to 12 ft tall.
+      size: Anywhere from 3 to 12 ft tall, rarely a tree of 16 ft.
       leaves: Opposite, leathery and 1 to 3 in long, ending in a small abrupt point. The top loses its curly hairs and grows shiny.
-      flowers: Greenish, in short, nodding catkins about 1 in long in March and April.
+      flowers: Greenish, in catkins from March to May. The male ones nod and are about 1 in long; the female are upright, leafy and up to 3 in.
       fruit: A dark blue berry ⅓ in wide with a whitish film, on female plants in fall.
       bark: Gray-brown, becoming slightly flaky.
       twigs: Somewhat square, with gray fuzz in the first year.

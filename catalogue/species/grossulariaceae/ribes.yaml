@@ -87,16 +87,16 @@ species:
     synonyms: [Grossularia californica, Ribes hesperium]
     states: CA
     frequency: occasional
-    plant: {form: bushy, height_ft: [2, 6], spread: 1.2, thorns: always}
-    leaf: {length_in: [0.4, 1.25], margin: [scalloped, toothed], base: flat, lobe_tip: round, sinus: 0.45, underside: green, details: [clustered, glossy]}
+    plant: {form: bushy, height_ft: [2, 10], spread: 1.2, thorns: always}
+    leaf: {length_in: [0.4, 1.25], margin: [scalloped, toothed], base: flat, lobe_tip: round, sinus: 0.45, underside: [green, hairy], details: [clustered, glossy]}
     flower: {color: [wine, green, white], type: bell, size_in: 0.5, cluster: axil, count: 2, eye: white, details: long-stamens}
     fruit: {color: [red, wine], size_in: 0.4, cluster: axil, details: [spiny, crown]}
     bark: {type: smooth, color: gray-brown, twig: tan}
     account:
       look_for: Small, nearly hairless lobed leaves on twigs that are smooth between their triple spines.
       description: A tangled gooseberry of California's coastal hills that comes into leaf with the winter rains and may be nearly bare by the end of a dry summer. Anna's hummingbirds work its flowers when little else is open.
-      size: From 2 to 6 ft tall and usually broader.
-      leaves: Roundish and about ½ to 1¼ in long, with 3 to 5 bluntly toothed lobes. The underside has few glands or none and is not sticky.
+      size: From 2 to 6 ft tall and usually broader; southern plants may reach 10 ft.
+      leaves: Roundish and about ½ to 1¼ in long, with 3 to 5 bluntly toothed lobes. The underside has few glands or none and is not sticky, though southern plants are finely downy.
       flowers: Hanging, about ½ in long, from January to April. Green to purplish red sepals bend back from white petals and long stamens.
       fruit: A reddish berry about ⅜ in wide, covered with stiff bristles, ripe by June.
       bark: Gray-brown and thin on rigid, crooked stems.
@@ -164,7 +164,7 @@ species:
     synonyms: [Grossularia divaricata]
     states: CA OR WA
     frequency: occasional
-    plant: {form: arching, height_ft: [3, 10], spread: 1.2, thorns: always}
+    plant: {form: arching, height_ft: [3, 10], spread: 1.2, thorns: sometimes}
     leaf: {length_in: [0.8, 2.25], margin: [scalloped, coarse, toothed], lobe_tip: round, sinus: 0.45, underside: [hairy, green], autumn: yellow}
     flower: {color: [wine, green, white], type: bell, size_in: 0.45, cluster: axil, count: 3, eye: white, details: long-stamens}
     fruit: {color: [black, purple], size_in: 0.4, cluster: axil, count: 2, details: [crown, stalked]}
@@ -177,7 +177,7 @@ species:
       flowers: Like tiny fuchsias under ½ in long, with turned-back purplish sepals, white petals and protruding stamens, from March to May.
       fruit: Glossy and about ⅜ in wide, dangling in twos to fours in midsummer.
       bark: Gray to brownish and fairly smooth.
-      twigs: Armed with one to three thick, sometimes down-curved spines at each leaf, and mostly bare between.
+      twigs: Armed with one to three thick, sometimes down-curved spines at each leaf, and mostly bare between. Some plants lack spines.
       habitat: Coastal bluffs, creek bottoms and moist open woods, mainly west of the Cascades and Sierra Nevada.
     similar:
       Ribes menziesii: Both the twigs and the berries are covered with bristles.
@@ -199,7 +199,7 @@ species:
       size: Just 1 to 3 ft high, with reclining stems that run considerably farther.
       leaves: Alternate, 1 to 3 in long and deeply heart-shaped at the base, with 5 to 7 pointed, doubly toothed lobes and almost no hair.
       flowers: Whitish or pinkish saucers under ¼ in wide, held in upright sprays in May and June.
-      fruit: Bright red, about ⅓ in across and studded with soft gland-tipped hairs, ripening in July.
+      fruit: Deep red, about ⅓ in across and studded with soft gland-tipped hairs, ripening in July.
       bark: Dark purplish brown beneath a thin, flaking gray skin.
       twigs: Smooth and weak, turning up at the ends, with reddish buds.
       habitat: Conifer swamps, damp talus, clearings and cool mountain forest.
@@ -213,18 +213,18 @@ species:
     synonyms: [Grossularia hirtella]
     states: CT IA IL IN MA MD ME MI MN MT ND NE NH NJ NY OH PA RI SD VA VT WI WV
     frequency: occasional
-    plant: {form: bushy, height_ft: [2, 4], spread: 1.1, density: sparse, thorns: sometimes}
-    leaf: {length_in: [0.8, 2.25], ratio: 1, margin: [coarse, toothed, scalloped], base: round, lobe_tip: [pointed, round], sinus: 0.5, underside: [green, hairy], autumn: red}
-    flower: {color: [yellow-green, green, purple], type: bell, size_in: 0.3, cluster: axil, count: 2}
-    fruit: {color: [purple, black, green], size_in: 0.4, cluster: axil}
+    plant: {form: bushy, height_ft: [1.5, 5], spread: 1.1, density: sparse, thorns: sometimes}
+    leaf: {length_in: [0.5, 2.25], lobes: [3, 7], ratio: 1, margin: [coarse, toothed, scalloped], base: round, lobe_tip: [pointed, round], sinus: 0.5, underside: [green, hairy], autumn: red}
+    flower: {color: [yellow-green, green, white, purple], type: bell, size_in: 0.3, cluster: axil, count: 2}
+    fruit: {color: [purple, black, green], size_in: 0.33, cluster: axil}
     bark: {type: peeling, color: gray, inner: red-brown, twig: light-gray}
     account:
       look_for: A nearly spineless wetland gooseberry with smooth berries and leaves that taper toward the stalk.
       description: This slight shrub is easy to overlook among sedges, alders and tamaracks. Despite the name, its stems are bristly only near the base of strong shoots, and the upper branches may carry no armor at all.
-      size: About 2 to 4 ft tall, with a few slender, ascending stems.
-      leaves: Alternate, roughly 1 to 2¼ in long, with 3 or 5 coarsely toothed lobes and no glands. Long feathery hairs often fringe the stalk.
-      flowers: Narrow greenish yellow or purple-tinged bells ⅓ in long, in twos and threes in May and June. The stamens reach well past the petals.
-      fruit: Round, hairless and about ⅜ in wide, darkening from green to purple-black in midsummer.
+      size: About 1½ to 5 ft tall, with a few slender, ascending stems.
+      leaves: Alternate, roughly ½ to 2¼ in long, with 3 to 7 coarsely toothed lobes and no glands. Long feathery hairs often fringe the stalk.
+      flowers: Narrow greenish, whitish or purple-tinged bells ⅓ in long, in twos and threes in May and June. The stamens reach well past the petals.
+      fruit: Round, hairless and ¼ to ⅜ in wide, darkening from green to purple-black in midsummer.
       bark: The pale outer layer soon sloughs off to reveal dark red-brown.
       twigs: Light gray, with at most a few short, soft spines at the joints.
       habitat: Fens, cedar swamps, wet meadows and rocky lake and sea shores.
@@ -489,18 +489,18 @@ species:
     frequency: occasional
     plant: {form: arching, height_ft: [2, 5], spread: 1.3, thorns: sometimes}
     leaf: {length_in: [0.75, 2], ratio: 0.95, margin: [scalloped, toothed, coarse], base: round, lobe_tip: round, sinus: 0.38, underside: green, autumn: yellow}
-    flower: {color: [green, purple], type: bell, size_in: 0.4, cluster: axil, count: 2, details: long-stamens}
+    flower: {color: [green, purple, cream], type: bell, size_in: 0.4, cluster: axil, count: 2, details: long-stamens}
     fruit: {color: [purple, green], size_in: 0.33, cluster: axil, count: 2}
     bark: {type: peeling, color: gray-brown, twig: light-gray}
     account:
-      look_for: A mountain gooseberry with tiny spines, smooth berries and stamens that jut from purplish green flowers.
+      look_for: A mountain gooseberry with small spines, smooth berries and stamens that jut from purplish green flowers.
       description: This modest shrub follows the Appalachian ridges from the Hudson Highlands to the Great Smokies. It is easiest to find on cool, bouldery summits of the Blue Ridge, where its thin branches trail over the rocks.
       size: Between 2 and 5 ft tall, with outward-curving stems.
       leaves: Alternate, ¾ to 2 in long and almost hairless, with 3 or 5 short, blunt lobes and a rounded or squared base.
-      flowers: Slim bells about ⅜ in long, one to three on a short stalk, from April to early June.
+      flowers: Slim bells about ⅜ in long with tiny cream petals, one to three on a short stalk, from April to early June.
       fruit: A prickle-free berry about ⅓ in wide, pale green until it turns dull purple in midsummer.
       bark: Brownish gray, with a thin outer layer that frays lengthwise.
-      twigs: Pale and wiry; spines are under ¼ in long, single, and missing from many joints.
+      twigs: Pale and wiry; spines are under ½ in long, single or paired, and missing from many joints.
       habitat: Rocky woods, boulder fields, ledges and the edges of grassy balds.
     similar:
       Ribes cynosbati: Berries are prickly, and the softly hairy leaves are often heart-shaped at the base.
@@ -548,7 +548,7 @@ species:
       description: A hummingbird shrub of coastal central and southern California, unmistakable in bloom. It holds its shiny foliage through winter, and all year in damp shade, but goes leafless in summer where the soil dries out.
       size: Generally 3 to 6 ft tall, at times 10 ft.
       leaves: Leathery, glossy dark green and ½ to 1½ in long, with three slight lobes or merely a few rounded teeth.
-      flowers: Four-parted red tubes, nearly 1½ in long with their stamens, from January to May.
+      flowers: Four-parted red tubes, nearly 1½ in long with their stamens, mostly from January to May.
       fruit: An orange-red berry under ½ in long, thick with sticky bristles.
       bark: Gray-brown, keeping its spines for years.
       twigs: Reddish and bristly, with three rigid spines up to ¾ in long at each joint.
@@ -590,16 +590,16 @@ species:
     frequency: occasional
     plant: {form: arching, height_ft: [2, 6], spread: 1.2, density: dense, thorns: always}
     leaf: {length_in: [0.25, 0.8], margin: [scalloped, toothed], lobe_tip: round, sinus: 0.55, color: gray-green, underside: [hairy, green], autumn: yellow, details: clustered}
-    flower: {color: [cream, yellow, white], type: bell, size_in: 0.25, cluster: axil, count: 3}
-    fruit: {color: [purple, yellow], size_in: 0.25, cluster: axil, details: [hairy, crown]}
+    flower: {color: [cream, yellow, white, pink], type: bell, size_in: 0.25, cluster: axil, count: 3}
+    fruit: {color: [purple, yellow, wine], size_in: 0.25, cluster: axil, details: [hairy, crown]}
     bark: {type: peeling, color: gray, twig: light-gray}
     account:
       look_for: Fingernail-sized lobed leaves and velvety little berries on rigid, spiny, down-curved branches.
       description: A gooseberry of the Great Basin that grows far from any water, often tucked against a rock outcrop or under a juniper. Its interlocking stems give cover to quail and woodrats.
       size: A dense tangle 2 to 6 ft high.
       leaves: Only ¼ to about ¾ in long, grayish green and usually finely hairy, deeply split into 3 or 5 lobes with a few rounded teeth.
-      flowers: Pale yellow to whitish, about ¼ in long and short-tubed, in twos and threes from April to June.
-      fruit: Rather dry and ¼ in wide, usually soft-hairy, changing from yellow to dark purple.
+      flowers: Pale yellow, whitish or pinkish, about ¼ in long and short-tubed, one to three together from March to June.
+      fruit: Rather dry and ¼ in wide, usually soft-hairy, changing from yellow to purple or dark red.
       bark: Weathered gray and somewhat shreddy.
       twigs: Stout and pale, mostly with one straight, needle-like spine at each leaf tuft.
       habitat: Sagebrush slopes, lava rock and pinyon-juniper woodland, up to about 8,500 ft.

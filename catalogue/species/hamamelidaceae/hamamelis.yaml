@@ -10,7 +10,7 @@ species:
     states: AR MO OK
     frequency: common
     plant: {habit: shrub, form: thicket, height_ft: [5, 12], spread: 1.2}
-    leaf: {length_in: [2, 5], outline: [obovate, elliptic], ratio: 1.55, base: wedge, color: green, underside: [pale, hairy, green]}
+    leaf: {length_in: [2, 5], outline: [obovate, elliptic, ovate, oblong], ratio: 1.55, base: wedge, color: green, underside: [pale, hairy, green]}
     flower: {color: [orange, red, yellow], size_in: 0.6, eye: wine}
     bark: {type: smooth, color: gray-brown, twig: tan}
     account:

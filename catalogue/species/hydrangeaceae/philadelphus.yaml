@@ -9,16 +9,16 @@ species:
     other_names: [Streambank mock orange, Cumberland mock orange]
     states: AL AR GA KY MS NC SC TN VA
     frequency: scarce
-    plant: {habit: shrub, form: arching, height_ft: [3, 8], spread: 1.3, density: sparse}
-    leaf: {length_in: [1, 3], outline: [ovate, lance], ratio: 2, margin: toothed, tip: [taper, acute], underside: hairy}
+    plant: {habit: shrub, form: arching, height_ft: [2, 8], spread: 1.3, density: sparse}
+    leaf: {length_in: [0.75, 3], outline: [ovate, lance, elliptic], ratio: 2, margin: [toothed, fine, coarse, entire], tip: [taper, acute], underside: [hairy, pale]}
     flower: {size_in: 1, count: 3}
     fruit: {size_in: 0.22}
     bark: {type: peeling, color: red-brown, twig: red-brown}
     account:
       look_for: Four-petaled white flowers and paired, sharply toothed leaves that are gray-hairy beneath, on a rock ledge.
       description: A thin, sprawling shrub whose branches trail down cliff faces in the southern Appalachians and Cumberland Plateau. It seldom grows far from exposed, lime-rich rock, and is hard to pick out once the petals have dropped.
-      size: About 3 to 8 ft tall, spreading wider.
-      leaves: Opposite, egg-shaped and 1 to 3 in long, scratchy on top, with three main veins from near the base.
+      size: About 2 to 8 ft tall, spreading wider.
+      leaves: Opposite, egg-shaped and ¾ to 3 in long, usually toothed and scratchy on top, with three main veins from near the base.
       flowers: Roughly 1 in wide with little scent, one to three on each short side shoot from April to June.
       fruit: A top-shaped capsule under ¼ in long, ringed by four hairy sepals.
       bark: Reddish brown, shredding in thin strips.
@@ -34,17 +34,17 @@ species:
     synonyms: [Philadelphus grandiflorus]
     states: AL FL GA KY MS NC SC TN VA
     frequency: occasional
-    plant: {habit: shrub, form: arching, height_ft: [6, 12], spread: 1}
-    leaf: {length_in: [2, 4], outline: [ovate, elliptic], ratio: 1.9, margin: [entire, toothed, fine], tip: [taper, acute], color: dark, underside: green}
+    plant: {habit: shrub, form: arching, height_ft: [3, 12], spread: 1}
+    leaf: {length_in: [1.5, 4], outline: [ovate, elliptic], ratio: 1.9, margin: [entire, toothed, fine], tip: [taper, acute], color: dark, underside: green}
     flower: {size_in: 1.9, count: 3}
     fruit: {size_in: 0.45, ratio: 1.4}
     bark: {type: peeling, color: gray-brown, inner: cinnamon, twig: red-brown}
     account:
       look_for: Large, squarish, pure white flowers with no perfume, on arching stems with smooth paired leaves.
       description: A fountain-shaped shrub that can be taken for a dogwood across a river in spring. It has long been planted and lingers at old house sites, along with a European mock orange that differs in its strong fragrance and longer clusters.
-      size: From 6 to 12 ft tall, with many stems.
-      leaves: Opposite, 2 to 4 in long and almost hairless, smooth-edged or with a few small, widely spaced teeth.
-      flowers: Up to 2 in or so across, with four overlapping petals and a mass of yellow stamens, alone or in threes in April and May.
+      size: From 3 to 12 ft tall, with many stems.
+      leaves: Opposite, 1½ to 4 in long and almost hairless, smooth-edged or with a few small, widely spaced teeth.
+      flowers: Up to 2 in or so across, with four overlapping petals and a mass of yellow stamens, alone or in threes from April to June.
       fruit: A pointed, woody capsule nearly ½ in long that opens in quarters.
       bark: Chestnut to gray, flaking away over an orange-brown layer.
       twigs: Hairless and reddish, with white pith and buds hidden under the leaf scars.

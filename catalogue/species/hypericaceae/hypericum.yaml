@@ -34,7 +34,7 @@ species:
     other_names: [Bushy St. Johnswort, Dense St. John's-wort]
     states: AL DC DE GA KY MD NC NJ NY PA SC TN VA WV
     frequency: occasional
-    plant: {habit: shrub, form: upright, height_ft: [2, 7], spread: 0.8, density: dense}
+    plant: {habit: shrub, form: upright, height_ft: [2, 10], spread: 0.8, density: dense}
     leaf: {arrangement: [opposite, whorled], persistence: deciduous, length_in: [0.75, 2], outline: [linear, oblanceolate, oblong], ratio: 6, tip: [acute, round], color: green, underside: [pale, green], autumn: yellow, details: [clustered, rolled]}
     flower: {size_in: 0.55, cluster: flat, count: 18}
     fruit: {size_in: 0.23, ratio: 2.4, cluster: flat}
@@ -42,7 +42,7 @@ species:
     account:
       look_for: Broad, crowded heads of small golden flowers topping a narrow-leaved, coppery-stemmed bush in wet ground.
       description: One of the taller St. John's-worts, bare below and densely twiggy above. It forms extensive thickets in Allegheny mountain wetlands such as Canaan Valley and along streams in the New Jersey Pine Barrens.
-      size: Usually 2 to 6 ft tall, occasionally 7 ft.
+      size: Usually 2 to 6 ft tall, occasionally 10 ft.
       leaves: Opposite, ¾ to 2 in long and about ¼ in wide, with smooth, slightly rolled edges. Tufts of smaller leaves fill the angles.
       flowers: About ½ in wide, with 5 petals and a puff of stamens, dozens together from June to September.
       fruit: A slim, three-pointed capsule no more than ¼ in long, in flat brown clusters all winter.
@@ -82,17 +82,17 @@ species:
     synonyms: [Hypericum aureum]
     states: AL FL GA KY LA MS NC SC TN TX
     frequency: occasional
-    plant: {habit: shrub, form: mound, height_ft: [2, 4], spread: 1.1}
-    leaf: {persistence: [deciduous, evergreen], length_in: [1, 2.5], outline: [oblong, elliptic], ratio: 3, tip: [round, acute], stalk: 0.03, color: blue-green, underside: pale}
+    plant: {habit: shrub, form: mound, height_ft: [2, 10], spread: 1.1}
+    leaf: {persistence: [deciduous, evergreen], length_in: [1, 2.5], outline: [oblong, elliptic, lance], ratio: 3, tip: [round, acute], stalk: 0.03, color: blue-green, underside: pale}
     flower: {size_in: 1.5}
     fruit: {color: [red-brown, brown], size_in: 0.55, ratio: 1.7, details: [beaked, calyx]}
     bark: {color: red-brown, twig: tan}
     account:
       look_for: Large single golden flowers, each nearly filled by a pompom of stamens, on a rounded blue-green bush.
       description: The showiest native St. John's-wort is most at home in the cedar glades of middle Tennessee, rooted in cracks in the limestone. It is widely grown in gardens and occasionally escapes north of its range.
-      size: About 2 to 4 ft tall and equally wide.
+      size: Usually 2 to 4 ft tall and equally wide, but at times up to 10 ft.
       leaves: Opposite, oblong and smooth-edged, 1 to 2½ in long, with a waxy finish and a tiny point. Some persist through southern winters.
-      flowers: From 1 to nearly 2 in across, with 5 down-turned petals and hundreds of stamens, from late May to July.
+      flowers: From 1 to nearly 2 in across, with 5 down-turned petals and hundreds of stamens, alone or in threes from late May to July.
       fruit: A plump, pointed, reddish cone about ½ in long, surrounded by leaflike sepals.
       bark: Reddish to purplish brown, curling off in papery flakes.
       twigs: Light brown, with two raised lines.

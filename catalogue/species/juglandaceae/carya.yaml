@@ -11,17 +11,17 @@ species:
     states: AL AR FL GA IL IN KY LA MO MS NC OK SC TN TX VA
     frequency: occasional
     plant: {form: oval, height_ft: [50, 100], spread: 0.5, bare_trunk: 0.4, details: buttressed}
-    leaf: {length_in: [9, 16], outline: lance, ratio: 4.2, margin: [fine, entire], tip: taper, base: oblique, leaflets: [7, 15], leaflet_in: 3.5, color: dark, underside: [green, hairy]}
+    leaf: {length_in: [9, 16], outline: lance, ratio: 4.2, margin: [fine, entire], tip: taper, base: oblique, leaflets: [7, 17], leaflet_in: 3.5, color: dark, underside: [green, hairy]}
     flower: {size_in: 3}
-    fruit: {size_in: 1.25, ratio: 1.25, count: 3, cluster: head, details: ribbed}
+    fruit: {color: [brown, green, black], size_in: 1.25, ratio: 1.25, count: 3, cluster: head, details: ribbed}
     bark: {type: shaggy, color: gray-brown, inner: red-brown, twig: red-brown}
     account:
       look_for: A swamp tree with many narrow, sickle-shaped leaflets and distinctly flattened nuts in thin, winged husks.
       description: No other hickory stands so much flooding. It leafs out late, after the winter water has begun to drop, and shares the lowest clay flats with overcup oak. The tall trunk and upright branches resemble those of a slim pecan, with which it crosses. Its nuts float, and wood ducks and squirrels take some.
       size: Usually 50 to 80 ft tall, reaching 100 ft, with a trunk about 2 ft thick.
-      leaves: Alternate, 9 to 16 in long, with 7 to 15 curved, lance-shaped leaflets 2 to 5 in long. The teeth are fine and sometimes barely visible.
+      leaves: Alternate, 9 to 16 in long, with 7 to 17 curved, lance-shaped leaflets, usually 9 or 11, each 2 to 5 in long. The teeth are fine and sometimes barely visible.
       flowers: Yellow-green male catkins about 3 in long hang in threes during April and May.
-      fruit: Egg-shaped but compressed, 1 to 1½ in long, with four low wings. The nut inside is dark red-brown and wrinkled.
+      fruit: Egg-shaped but compressed, 1 to 1½ in long, with four low wings, ripening dark brown to almost black. The nut inside is dark red-brown and wrinkled.
       bark: Light gray-brown, splitting into long, loose, red-tinged scales.
       twigs: Slender, with flattened dark brown buds whose yellow specks soon wear off.
       habitat: River swamps, sloughs and poorly drained bottoms of the Coastal Plain and Mississippi Valley.
@@ -59,15 +59,15 @@ species:
     other_names: [Florida hickory]
     states: FL
     frequency: occasional
-    plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 60], spread: 0.8, stems: 3}
-    leaf: {length_in: [6, 12], outline: [elliptic, lance, obovate], ratio: 2.6, margin: [toothed, fine], leaflets: [3, 7], leaflet_in: 3, color: yellow-green, underside: rusty, details: graded}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 80], spread: 0.8, stems: 3}
+    leaf: {length_in: [6, 12], outline: [elliptic, lance, obovate, ovate], ratio: 2.6, margin: [toothed, coarse, fine], leaflets: [3, 7], leaflet_in: 3, color: yellow-green, underside: rusty, details: graded}
     flower: {size_in: 2}
     fruit: {size_in: 1.25, ratio: 1.25, details: pear}
     bark: {type: interlacing, color: gray, twig: cinnamon, relief: fine}
     account:
       look_for: A small, often many-trunked hickory of white sand, with rust-colored scales on its buds and leaf undersides.
       description: Found only in central Florida, where it is one of the few trees in the evergreen scrub to go bare in winter. Fire kills it to the ground and it returns as a clump of sprouts, so only long-unburned plants reach tree size.
-      size: Usually 10 to 25 ft tall, exceptionally 60 ft.
+      size: Usually 10 to 25 ft tall, exceptionally 80 ft.
       leaves: Alternate and 6 to 12 in long, with 3 to 7 toothed, yellowish green leaflets, most often five. New growth looks dusted with rust.
       flowers: Scurfy greenish catkins about 2 in long come with the new leaves in March and April.
       fruit: Pear-shaped to round and about 1¼ in long, with a thin bronze husk that splits slowly from a thick-shelled nut.
@@ -134,9 +134,9 @@ species:
     states: AL AR DE GA IA IL IN KS KY LA MD MI MO MS NC NY OH OK PA SC TN TX VA WV
     frequency: scarce
     plant: {form: oval, height_ft: [60, 110], spread: 0.5, bare_trunk: 0.4}
-    leaf: {length_in: [15, 24], outline: [obovate, oblanceolate, elliptic], ratio: 2.4, leaflets: [5, 9], leaflet_in: 7, color: dark, underside: hairy, details: graded}
+    leaf: {length_in: [15, 24], outline: [obovate, oblanceolate, elliptic, ovate, lance], ratio: 2.4, leaflets: [5, 9], leaflet_in: 7, color: dark, underside: hairy, details: graded}
     flower: {size_in: 6}
-    fruit: {size_in: 2.4, ratio: 1.15}
+    fruit: {size_in: 2.2, ratio: 1.15}
     bark: {type: shaggy, color: light-gray, twig: orange, relief: coarse}
     account:
       look_for: A shaggy bottomland hickory with seven big, velvety leaflets, orange-tan twigs and nuts the size of a hen's egg.
@@ -144,7 +144,7 @@ species:
       size: Generally 60 to 80 ft tall, up to 110 ft, with a trunk 2 to 3 ft thick.
       leaves: Alternate and 15 to 24 in long, with 5 to 9 finely toothed leaflets, nearly always seven, softly hairy across the underside.
       flowers: Yellow-green male catkins 5 to 8 in long, from late April to June.
-      fruit: From 2 to 2¾ in long, with a very thick, woody husk that splits fully from a somewhat flattened, four- to six-ribbed nut.
+      fruit: From 1¾ to 2¾ in long, with a very thick, woody husk that splits fully from a somewhat flattened, four- to six-ribbed nut.
       bark: Light gray, hanging in long, narrow, fairly straight plates.
       twigs: Very stout and pale orange-brown, with a loose-scaled end bud about 1 in long.
       habitat: Deep, fertile floodplains and wet flats that lie under water for a few weeks in spring.
@@ -157,7 +157,7 @@ species:
     other_names: [Swamp hickory]
     states: AL AR GA LA MS NC OK SC TX
     frequency: scarce
-    plant: {form: oval, height_ft: [50, 100], spread: 0.55}
+    plant: {form: oval, height_ft: [50, 115], spread: 0.55}
     leaf: {length_in: [7, 14], outline: [elliptic, obovate, lance], ratio: 2.6, leaflets: [5, 9], leaflet_in: 4, color: dark, underside: [pale, white-felt, rusty], details: graded}
     flower: {size_in: 3}
     fruit: {size_in: 1.25, ratio: 1.4, details: ribbed}
@@ -165,7 +165,7 @@ species:
     account:
       look_for: Leaflets with a metallic sheen beneath, silver in spring and bronze by late summer.
       description: The rarest of the widespread hickories, scattered in small, far-apart stands from the Carolina coast to Texas, and frequent only in the Black Belt of Alabama and Mississippi. Minute shining scales coat its young parts, so that the crown glints when wind turns the leaves. It links the two halves of its genus, having the winged husk of a pecan but the broad leaflets of a shagbark.
-      size: About 50 to 80 ft tall, occasionally 100 ft, with a trunk up to 2 ft thick.
+      size: About 50 to 80 ft tall, at most 115 ft, with a trunk up to 2 ft thick.
       leaves: Alternate and 7 to 14 in long, with 5 to 9 thin, toothed leaflets that are dark green on top.
       flowers: Brown-scurfy greenish catkins about 3 in long, in April or May.
       fruit: Oval and about 1¼ in long, with a thin husk winged to the base. The hard, red-brown nut is streaked with gray, like a nutmeg.
@@ -232,15 +232,15 @@ species:
     other_names: [Pale hickory, Pale-leaved hickory]
     states: AL AR DE FL GA IL IN KY LA MD MO MS NC NJ SC TN VA
     frequency: occasional
-    plant: {form: oval, height_ft: [30, 80], spread: 0.6}
-    leaf: {length_in: [7, 14], outline: [lance, elliptic], ratio: 3.2, leaflets: [5, 9], leaflet_in: 3.8, color: light, underside: [pale, hairy], scent: strong, details: graded}
+    plant: {form: oval, height_ft: [30, 95], spread: 0.6}
+    leaf: {length_in: [7, 14], outline: [lance, elliptic, ovate, obovate], ratio: 3.2, leaflets: [5, 9], leaflet_in: 3.8, color: light, underside: [pale, hairy], scent: strong, details: graded}
     flower: {size_in: 3.5}
-    fruit: {color: [brown, yellow-green], size_in: 1.1, ratio: 1.15, details: pear}
+    fruit: {color: [brown, tan, red-brown, yellow-green], size_in: 1.1, ratio: 1.15, details: pear}
     bark: {type: interlacing, color: dark-gray, twig: red-brown, relief: coarse}
     account:
       look_for: Narrow leaflets that are silvery beneath, on a slender stalk dotted with separate tufts of curly hair.
       description: A modest hickory of poor, dry ground, usually mixed with pines and scrubby oaks. It combines the thin twigs of a pignut with the hairy, fragrant leaves of a mockernut, and is often passed over as one or the other. The pale foliage is most striking in spring.
-      size: Usually 30 to 50 ft tall, up to 80 ft, with a trunk 1 to 2 ft thick.
+      size: Usually 30 to 50 ft tall, up to 95 ft, with a trunk 1 to 2 ft thick.
       leaves: Alternate and 7 to 14 in long, with 5 to 9 long-pointed, finely toothed leaflets, typically seven. Tiny silver and amber scales cover the underside, and the leaf smells spicy when rubbed.
       flowers: Scaly, yellowish catkins 2 to 5 in long open in April and early May.
       fruit: Round to pear-shaped and ¾ to 1½ in long, with a thin, yellow-dusted husk that is slow to split.

@@ -10,18 +10,18 @@ species:
     states: CA
     frequency: occasional
     rare: true
-    plant: {habit: [tree, shrub], form: spreading, height_ft: [15, 45], spread: 1.1, stems: 3, bare_trunk: 0.15}
-    leaf: {length_in: [6, 10], outline: [lance, elliptic, oblong], ratio: 3, tip: [acute, round], leaflets: [9, 17], leaflet_in: 2.2, color: green, underside: green}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [12, 50], spread: 1.1, stems: 3, bare_trunk: 0.15}
+    leaf: {length_in: [6, 12], outline: [lance, elliptic, oblong], ratio: 3, tip: [acute, round], leaflets: [9, 17], leaflet_in: 2.2, color: green, underside: green}
     flower: {size_in: 3}
     fruit: {also: fleshy, size_in: 1.1}
     bark: {type: furrowed, color: dark-gray, twig: brown}
     account:
       look_for: A low, many-trunked hillside tree with ferny, aromatic leaves and round green fruit about an inch wide.
       description: This walnut forms open woodlands in the hills in and around Los Angeles, bright green in spring against the gray sage scrub. Building has taken much of its ground. It sprouts from the base after fire, which accounts for its clustered trunks, and may shed its leaves early in a dry summer.
-      size: Usually 15 to 30 ft tall and as wide or wider, rarely 45 ft.
-      leaves: Alternate and 6 to 10 in long, with 9 to 17 finely toothed, short-pointed or blunt leaflets that are hairless beneath.
+      size: Usually 12 to 30 ft tall and as wide or wider, rarely 50 ft.
+      leaves: Alternate and 6 to 12 in long, with 9 to 17 finely toothed, short-pointed or blunt leaflets that are hairless beneath.
       flowers: Greenish male catkins 2 to 5 in long hang singly from March to May.
-      fruit: A globe 1 to 1¼ in across, whose husk blackens around a shallowly grooved nut.
+      fruit: A globe 1 to 1½ in across, whose husk blackens around a shallowly grooved nut.
       bark: Silvery on young stems, blackish and deeply ridged on old ones.
       twigs: Brown, with a pith divided into thin chambers.
       habitat: North-facing slopes and canyons on deep clay or shale soil, mostly below 3,000 ft.
@@ -62,7 +62,7 @@ species:
     synonyms: [Juglans californica var. hindsii]
     states: CA
     frequency: occasional
-    plant: {habit: tree, form: round, height_ft: [30, 75], spread: 0.9}
+    plant: {habit: tree, form: round, height_ft: [20, 75], spread: 0.9}
     leaf: {length_in: [9, 18], outline: lance, ratio: 3.8, leaflets: [13, 21], leaflet_in: 3.3, color: green, underside: green}
     flower: {size_in: 4}
     fruit: {also: fleshy, size_in: 1.7}
@@ -70,7 +70,7 @@ species:
     account:
       look_for: A single-trunked valley tree with many narrow, long-pointed leaflets and round fruit the size of a golf ball.
       description: Before settlement this walnut was known from only a few places east and north of San Francisco Bay. Growers adopted it as rootstock for English walnut orchards, and it has since spread along streams and roads through much of northern California. Woodworkers prize its figured timber.
-      size: From 30 to 75 ft tall, with a trunk 2 ft or more thick.
+      size: From 20 to 75 ft tall, with a trunk 2 ft or more thick.
       leaves: Alternate and 9 to 18 in long, with 13 to 21 toothed leaflets bearing tufts of hair in the vein angles beneath.
       flowers: Yellow-green catkins up to 6 in long droop from year-old wood in April and May.
       fruit: A ball 1½ to 2 in across, holding a thick-shelled nut that is almost smooth.

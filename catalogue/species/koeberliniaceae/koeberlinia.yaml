@@ -5,7 +5,7 @@ species:
     other_names: [Crown of thorns, Junco, Crucifixion thorn]
     states: AZ CA NM TX
     frequency: occasional
-    plant: {habit: [shrub, tree], form: mound, height_ft: [3, 15], spread: 1.5, thorns: always}
+    plant: {habit: [shrub, tree], form: mound, height_ft: [2, 30], spread: 1.5, thorns: always}
     leaf: {type: leafless, color: green}
     flower: {color: [cream, white, yellow-green], type: star, size_in: 0.25, cluster: umbel, petals: 4}
     fruit: {type: berry, color: [black, red], size_in: 0.22, cluster: umbel, count: 5}
@@ -13,9 +13,9 @@ species:
     account:
       look_for: An impenetrable, leafless heap of stout green thorns that branch at right angles.
       description: Every twig of this plant is a spike, and its green skin makes the food that leaves would. It spreads from the roots into low thickets in which quail, cactus wrens and pack rats are safe from almost anything.
-      size: Generally 3 to 7 ft tall and broader than high, rarely a 15 ft tree.
+      size: Generally 2 to 8 ft tall and broader than high, rarely a tree of 15 to 30 ft.
       leaves: Mere specks on new growth, gone within weeks.
-      flowers: Greenish white, four-petaled and ¼ in wide, in small tufts on the thorns from March to October, depending on rain.
+      flowers: Greenish white or cream, four-petaled and ¼ in wide, in small tufts on the thorns from March to October, depending on rain.
       fruit: A shiny berry under ¼ in wide, turning from reddish to black.
       bark: Green for many years, at last gray-brown and scaly.
       twigs: Rigid, smooth and 1 to 4 in long, each with a hard, dark tip.

@@ -94,7 +94,7 @@ species:
     fruit: {color: [red, pink], size_in: 0.42, count: 16, details: bloom}
     bark: {twig: red-brown}
     account:
-      look_for: Dull, bluish, round-tipped leaflets toothed only toward the end, and pinkish red fruit with a waxy film.
+      look_for: Dull, bluish, round-tipped leaflets with no teeth near the base, and pinkish red fruit with a waxy film.
       description: A shrub of the snowy high country, fringing clumps of mountain hemlock and subalpine fir at places like Mount Rainier. In the Cascades many plants have leaflets with almost no teeth at all.
       size: Mostly 3 to 10 ft tall, seldom 15 ft.
       leaves: Alternate and 4 to 8 in long, with 7 to 11 oblong leaflets that turn yellow and red.
@@ -102,6 +102,6 @@ species:
       fruit: Nearly ½ in long, ripening in late summer and outlasting the leaves.
       bark: Smooth and gray to reddish gray.
       twigs: Tipped by dry, not sticky, buds with rust-colored hairs.
-      habitat: Meadow edges, talus and open forest near timberline, from about 2,500 to 10,000 ft.
+      habitat: Meadow edges, talus and open forest near timberline, up to about 10,000 ft and down to sea level in the north.
     similar:
       Sorbus scopulina: Leaflets are glossy, pointed and toothed to the base, and the fruit is shiny orange.

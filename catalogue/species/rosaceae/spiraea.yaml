@@ -36,7 +36,7 @@ species:
     states: CA ID MT OR WA
     frequency: common
     plant: {form: thicket, height_ft: [3, 8], spread: 1.2, density: dense}
-    leaf: {length_in: [1.25, 3.5], outline: [oblong, elliptic], ratio: 2.7, margin: [toothed, coarse], tip: [round, acute], underside: [white-felt, pale, hairy, green]}
+    leaf: {length_in: [1.25, 4], outline: [oblong, elliptic], ratio: 2.7, margin: [toothed, coarse], tip: [round, acute], underside: [white-felt, pale, hairy, green]}
     flower: {color: [pink, magenta], cluster: panicle}
     fruit: {cluster: panicle}
     bark: {type: smooth, color: red-brown, twig: red-brown}
@@ -44,7 +44,7 @@ species:
       look_for: Fluffy, upright, rose-pink plumes over a wetland thicket of oblong leaves toothed only near the tip.
       description: This spirea suckers so densely that it can take sole possession of a northwestern marsh, and its other name, hardhack, describes the work of getting through. It endures months of winter flooding. Inland plants often lack the wool beneath the leaves.
       size: Head-high as a rule, from 3 to 8 ft.
-      leaves: Alternate and 1¼ to 3½ in long, dark green above and usually gray-felted below.
+      leaves: Alternate and 1¼ to 4 in long, dark green above and usually gray-felted below.
       flowers: Tiny, with long stamens, crowded into blunt spikes 2 to 8 in tall from June to September.
       fruit: Shiny little pods ⅛ in long, in dark brown cones that last into the next summer.
       bark: Thin and reddish brown, dulling with age.
@@ -61,16 +61,16 @@ species:
     states: ID MT ND OR SD WA WY
     frequency: common
     plant: {form: thicket, height_ft: [1, 3], spread: 1.4, density: sparse}
-    leaf: {length_in: [1, 2.75], outline: [ovate, obovate, elliptic], ratio: 1.55, margin: [coarse, double, toothed], tip: [round, acute], underside: [pale, green], autumn: orange, details: glossy}
-    flower: {color: [white, cream], cluster: flat}
+    leaf: {length_in: [1, 3], outline: [ovate, obovate, elliptic], ratio: 1.55, margin: [coarse, double, toothed], tip: [round, acute], underside: [pale, green], autumn: orange, details: glossy}
+    flower: {color: [white, cream, pink], cluster: flat}
     fruit: {cluster: flat}
     bark: {type: smooth, color: cinnamon, twig: tan}
     account:
       look_for: Flat, fuzzy white flower heads on knee-high stems with oval leaves coarsely toothed above the middle.
       description: One of the commonest low shrubs on dry forest floors in the northern Rockies and eastern Cascades. Its scattered, barely branched stems all rise from deep runners that survive even severe fire, and it blooms most freely in the years just after a burn.
       size: Only 1 to 2 ft tall, occasionally 3 ft.
-      leaves: Alternate, hairless and 1 to 2¾ in long, somewhat shiny above and pale below, turning gold and copper.
-      flowers: Under ¼ in wide and sometimes blushed in bud, in level-topped clusters 2 to 4 in across from June to August.
+      leaves: Alternate, hairless and 1 to 3 in long, somewhat shiny above and pale below, turning gold and copper.
+      flowers: White or tinged pink and under ¼ in wide, in level-topped clusters 2 to 4 in across from June to August.
       fruit: Groups of five erect, beaked pods ⅛ in long, forming a flat brown head.
       bark: Cinnamon brown, thin and a little flaky.
       twigs: Smooth, yellowish and slender, often dying back after flowering.
@@ -86,7 +86,7 @@ species:
     states: CA ID MT NV OR WA WY
     frequency: common
     plant: {form: mound, height_ft: [1, 3], spread: 1.4}
-    leaf: {length_in: [0.5, 1.75], outline: [elliptic, ovate], ratio: 1.7, margin: [toothed, fine], tip: round, base: round, color: light, underside: [green, pale]}
+    leaf: {length_in: [0.5, 1.75], outline: [elliptic, ovate], ratio: 1.7, margin: [toothed, fine, coarse], tip: round, base: round, color: light, underside: [green, pale]}
     flower: {color: [pink, magenta], size_in: 0.15, cluster: flat}
     fruit: {cluster: flat}
     bark: {type: peeling, color: red-brown, twig: red-brown, relief: fine}

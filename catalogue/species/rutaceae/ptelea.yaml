@@ -39,15 +39,15 @@ species:
     caution:
       touch: The leaf oil can cause a rash on sensitive skin that is then exposed to sun.
     plant: {habit: [shrub, tree], form: round, height_ft: [6, 25], spread: 0.95, stems: 2, details: crooked}
-    leaf: {length_in: [3, 8], leaflet_in: 3, outline: [elliptic, ovate, lance], ratio: 2, margin: [entire, fine, wavy], tip: [taper, acute], color: dark, underside: [pale, green, hairy]}
+    leaf: {length_in: [2, 8], leaflet_in: 3, outline: [elliptic, ovate, lance], ratio: 2, margin: [entire, fine, wavy], tip: [taper, acute], color: dark, underside: [pale, green, hairy]}
     flower: {color: [yellow-green, white, cream], size_in: 0.45}
     fruit: {size_in: 0.9}
     bark: {type: lenticelled, color: gray-brown, twig: brown}
     account:
       look_for: Hanging bunches of papery, coin-sized wafers among leaves of three stalkless leaflets.
-      description: A crooked shrub or small tree with a musky odor, and one of the northernmost members of the citrus family. Giant swallowtail caterpillars, which look like bird droppings, feed on it. Southwestern plants have narrower leaflets and paler bark.
+      description: A crooked shrub or small tree with a musky odor, and one of the northernmost members of the citrus family. Giant swallowtail caterpillars, which look like bird droppings, feed on it. Southwestern plants have smaller, narrower leaflets and paler bark.
       size: Usually 6 to 15 ft tall, occasionally 25 ft.
-      leaves: Alternate and long-stalked, 3 to 8 in long overall. The shiny leaflets are smooth-edged or barely toothed and show clear dots against the sky.
+      leaves: Alternate and long-stalked, 2 to 8 in long overall. The shiny leaflets are smooth-edged or barely toothed and show clear dots against the sky.
       flowers: Greenish white, nearly ½ in wide and heavily scented, in rounded clusters from April to June.
       fruit: A flat, veiny disk ¾ to 1 in across, drying tan and rattling on the twigs into winter.
       bark: Gray-brown and fairly smooth, with warty pores.

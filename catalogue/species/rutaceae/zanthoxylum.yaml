@@ -9,14 +9,14 @@ species:
     other_names: [Northern prickly-ash, Toothache tree]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO NC ND NE NH NJ NY OH OK PA RI SC SD TN VA VT WI WV
     frequency: common
-    plant: {habit: [shrub, tree], form: thicket, height_ft: [4, 20], spread: 1.2, thorns: always}
+    plant: {habit: [shrub, tree], form: thicket, height_ft: [4, 25], spread: 1.2, thorns: always}
     leaf: {length_in: [4, 11], leaflets: [5, 11], leaflet_in: 1.9, outline: [ovate, elliptic, oblong], ratio: 2, margin: [entire, scalloped, fine], tip: acute, base: round, color: green, underside: [hairy, pale], autumn: yellow}
     fruit: {color: [red, red-brown], size_in: 0.2, cluster: axil}
     bark: {type: smooth, color: gray-brown, twig: brown, details: thorns}
     account:
       look_for: Ashlike leaves with a pair of sharp, flat prickles at the base of each, and a strong scent of lemon peel.
       description: A suckering shrub that makes clothes-tearing thickets in grazed woods, above all in the upper Midwest. It is no ash but the hardiest of the citrus family, and the main northern host of the giant swallowtail butterfly.
-      size: Generally 4 to 10 ft tall, rarely a 20 ft tree.
+      size: Generally 4 to 10 ft tall, rarely a 25 ft tree.
       leaves: Alternate, 4 to 11 in long, with 5 to 11 dull, gland-dotted leaflets that are smooth-edged or minutely scalloped.
       flowers: Small and yellowish green, in tight tufts on the bare twigs in April and May.
       fruit: Pitted, berrylike red pods about ⅕ in wide that split in late summer to dangle a glossy black seed.

@@ -9,16 +9,16 @@ species:
     other_names: [Mountain cottonwood, Willow-leaved poplar]
     states: AZ CA CO ID MT NE NM NV OR SD TX UT WY
     frequency: common
-    plant: {habit: tree, form: columnar, height_ft: [30, 65], spread: 0.48}
-    leaf: {length_in: [2, 4.5], outline: [lance, ovate], ratio: 3.7, margin: [fine, scalloped], tip: [acute, taper], base: wedge, stalk: 0.14, color: yellow-green, underside: [green, pale], scent: faint}
+    plant: {habit: tree, form: columnar, height_ft: [30, 70], spread: 0.48}
+    leaf: {length_in: [2, 5], outline: [lance, ovate], ratio: 3.7, margin: [fine, scalloped], tip: [acute, taper], base: wedge, stalk: 0.14, color: yellow-green, underside: [green, pale], scent: faint}
     flower: {color: [red, yellow-green], size_in: 2.2}
     fruit: {size_in: 3}
     bark: {type: furrowed, color: gray-brown, twig: tan}
     account:
       look_for: A mountain streamside tree with willowlike leaves but sticky, sweet-smelling, many-scaled buds.
       description: The cottonwood of Rocky Mountain canyons, taking over from the broad-leaved kinds as rivers climb out of the plains. Its rising branches form a slim crown, and it suckers into ribbons of trees that turn deep gold in late September. Where it meets plains cottonwood, hybrids with in-between leaves are common.
-      size: Usually 30 to 50 ft tall, sometimes 65 ft, with a trunk 1 to 2 ft thick.
-      leaves: Alternate, 2 to 4½ in long and mostly under 1 in wide, finely toothed and only a little paler beneath. The short stalk is not flattened.
+      size: Usually 30 to 50 ft tall, sometimes 70 ft, with a trunk 1 to 2 ft thick.
+      leaves: Alternate, 2 to 5 in long and mostly under 1 in wide, finely toothed and only a little paler beneath. The short stalk is round or only partly flattened.
       flowers: Drooping catkins 1½ to 3 in long in April and May, red on male trees and greenish on female ones.
       fruit: Strings of two-parted capsules about 3 in long, shedding cotton in June and July.
       bark: Smooth and pale above, gray-brown and shallowly furrowed below.
@@ -34,16 +34,16 @@ species:
     synonyms: [Populus tacamahaca, Populus candicans]
     states: CO CT IA ID IL IN MA ME MI MN MT ND NH NY OH OR PA RI SD VT WI WV WY
     frequency: common
-    plant: {habit: tree, form: columnar, height_ft: [40, 90], spread: 0.42}
-    leaf: {length_in: [2.5, 5.5], outline: [ovate, lance], ratio: 1.7, margin: [fine, scalloped], tip: [taper, acute], base: round, stalk: 0.38, color: dark, underside: [pale, rusty], scent: faint, details: glossy}
+    plant: {habit: tree, form: columnar, height_ft: [40, 100], spread: 0.42}
+    leaf: {length_in: [2.5, 6], outline: [ovate, lance], ratio: 1.7, margin: [fine, scalloped], tip: [taper, acute], base: round, stalk: 0.38, color: dark, underside: [pale, rusty], scent: faint, details: glossy}
     flower: {color: [red, yellow-green], size_in: 3.2}
     fruit: {size_in: 4.8}
     bark: {type: furrowed, color: gray, twig: red-brown}
     account:
       look_for: Dark, pointed, egg-shaped leaves with rust-stained pale undersides, and long, gummy, fragrant buds.
       description: The northernmost hardwood in America, ranging to the Arctic slope of Alaska and reaching its southern limit in the border states and the Rockies. On warm spring days the balsam scent of its opening buds drifts far downwind. It suckers into groves of straight, narrow trees, whose crowns have a bronze glint when the wind lifts the leaves.
-      size: Usually 40 to 70 ft tall, occasionally 90 ft, with a trunk 1 to 2 ft thick.
-      leaves: Alternate, 2½ to 5½ in long, with small, rounded teeth and a round stalk. They are shiny above and whitish beneath, streaked with coppery resin.
+      size: Usually 40 to 70 ft tall, occasionally 100 ft, with a trunk 1 to 2 ft thick.
+      leaves: Alternate, 2½ to 6 in long, with small, rounded teeth and a round stalk. They are shiny above and whitish beneath, streaked with coppery resin.
       flowers: Hanging catkins 3 to 4 in long in April or May, before the leaves, the male ones reddish.
       fruit: Egg-shaped capsules crowded on a string 4 to 6 in long, each splitting in two to free its cotton in early summer.
       bark: Smooth and greenish gray when young, later dark gray with flat-topped ridges.
@@ -86,21 +86,21 @@ species:
     synonyms: [Populus arizonica]
     states: AZ CA CO NM NV TX UT
     frequency: common
-    plant: {habit: tree, form: spreading, height_ft: [40, 90], spread: 0.95, details: massive}
+    plant: {habit: tree, form: spreading, height_ft: [40, 100], spread: 0.95, details: massive}
     leaf: {length_in: [1.5, 4], outline: [triangle, heart], ratio: 0.92, margin: [scalloped, coarse, toothed], tip: [acute, taper], base: flat, stalk: 0.7, color: yellow-green, underside: green, details: glossy}
     flower: {color: [yellow-green, red], size_in: 2.8}
     fruit: {size_in: 4.5}
     bark: {type: furrowed, color: light-gray, twig: tan, relief: coarse}
     account:
       look_for: A broad, bright green crown over a desert river, with fluttering, triangular, scallop-edged leaves.
-      description: The great shade tree of the low Southwest and California's Central Valley. With Goodding's willow it forms riverside forests that hold some of the densest populations of nesting birds in the country. Its seeds sprout only on mud left bare by spring floods, so groves below dams grow old without young.
-      size: Usually 40 to 70 ft tall, sometimes 90 ft, with a short trunk 2 to 5 ft thick.
-      leaves: Alternate, 1½ to 4 in long and often wider, with a smooth-edged point, yellowish veins and a flattened stalk. They turn gold from October to December.
+      description: The great shade tree of the low Southwest and California's Central Valley, where its open, often flat-topped crown marks water from a long way off. With Goodding's willow it forms riverside forests that hold some of the densest populations of nesting birds in the country. Its seeds sprout only on mud left bare by spring floods, so groves below dams grow old without young.
+      size: Usually 40 to 70 ft tall, sometimes 100 ft, with a short trunk 2 to 5 ft thick.
+      leaves: Alternate, 1½ to 4 in long and about as wide, glossy and straight or heart-shaped at the base, with a smooth-edged point, yellowish veins and a flattened stalk. They turn gold from October to December.
       flowers: Dangling catkins 2 to 4 in long from February to April, the sexes on separate trees.
-      fruit: Round capsules like green beads, on strings of 4 to 5 in, opening to release drifts of cotton in spring.
+      fruit: Round or egg-shaped capsules like green beads, each ¼ to nearly ½ in long, on strings of 4 to 5 in. They split to release drifts of cotton in spring.
       bark: Whitish and smooth on limbs, thick and deeply furrowed on the trunk.
-      twigs: Yellowish tan and sometimes downy, with resinous buds.
-      habitat: Rivers, springs, washes and irrigation ditches, below about 6,500 ft.
+      twigs: Yellowish tan and sometimes downy, ending in a long, resinous bud.
+      habitat: Rivers, springs, washes and irrigation ditches, mostly below 6,500 ft.
     similar:
       Populus deltoides: Replaces it from the Rio Grande and upper Colorado basins eastward, and has longer-stalked capsules.
       Populus trichocarpa: Leaves are egg-shaped, finely toothed and whitish beneath.
@@ -110,7 +110,7 @@ species:
     other_names: [Largetooth aspen, Popple]
     states: CT DC DE IA IL IN KY MA MD ME MI MN MO NC ND NH NJ NY OH PA RI TN VA VT WI WV
     frequency: common
-    plant: {habit: tree, form: oval, height_ft: [40, 80], spread: 0.45, bare_trunk: 0.45}
+    plant: {habit: tree, form: oval, height_ft: [40, 100], spread: 0.45, bare_trunk: 0.45}
     leaf: {length_in: [2, 4.5], outline: [ovate, round], ratio: 1.25, margin: [coarse, scalloped], tip: acute, base: round, stalk: 0.7, color: green, underside: [pale, green, white-felt]}
     flower: {color: [gray, tan, red], size_in: 2.6}
     fruit: {size_in: 4.5}
@@ -118,7 +118,7 @@ species:
     account:
       look_for: Rounded leaves edged with a few large, blunt teeth, trembling on flat stalks above an olive-gray trunk.
       description: A quick, short-lived pioneer that springs up from its roots after fire or logging, on drier ground than quaking aspen prefers. It leafs out a week or two later than that tree, and its new foliage is so white with down that whole groves show silver on a May hillside. Ruffed grouse feed on the buds in winter.
-      size: Usually 40 to 65 ft tall, reaching 80 ft, with a straight trunk 1 to 2 ft thick.
+      size: Usually 40 to 65 ft tall, at most 100 ft, with a straight trunk 1 to 2 ft thick.
       leaves: Alternate, 2 to 4½ in long, with about 5 to 12 teeth on a side, and hairless by summer. Root sprouts bear far larger, finely toothed leaves that stay felted beneath. Fall color is gold to orange.
       flowers: Silky gray catkins 2 to 3 in long, hanging from bare twigs in April.
       fruit: Slim green capsules on catkins of 3 to 6 in, shedding fluff as the leaves expand.

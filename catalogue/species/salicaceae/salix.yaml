@@ -11,7 +11,7 @@ species:
     states: AZ CO IA ID IL IN KS KY MI MN MO MT ND NE NM NV NY OH OK OR PA SD TX UT VT WA WI WY
     frequency: common
     plant: {habit: tree, form: irregular, height_ft: [20, 65], spread: 0.8, stems: 2, details: drooping}
-    leaf: {length_in: [2, 5], outline: [lance, ovate], ratio: 4, margin: fine, tip: taper, stalk: 0.17, color: yellow-green, underside: pale, details: drooping}
+    leaf: {length_in: [2, 5.5], outline: [lance, ovate], ratio: 4, margin: fine, tip: taper, stalk: 0.17, color: yellow-green, underside: pale, details: drooping}
     flower: {size_in: 2.2, posture: hanging}
     fruit: {size_in: 2.8}
     bark: {type: furrowed, color: gray-brown, twig: yellow}
@@ -19,7 +19,7 @@ species:
       look_for: A tree willow with dangling, long-tailed leaves, yellow-green above and whitish beneath.
       description: The largest native willow of the Great Plains and the interior West, and the usual companion of cottonwoods along prairie rivers. It often has two or three leaning trunks. The branch tips nod, giving the crown a soft, faintly weeping look, though they never hang in curtains like those of the planted weeping willow.
       size: Usually 20 to 40 ft tall, sometimes 65 ft, with trunks 1 to 2 ft thick.
-      leaves: Alternate, 2 to 5 in long and up to 1¼ in wide, thin, hairless and finely toothed, on slender, often twisted stalks. New ones are tinged with red.
+      leaves: Alternate, 2 to 5½ in long and up to 1½ in wide, thin, hairless and finely toothed, on slender, often twisted stalks. New ones are tinged with red.
       flowers: Loose yellowish catkins 1½ to 3 in long on short leafy shoots, opening with the leaves from April to June.
       fruit: Small, hairless, stalked capsules, spaced along the catkin and splitting to free cottony seeds in early summer.
       bark: Gray-brown, sometimes reddish, with broad, flat, shaggy ridges.
@@ -37,7 +37,7 @@ species:
     states: AZ CA CO CT IA ID IL IN MA MD ME MI MN MT ND NE NH NJ NM NV NY OH OR PA RI SD UT VT WA WI WY
     frequency: common
     plant: {habit: [shrub, tree], form: bushy, height_ft: [6, 25], spread: 0.9, stems: 5}
-    leaf: {length_in: [1, 3], outline: [elliptic, obovate, oblong], ratio: 2.3, margin: [entire, scalloped, wavy, toothed], tip: acute, stalk: 0.13, color: gray-green, underside: [hairy, pale]}
+    leaf: {length_in: [1, 4], outline: [elliptic, obovate, oblong], ratio: 2.3, margin: [entire, scalloped, wavy, toothed], tip: acute, stalk: 0.13, color: gray-green, underside: [hairy, pale]}
     flower: {size_in: 1}
     fruit: {size_in: 2, details: [beaked, hairy]}
     bark: {type: furrowed, color: gray, twig: red-brown}
@@ -45,7 +45,7 @@ species:
       look_for: Dull, gray-green oval leaves with a wrinkled net of veins, on twigs that spread at wide angles.
       description: One of the most common northern willows, a tall, twiggy shrub or bushy tree that tolerates drier soil than most. A fungus leaves sunken, diamond-shaped scars on its stems, and carvers prize this diamond willow for walking sticks. Moose, hares and beaver all browse it.
       size: Usually 6 to 15 ft tall, occasionally 25 ft, with stems up to 6 in thick.
-      leaves: Alternate, 1 to 3 in long, smooth-edged or with a few uneven, blunt teeth. The veins are sunken above and raised on the whitish, hairy underside.
+      leaves: Alternate, 1 to 3 in long or sometimes 4, smooth-edged or with a few uneven, blunt teeth. The veins are sunken above and raised on the whitish, hairy underside.
       flowers: Catkins about 1 in long with straw-colored scales, opening as the leaves unfold from April to June.
       fruit: Downy, long-beaked capsules, each on its own thin stalk, in a loose, ragged catkin about 2 in long.
       bark: Gray with a reddish tinge, roughly furrowed on old stems.
@@ -88,7 +88,7 @@ species:
     states: AZ CA CO ID MT NM NV OR UT WA WY
     frequency: common
     plant: {habit: shrub, form: bushy, height_ft: [5, 20], spread: 1.1, stems: 14, density: dense}
-    leaf: {length_in: [1, 3.5], outline: [lance, elliptic, oblong], ratio: 3.3, margin: [fine, entire], tip: [acute, taper], base: round, stalk: 0.12, color: green, underside: green}
+    leaf: {length_in: [1, 4], outline: [lance, elliptic, oblong], ratio: 3.3, margin: [fine, entire], tip: [acute, taper], base: round, stalk: 0.12, color: green, underside: green}
     flower: {size_in: 1.1}
     fruit: {size_in: 1.6}
     bark: {color: gray, twig: yellow}
@@ -96,7 +96,7 @@ species:
       look_for: A dense, rounded meadow willow whose leaves are plain green beneath, with no waxy white coating.
       description: One of the chief builders of the willow flats in Rocky Mountain valleys, usually growing with Geyer willow and looking richer green beside it. Its roots bind the banks of trout streams. Beaver cut it for dams, and moose depend on its twigs through the winter.
       size: Usually 5 to 12 ft tall, sometimes 20 ft, with dozens of stems.
-      leaves: Alternate, 1 to 3½ in long, broadly lance-shaped and a little thick, finely toothed or nearly smooth-edged. They lose most of their hair by midsummer.
+      leaves: Alternate, 1 to 4 in long, broadly lance-shaped and a little thick, finely toothed or nearly smooth-edged. They lose most of their hair by midsummer.
       flowers: Catkins about 1 in long with dark, curly-haired scales, just before or with the leaves in May and June.
       fruit: Hairless greenish capsules in a compact spike of 1 to 2½ in, opening by July.
       bark: Smooth and gray on the oldest stems.
@@ -172,7 +172,7 @@ species:
       description: The common willow of the Florida peninsula, where it rings alligator holes and forms the low islands in which herons and egrets nest. Inland it leads a different life, as a flood-battered shrub on the rocky bars of Ozark and Appalachian rivers. It crosses with black willow, and viceroy butterflies lay their eggs on its leaf tips.
       size: Usually 12 to 25 ft tall, sometimes 35 ft, with leaning trunks up to 1 ft thick.
       leaves: Alternate, 2½ to 7 in long, finely toothed and gradually tapered, on short hairy stalks. Strong shoots carry a pair of kidney-shaped flaps (stipules) at each leaf.
-      flowers: Slender yellow catkins 2 to 4 in long, with the new leaves, from January in Florida to May farther north.
+      flowers: Slender yellow catkins 2 to 4 in long, with the new leaves, from December in Florida to early June farther north.
       fruit: Hairless, flask-shaped capsules about ¼ in long that whiten the tree with fluff a few weeks later.
       bark: Gray, with a network of broad, scaly ridges.
       twigs: Red-brown to yellowish, often downy and somewhat brittle.
@@ -212,16 +212,16 @@ species:
     other_names: [American pussy willow, Glaucous willow]
     states: CO CT DE IA ID IL IN KY MA MD ME MI MN MO MT ND NH NJ NY OH PA RI SD VA VT WI WV WY
     frequency: common
-    plant: {habit: [shrub, tree], form: upright, height_ft: [6, 25], spread: 0.75, stems: 6}
-    leaf: {length_in: [1.5, 4], outline: [elliptic, oblanceolate, obovate], ratio: 2.8, margin: [scalloped, toothed, wavy, entire], tip: acute, stalk: 0.16, color: green, underside: pale}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [6, 30], spread: 0.75, stems: 6}
+    leaf: {length_in: [1.5, 5], outline: [elliptic, oblanceolate, obovate], ratio: 2.8, margin: [scalloped, toothed, wavy, entire], tip: acute, stalk: 0.16, color: green, underside: [pale, hairy]}
     flower: {color: [gray, white, yellow], size_in: 1.3, details: bare-twig}
     fruit: {size_in: 2.6, details: [beaked, hairy]}
     bark: {type: smooth, color: gray-brown, twig: purple}
     account:
       look_for: Silvery, furry catkins on dark bare twigs in late winter, then oval leaves that are bluish white beneath.
       description: A tall, few-stemmed shrub whose soft catkins push out while snow still lies in the swamp. They are among the first sources of pollen for wild bees. The showiest are on male plants, and the branches sold by florists mostly come from European relatives.
-      size: Usually 6 to 15 ft tall, sometimes a tree of 25 ft.
-      leaves: Alternate, 1½ to 4 in long, with low, irregular teeth mainly beyond the middle. Young ones may carry a few rusty hairs, but most are smooth by summer.
+      size: Usually 6 to 15 ft tall, sometimes a tree of 30 ft.
+      leaves: Alternate, 1½ to 5 in long, with low, irregular teeth mainly beyond the middle. Young ones may carry a few rusty hairs, and though most are smooth by summer, some stay downy beneath.
       flowers: Plump, stalkless catkins 1 to 2 in long from February to April, the male turning from gray silk to yellow.
       fruit: Long-beaked, finely downy capsules in spikes of 2 to 4 in, bursting as the leaves expand.
       bark: Gray-brown, smooth or shallowly cracked.
@@ -340,7 +340,7 @@ species:
     states: AZ CA CO ID MT NM NV OR UT WA WY
     frequency: common
     plant: {habit: shrub, form: upright, height_ft: [5, 16], spread: 0.95, stems: 14}
-    leaf: {length_in: [1, 3], outline: [lance, linear, elliptic], ratio: 5.5, margin: entire, tip: acute, stalk: 0.1, color: gray-green, underside: [hairy, pale]}
+    leaf: {length_in: [1, 3.5], outline: [lance, linear, elliptic], ratio: 5.5, margin: entire, tip: acute, stalk: 0.1, color: gray-green, underside: [hairy, pale]}
     flower: {size_in: 0.5}
     fruit: {size_in: 0.7, ratio: 1.3, details: hairy}
     bark: {color: gray, twig: purple}
@@ -348,7 +348,7 @@ species:
       look_for: Fine, blue-waxed twigs with small, narrow, silky leaves and little round catkins.
       description: A grayish, vase-shaped willow that stands in separate clumps across broad mountain meadows, with corridors of sedge between. Many straight stems rise from one tight base. Where cattle or elk browse the lower shoots, old plants take on the shape of a mushroom.
       size: Usually 5 to 12 ft tall, sometimes 16 ft.
-      leaves: Alternate, 1 to 3 in long and under ½ in wide, flat and untoothed, thinly silky on both sides and paler beneath. There are no leafy flaps at the base.
+      leaves: Alternate, 1 to 3½ in long and under ½ in wide, flat and untoothed, thinly silky on both sides and paler beneath. There are no leafy flaps at the base.
       flowers: Catkins only about ½ in long, with tan scales, on short leafy stalks as the foliage opens in May and June.
       fruit: Downy capsules in a loose, roundish cluster about ¾ in long.
       bark: Gray and smooth, even on thick stems.
@@ -390,20 +390,20 @@ species:
     synonyms: [Salix nigra var. vallicola]
     states: AZ CA CO NM NV TX UT
     frequency: common
-    plant: {habit: [tree, shrub], form: spreading, height_ft: [20, 100], spread: 0.9, details: crooked}
-    leaf: {length_in: [2.5, 5], outline: [lance, linear], ratio: 7.5, margin: fine, tip: taper, stalk: 0.06, color: light, underside: green}
+    plant: {habit: [tree, shrub], form: spreading, height_ft: [15, 100], spread: 0.9, details: crooked}
+    leaf: {length_in: [2.5, 5], outline: [lance, linear], ratio: 7.5, margin: fine, tip: [taper, acute], stalk: 0.06, color: light, underside: green}
     flower: {size_in: 2.2}
     fruit: {size_in: 2.3}
     bark: {type: furrowed, color: gray-brown, twig: yellow, relief: coarse}
     account:
       look_for: A rough-barked desert river tree with pale yellowish twigs and narrow leaves of the same green on both sides.
       description: The largest willow of the Southwest and the western counterpart of black willow. It grows with Fremont cottonwood but stands closer to the water, and survives months of flooding at the edges of reservoirs. Yellow-billed cuckoos and endangered southwestern willow flycatchers nest in its groves.
-      size: Usually 20 to 45 ft tall, exceptionally near 100 ft, with a trunk up to 3 ft thick.
-      leaves: Alternate, 2½ to 5 in long and about ½ in wide, finely toothed and often slightly curved toward the long tip.
-      flowers: Yellow catkins 1½ to 3 in long on leafy shoots, from March to May.
-      fruit: Small capsules, smooth or downy, that release clouds of cotton in late spring.
+      size: Usually 15 to 45 ft tall, exceptionally near 100 ft, with a trunk up to 3 ft thick.
+      leaves: Alternate, 2½ to 5 in long and about ½ in wide, finely toothed and often slightly curved toward the long tip. They unfold downy and become nearly hairless, with a slight gloss above and no waxy white coat beneath. The stalk is under ½ in long, and on summer growth it has a pair of rounded leafy flaps (stipules) at its foot.
+      flowers: Yellow catkins 1 to 3 in long on leafy shoots, from March to June. Each male flower usually has four to six stamens.
+      fruit: Pear-shaped capsules about ¼ in long, smooth or downy, that release clouds of cotton in late spring.
       bark: Thick and gray-brown, deeply furrowed into shaggy ridges.
-      twigs: Yellow to pale gray, often velvety when new, and fairly easy to snap off.
+      twigs: Yellowish to pale gray or now and then red-brown, often velvety when new, and fairly easy to snap off.
       habitat: Riverbanks, sloughs, springs and stock ponds, mostly below 5,000 ft.
     similar:
       Salix laevigata: Leaves are broader and whitish beneath, and the twigs are often red.
@@ -443,7 +443,7 @@ species:
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NE NH NJ NY OH OK PA RI SC SD TN TX VA VT WI WV
     frequency: occasional
     plant: {habit: shrub, form: bushy, height_ft: [1.5, 10], spread: 1.15, stems: 12}
-    leaf: {length_in: [1, 4], outline: [oblanceolate, oblong, elliptic], ratio: 4, margin: [entire, wavy, scalloped], tip: [acute, round], stalk: 0.07, color: gray-green, underside: [hairy, white-felt, pale], details: rolled}
+    leaf: {length_in: [0.6, 4.5], outline: [oblanceolate, oblong, elliptic], ratio: 4, margin: [entire, wavy, scalloped, toothed], tip: [acute, round], stalk: 0.07, color: gray-green, underside: [hairy, white-felt, pale], details: rolled}
     flower: {color: [gray, yellow, red], size_in: 0.8, details: bare-twig}
     fruit: {size_in: 1.3, details: [beaked, hairy]}
     bark: {color: gray-brown, twig: tan}
@@ -451,7 +451,7 @@ species:
       look_for: A low willow on dry ground, with narrow, dull leaves that are gray-woolly beneath and rolled at the edges.
       description: The one eastern willow that is at home far from water, growing in clumps of wandlike stems among prairie grasses and scrub oaks. It sprouts back vigorously from a deep root crown after fire. A dwarf form with leaves under 2 in long stays about knee high.
       size: Usually 2 to 6 ft tall, rarely 10 ft.
-      leaves: Alternate, 1 to 4 in long and widest beyond the middle, smooth-edged or slightly rippled, with raised veins on the underside.
+      leaves: Alternate, mostly 1 to 4½ in long and widest beyond the middle, smooth-edged, rippled or unevenly toothed, with raised veins on the underside.
       flowers: Small, egg-shaped gray catkins ½ to 1¼ in long on bare stems from March to May. The anthers are red before they shed yellow pollen.
       fruit: Slender, beaked, gray-hairy capsules in spikes up to 2 in long.
       bark: Greenish gray to brown and smooth.
@@ -478,9 +478,9 @@ species:
       description: The first woody plant to claim a new sandbar, spreading from its roots into colonies of hundreds of stems. They bend flat under floods and ice and then spring back, trapping silt until cottonwoods can move in and shade them out. It is often treated as the eastern race of coyote willow.
       size: Usually 5 to 15 ft tall, occasionally 30 ft.
       leaves: Alternate, 2 to 6 in long and under ½ in wide, with parallel sides and hardly any stalk. Young leaves and regrowth may be silvery with silk.
-      flowers: Yellowish catkins 1 to 2½ in long on leafy shoots in May and June, with stragglers through summer.
+      flowers: Yellowish catkins 1 to 2½ in long on leafy shoots from March to June, with stragglers through summer.
       fruit: Slim, tapering capsules about ⅓ in long, loosely set along the catkin.
-      bark: Gray and smooth, with raised pores.
+      bark: Gray and smooth, with raised pores, becoming ridged or scaly on old trunks.
       twigs: Whiplike, reddish to orange-brown and soon hairless.
       habitat: Sand and silt bars, lake shores, ditches and wet prairie.
     similar:
@@ -495,19 +495,19 @@ species:
     states: AZ CA NM NV OR UT
     frequency: common
     plant: {habit: [tree, shrub], form: round, height_ft: [15, 50], spread: 0.9, stems: 2}
-    leaf: {length_in: [2.5, 6], outline: [lance, oblong, elliptic], ratio: 4.5, margin: [fine, entire], tip: [taper, acute], stalk: 0.09, color: green, underside: pale, details: glossy}
-    flower: {size_in: 2.8}
+    leaf: {length_in: [2, 7.5], outline: [lance, oblong, elliptic], ratio: 4.5, margin: [fine, entire], tip: [taper, acute], stalk: 0.09, color: green, underside: pale, details: glossy}
+    flower: {size_in: 2.3}
     fruit: {size_in: 2.6}
     bark: {type: furrowed, color: dark-brown, twig: red}
     account:
       look_for: A dark, rough-barked tree willow with reddish twigs and lance-shaped leaves, polished above and gray-white below.
       description: A common tree along California's foothill creeks, where it rises above the thickets of arroyo willow to mix with alder and sycamore. It favors streams that flow all year. Trunks often lean or fall across the water and go on growing from where they land.
       size: Usually 15 to 40 ft tall, sometimes 50 ft, with trunks up to 2 ft thick.
-      leaves: Alternate, firm, 2½ to 6 in long and widest below the middle, with teeth so fine that the edge can look smooth.
-      flowers: Slender yellow catkins 1½ to 4 in long, on leafy shoots from March to May.
+      leaves: Alternate, firm, 2 to 7½ in long and ½ to 1⅜ in wide, usually broadest below the middle, on a short, grooved stalk. The edge is smooth, or has teeth so fine that it looks so. New leaves may be silky beneath with white or rusty hairs, and summer growth usually has small leafy flaps (stipules) at each leaf.
+      flowers: Slender yellow catkins 1¼ to 3¼ in long, on leafy shoots from March to May. Each male flower has three to seven stamens, where arroyo willow has two.
       fruit: Hairless, stalked capsules that shed their cotton by early summer.
       bark: Dark brown to gray, deeply and unevenly furrowed.
-      twigs: Red to yellow-brown, snapping cleanly at the base, with small, pointed buds.
+      twigs: Red to yellow-brown, hairy at the leaf joints and often snapping cleanly at the base, with small, pointed buds.
       habitat: Stream banks, seeps and lake edges, mostly below 5,500 ft.
     similar:
       Salix lasiandra: Leaves have long tails, and warty glands where the blade joins the stalk.
@@ -520,7 +520,7 @@ species:
     synonyms: [Salix lucida subsp. lasiandra, Salix lucida subsp. caudata, Salix caudata]
     states: AZ CA CO ID MT NM NV OR SD UT WA WY
     frequency: common
-    plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 55], spread: 0.7, stems: 3}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 60], spread: 0.7, stems: 3}
     leaf: {length_in: [2, 6.5], outline: lance, ratio: 5, margin: fine, tip: taper, base: round, stalk: 0.11, color: dark, underside: [pale, green], details: glossy}
     flower: {size_in: 2}
     fruit: {size_in: 2.8}
@@ -528,7 +528,7 @@ species:
     account:
       look_for: Glossy leaves drawn out to a whiplike tip, with a few tiny knobs where the blade meets the stalk.
       description: The tallest native willow of the Northwest, a ragged, often many-trunked tree of river sloughs whose yellow twigs glow in winter. In the Rockies and Great Basin it is more often a big shrub, called whiplash willow, with leaves that are green on both sides. Beavers fell it readily, and the stumps answer with shoots several feet long in a single summer.
-      size: From 10 to 20 ft tall inland to 40 or even 55 ft in coastal valleys.
+      size: From 10 to 20 ft tall inland to 40 or even 60 ft in coastal valleys.
       leaves: Alternate, 2 to 6½ in long and closely fine-toothed, whitish beneath on coastal trees. Rounded leafy flaps (stipules) sit at the base on strong shoots.
       flowers: Thick, bright yellow catkins 1 to 3 in long, on leafy stalks from April to June.
       fruit: Smooth, light brown capsules in spikes up to 4 in long.
@@ -568,7 +568,7 @@ species:
     other_names: [Lemmon willow]
     states: CA CO ID MT NV OR WA WY
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [3, 13], spread: 1.15, stems: 14}
+    plant: {habit: shrub, form: bushy, height_ft: [3, 15], spread: 1.15, stems: 14}
     leaf: {length_in: [1.5, 4], outline: [lance, elliptic, oblanceolate], ratio: 5, margin: [entire, fine], tip: [acute, taper], stalk: 0.12, color: green, underside: [pale, hairy], details: glossy}
     flower: {size_in: 0.9}
     fruit: {size_in: 1.4, details: hairy}
@@ -576,7 +576,7 @@ species:
     account:
       look_for: A rounded meadow willow with narrow, shiny green leaves, pale beneath, on slim and often waxy twigs.
       description: Among the most abundant willows of the high Sierra Nevada and the east side of the Cascades, and scattered from there to the Rockies. It prefers sandy or gravelly banks a little above the wettest ground. Willow flycatchers and Wilson's warblers nest in its crowded, crooked stems.
-      size: Usually 3 to 10 ft tall, occasionally 13 ft.
+      size: Usually 3 to 10 ft tall, occasionally 15 ft.
       leaves: Alternate, 1½ to 4 in long, pointed at both ends and untoothed or nearly so. The underside has sparse flat hairs, some of them rust-colored.
       flowers: Catkins about 1 in long with blackish scales, just before or with the leaves in May and June.
       fruit: Silky, stalked capsules in spikes 1 to 2 in long.
@@ -593,7 +593,7 @@ species:
     other_names: [Shiny willow]
     states: CT DE IA IL IN MA MD ME MI MN ND NH NJ NY OH PA RI SD VA VT WI WV
     frequency: occasional
-    plant: {habit: [shrub, tree], form: upright, height_ft: [8, 20], spread: 0.85, stems: 4}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [8, 25], spread: 0.85, stems: 4}
     leaf: {length_in: [2, 6], outline: [lance, ovate], ratio: 3.5, margin: fine, tip: taper, base: round, stalk: 0.1, color: dark, underside: green, details: glossy}
     flower: {size_in: 1.5}
     fruit: {size_in: 1.8}
@@ -601,7 +601,7 @@ species:
     account:
       look_for: Leaves that look varnished, green on both sides and drawn out into a long, thin tail.
       description: The handsomest of the northeastern willows, a tall shrub or short-trunked tree whose foliage glitters across a marsh. It grows as scattered plants among alders and other willows instead of in pure thickets. The planted bay willow of Europe is similar, but its leaves are short-pointed.
-      size: Usually 8 to 15 ft tall, rarely 20 ft.
+      size: Usually 8 to 15 ft tall, rarely 25 ft.
       leaves: Alternate, 2 to 6 in long and up to 1½ in wide, firm and finely toothed, with a cluster of tiny glands at the top of the stalk.
       flowers: Plump golden catkins 1 to 2 in long on leafy shoots in May, after the pussy willows have finished.
       fruit: Hairless, pale brown capsules that open in June.
@@ -618,19 +618,19 @@ species:
     synonyms: [Salix eriocephala var. watsonii, Salix rigida var. watsonii]
     states: AZ CA CO ID KS MT ND NE NV OR SD UT WY
     frequency: common
-    plant: {habit: shrub, form: bushy, height_ft: [8, 23], spread: 0.95, stems: 8}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [8, 23], spread: 0.95, stems: 8}
     leaf: {length_in: [1.5, 4], outline: [lance, elliptic, oblong], ratio: 3.7, margin: [fine, entire], tip: [acute, taper], base: round, stalk: 0.15, color: yellow-green, underside: pale}
     flower: {size_in: 1.3}
     fruit: {size_in: 1.8}
-    bark: {color: light-gray, twig: yellow}
+    bark: {type: smooth, color: light-gray, twig: yellow}
     account:
       look_for: A big valley willow with silvery gray branches, yellow twigs and hairless leaves that are pale beneath.
       description: The usual clump-forming willow along rivers in sagebrush country, standing in rounded masses behind the fringe of coyote willow. Higher in the mountains it gives way to Booth's willow. It belongs to a knot of close relatives that some botanists unite with the heart-leaved willow of the East.
-      size: Usually 8 to 16 ft tall, occasionally 23 ft.
+      size: Usually 8 to 16 ft tall, occasionally a small tree of 23 ft.
       leaves: Alternate, 1½ to 4 in long, with a rounded base and fine, sometimes faint teeth. Vigorous shoots have small rounded flaps (stipules) at each leaf.
       flowers: Almost stalkless catkins 1 to 2 in long with small brown scales, as the buds break in April and May.
       fruit: Smooth, slender-stalked capsules, green or reddish, ripe by June.
-      bark: Pale gray to nearly white on the younger limbs.
+      bark: Smooth and pale gray to nearly white on the younger limbs, gray-brown and faintly fissured on the largest.
       twigs: Hairless and straw yellow, sometimes reddened on the sunny side.
       habitat: Stream banks, ditches and wet meadows from the plains and basins up to about 9,000 ft.
     similar:
@@ -644,7 +644,7 @@ species:
     states: AZ CO NM UT WY
     frequency: common
     plant: {habit: shrub, form: bushy, height_ft: [6, 20], spread: 1.1, stems: 12, density: dense}
-    leaf: {length_in: [1.3, 3.5], outline: [elliptic, ovate, lance, obovate], ratio: 2.7, margin: [fine, scalloped], tip: [acute, taper], base: round, stalk: 0.15, color: green, underside: pale}
+    leaf: {length_in: [1.3, 3.5], outline: [elliptic, ovate, lance, obovate], ratio: 2.7, margin: [fine, scalloped, wavy], tip: [acute, taper], base: round, stalk: 0.15, color: green, underside: pale}
     flower: {color: [yellow, gray], size_in: 1.2, details: bare-twig}
     fruit: {size_in: 1.8}
     bark: {color: gray, twig: yellow}
@@ -652,7 +652,7 @@ species:
       look_for: A tall, yellow-twigged mountain willow with fairly broad, finely toothed leaves that are waxy pale beneath.
       description: The most common tall willow at middle elevations in Colorado, where it fills the open valleys known as parks. Its rounded clumps merge into thickets laced with beaver channels and moose trails. In late winter the massed twigs color whole valley floors gold and orange.
       size: Usually 6 to 13 ft tall, sometimes 20 ft.
-      leaves: Alternate, about 1¼ to 3½ in long and widest near the middle, hairless when grown, with small, blunt teeth.
+      leaves: Alternate, about 1¼ to 3½ in long and widest near the middle, hairless when grown, with small, blunt teeth or a merely wavy edge.
       flowers: Catkins 1 to 1½ in long with dark, long-haired scales, opening slightly ahead of the leaves in May.
       fruit: Hairless, very short-stalked capsules crowded in spikes up to 2½ in long.
       bark: Gray or yellowish gray and smooth.
@@ -695,7 +695,7 @@ species:
     frequency: scarce
     plant: {habit: shrub, form: open, height_ft: [1, 5], spread: 0.9, stems: 4, density: sparse}
     leaf: {length_in: [0.8, 2.5], outline: [oblong, elliptic, oblanceolate], ratio: 3, margin: entire, tip: [round, acute], stalk: 0.1, color: blue-green, underside: pale, details: rolled}
-    flower: {size_in: 0.7}
+    flower: {color: [yellow, yellow-green, red], size_in: 0.7}
     fruit: {color: [white, red, tan], size_in: 1.1}
     bark: {color: gray-brown, twig: red-brown}
     account:
@@ -703,7 +703,7 @@ species:
       description: This sparse little shrub looks more like a member of the heath family than a willow until its catkins show. Its stems creep through the moss, rooting as they go, and send up a few thin shoots among the sedges. It disappears when peatlands are drained or shaded over.
       size: A low willow of 1 to 3 ft, rarely reaching 5 ft.
       leaves: Alternate, slightly leathery and ¾ to 2½ in long, with a fine net of veins, narrowly rolled edges and a waxy white underside.
-      flowers: Loose catkins ½ to 1 in long at the ends of leafy shoots, in May and June.
+      flowers: Loose yellowish or red-tinged catkins ½ to 1 in long at the ends of leafy shoots, in May and June.
       fruit: Smooth capsules, often red or purplish before they turn tan, each on a distinct stalk.
       bark: Gray-brown and smooth, on stems seldom thicker than a pencil.
       twigs: Yellowish to red-brown, with one scale to each bud.
@@ -719,16 +719,16 @@ species:
     synonyms: [Salix gracilis]
     states: CO CT IA IL IN MA ME MI MN ND NE NH NJ NY OH PA RI SD VT WI
     frequency: common
-    plant: {habit: shrub, form: upright, height_ft: [4, 18], spread: 0.9, stems: 16}
-    leaf: {length_in: [1.5, 4.5], outline: [lance, linear], ratio: 6.5, margin: [fine, entire], tip: [acute, taper], stalk: 0.1, color: green, underside: [pale, hairy]}
+    plant: {habit: shrub, form: upright, height_ft: [4, 23], spread: 0.9, stems: 16}
+    leaf: {length_in: [1, 4.5], outline: [lance, linear], ratio: 6.5, margin: [fine, entire], tip: [acute, taper], stalk: 0.1, color: green, underside: [pale, hairy]}
     flower: {size_in: 0.8}
     fruit: {size_in: 1.2, details: [beaked, hairy]}
     bark: {color: gray-brown, twig: purple}
     account:
       look_for: A broomlike clump of thin purplish stems with narrow, upward-pointing leaves that are whitish beneath.
       description: One of the most plentiful shrubs in the sedge meadows of the upper Midwest, where it mixes with red-osier dogwood and pussy willow. Its fine, erect twigs give it a neat, rounded top. Yellow warblers and alder flycatchers nest in the clumps.
-      size: Usually 4 to 10 ft tall, seldom 18 ft.
-      leaves: Alternate, 1½ to 4½ in long and about ½ in wide, with small teeth that fade out toward the base. They are silky when young, mostly smooth later, and have no leafy flaps at the stalk.
+      size: Usually 4 to 10 ft tall, seldom 23 ft.
+      leaves: Alternate, 1 to 4½ in long and about ½ in wide, with small teeth that fade out toward the base. They are silky when young, often with some rusty hairs, mostly smooth later, and have no leafy flaps at the stalk.
       flowers: Short catkins, ½ to 1 in long, with brown scales, as the leaves emerge in April and May.
       fruit: Slender, beaked, thinly silky capsules in loose spikes up to 1½ in long.
       bark: Smooth and gray-brown.
@@ -745,7 +745,7 @@ species:
     synonyms: [Salix phylicifolia subsp. planifolia, Salix monica]
     states: AZ CA CO ID ME MI MN MT NH NM NV OR SD UT VT WA WI WY
     frequency: common
-    plant: {habit: shrub, form: thicket, height_ft: [1, 13], spread: 1.5, density: dense}
+    plant: {habit: shrub, form: thicket, height_ft: [1, 30], spread: 1.5, density: dense}
     leaf: {length_in: [1, 2.5], outline: [elliptic, oblanceolate, obovate], ratio: 2.6, margin: [entire, fine], tip: acute, stalk: 0.13, color: dark, underside: pale, details: glossy}
     flower: {color: [gray, yellow], size_in: 1, details: bare-twig}
     fruit: {size_in: 1.6, details: hairy}
@@ -753,7 +753,7 @@ species:
     account:
       look_for: Polished dark red twigs and small, flat, glossy leaves that are waxy white beneath.
       description: The willow that carpets the wettest ground in high Rocky Mountain basins, knee high at timberline and over head high in the valleys below. Its thickets hide streams and deep mud, and feed moose, elk and ptarmigan. In the East it grows only near Lake Superior and on a few New England summits.
-      size: Usually 1 to 6 ft tall, reaching 13 ft at lower elevations.
+      size: Usually 1 to 6 ft tall, reaching 13 ft at lower elevations and exceptionally 30 ft.
       leaves: Alternate, hairless and 1 to 2½ in long, pointed at both ends, with closely parallel side veins and smooth or barely toothed edges.
       flowers: Stalkless, silky catkins about 1 in long with black scales, appearing as the snow melts from May to July.
       fruit: Short-haired capsules in dense spikes of 1 to 2½ in.
@@ -796,17 +796,17 @@ species:
     synonyms: [Salix nuttallii]
     states: AZ CA CO ID MT NM NV OR SD UT WA WY
     frequency: common
-    plant: {habit: [shrub, tree], form: upright, height_ft: [8, 50], spread: 0.7, stems: 4}
-    leaf: {length_in: [1.3, 4], outline: [obovate, oblanceolate, elliptic], ratio: 2.5, margin: [entire, wavy, scalloped], tip: [round, acute], stalk: 0.11, color: dark, underside: [pale, rusty, hairy]}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [8, 65], spread: 0.7, stems: 4}
+    leaf: {length_in: [1.3, 5], outline: [obovate, oblanceolate, elliptic], ratio: 2.5, margin: [entire, wavy, scalloped], tip: [round, acute], stalk: 0.11, color: dark, underside: [pale, rusty, hairy], details: rolled}
     flower: {color: [gray, yellow], size_in: 1.2, details: bare-twig}
     fruit: {size_in: 1.9, details: [beaked, hairy]}
     bark: {type: smooth, color: gray, twig: tan}
     account:
       look_for: A willow on a forested hillside, away from water, with blunt leaves that are widest near the tip.
       description: The upland willow of the West, scattered through conifer forest and quick to fill burns and clearcuts with its windblown seed. Inland it is a tall, vase-shaped shrub, and near the coast a slim tree. It is first-rate browse for elk, deer and moose.
-      size: Usually 8 to 30 ft tall, rarely 50 ft.
-      leaves: Alternate, about 1¼ to 4 in long, with a wedge-shaped base and smooth or slightly wavy edges. The pale underside usually glints with short rusty hairs.
-      flowers: Fat, furry, black-scaled catkins 1 to 1½ in long, well before the leaves, from February on the coast to June in the mountains.
+      size: Usually 8 to 30 ft tall, rarely 65 ft.
+      leaves: Alternate, about 1¼ to 5 in long, with a wedge-shaped base and smooth or slightly wavy edges that roll under. The pale underside usually glints with short rusty hairs.
+      flowers: Fat, furry, black-scaled catkins 1 to 2 in long, well before the leaves, from February on the coast to June in the mountains.
       fruit: Silky, long-beaked capsules in spikes up to 2½ in long.
       bark: Gray and smooth, with broad, flat ridges on old trunks.
       twigs: Yellowish brown and velvety, with a skunky smell when the bark is scraped.

@@ -8,7 +8,7 @@ species:
     states: CA OR WA
     frequency: common
     plant: {habit: [shrub, tree], form: arching, height_ft: [10, 35], spread: 1.2, stems: 5, details: [crooked, layered]}
-    leaf: {length_in: [2, 5], ratio: 0.95, margin: [double, toothed, fine], stalk: 0.45, lobes: [7, 9], sinus: 0.35, color: light, underside: [green, hairy], autumn: red}
+    leaf: {length_in: [2, 5], ratio: 0.95, margin: [double, toothed, fine], stalk: 0.45, lobes: [7, 11], sinus: 0.35, color: light, underside: [green, hairy], autumn: red}
     flower: {color: [wine, red, white], type: star, size_in: 0.4, cluster: umbel, petals: 5, count: 6, eye: white, posture: hanging}
     fruit: {color: [red, brown, green], size_in: 1.1, wing_angle: 175, cluster: umbel, count: 3}
     bark: {type: smooth, color: green, twig: red}
@@ -16,7 +16,7 @@ species:
       look_for: Nearly circular leaves with 7 to 9 short, pointed lobes, on leaning green stems in the shade of conifers.
       description: The graceful understory maple of the Pacific Northwest. In deep forest its stems sprawl, arch over and root where they touch the ground, making mossy tangles. In the open it is an upright clump, and its fall color is far brighter.
       size: Usually 10 to 25 ft tall, rarely 35 ft, with several stems up to 8 in thick.
-      leaves: Opposite, thin and 2 to 5 in across, the sharply toothed lobes spread like a fan. They turn scarlet in sun and pale yellow in shade.
+      leaves: Opposite, thin and 2 to 5 in across, with 7, 9 or occasionally 11 sharply toothed lobes spread like a fan. They turn scarlet in sun and pale yellow in shade.
       flowers: Under ½ in wide, with wine-red sepals around small white petals, in nodding clusters from April to June.
       fruit: Pairs of winged seeds, each about 1 in long, spread in almost a straight line and bright red in summer.
       bark: Thin, smooth and pale green, browning on old or sunlit stems.
@@ -67,7 +67,7 @@ species:
       look_for: A tall mountain shrub with small, sharply toothed, three-lobed leaves paired on red stalks.
       description: The most widespread maple of the western mountains, usually a clump of slim stems and only in the Northwest a small tree. It sprouts quickly after fire, and elk, deer and moose browse it hard. Mites often mark the leaves with patches like crimson velvet.
       size: Usually 6 to 20 ft tall, reaching 35 ft in moist northern forests.
-      leaves: Opposite, hairless and 1 to 5 in long, with 3 or 5 double-toothed lobes. Some are cut all the way into three leaflets, especially in the southern Rockies. They turn yellow or dull orange.
+      leaves: Opposite, hairless and 1 to 5 in long, with 3 or 5 double-toothed lobes. Some are cut all the way into three leaflets, especially in the southern Rockies. They turn yellow, orange or red.
       flowers: Greenish yellow and about ⅓ in wide, a few to a loose cluster, opening with the leaves from April to June.
       fruit: Paired seeds with wings nearly 1 in long set in a narrow V, rosy in summer and tan by fall.
       bark: Thin, smooth and gray, sometimes tinged with red-brown.
@@ -161,7 +161,7 @@ species:
     states: AL AR AZ CA CO CT DC DE FL GA IA ID IL IN KS KY LA MA MD MI MN MO MS MT NC ND NE NH NJ NM NV NY OH OK PA RI SC SD TN TX UT VA VT WI WV WY
     frequency: common
     plant: {habit: tree, form: irregular, height_ft: [25, 70], spread: 0.9, stems: 2, bare_trunk: 0.2, details: crooked}
-    leaf: {type: [pinnate, trifoliate], length_in: [5, 12], outline: [ovate, elliptic, lance], ratio: 1.8, margin: [coarse, toothed], tip: [taper, acute], base: round, veins: looping, lobe_tip: null, leaflets: [3, 7], leaflet_in: 3, color: light, underside: [green, hairy], autumn: yellow}
+    leaf: {type: [pinnate, trifoliate], length_in: [5, 12], outline: [ovate, elliptic, lance], ratio: 1.8, margin: [coarse, toothed], tip: [taper, acute], base: round, veins: looping, lobe_tip: null, leaflets: [3, 9], leaflet_in: 3, color: light, underside: [green, hairy], autumn: yellow}
     flower: {color: [yellow-green, green, pink]}
     fruit: {color: [tan, brown, green], size_in: 1.3, wing_angle: 45, cluster: raceme, count: 8}
     bark: {type: interlacing, color: gray-brown, twig: green}
@@ -171,7 +171,7 @@ species:
       look_for: Opposite leaves of 3 to 7 jagged leaflets on green or waxy purple twigs, with chains of paired maple seeds.
       description: A maple that looks like an ash, and the widest-ranging one in North America. It grows fast and breaks easily, so most trees lean, fork low and bristle with sprouts. Seedlings with three leaflets are often taken for poison ivy. Red and black boxelder bugs gather on the female trees.
       size: Usually 25 to 50 ft tall, sometimes 70 ft, with one or more trunks up to 3 ft thick.
-      leaves: Compound and 5 to 12 in long, most often with 3 or 5 light green leaflets of 2 to 4 in. Each has a few coarse teeth and sometimes a thumblike lobe.
+      leaves: Compound and 5 to 12 in long, most often with 3 or 5 light green leaflets of 2 to 4 in, and rarely as many as 9. Each has a few coarse teeth and sometimes a thumblike lobe.
       flowers: Male trees hang out pinkish, silky tassels from March to May, just before the leaves; female trees bear slim green strings.
       fruit: V-shaped pairs of winged seeds, each 1 to 1½ in long, in straw-colored chains that hang through winter.
       bark: Light gray-brown, with narrow, rounded, interlacing ridges.
@@ -267,16 +267,16 @@ species:
     frequency: common
     caution:
       poison: Leaves that wilt on fallen limbs may poison horses.
-    plant: {habit: tree, form: vase, height_ft: [50, 100], spread: 0.8, bare_trunk: 0.18, details: [drooping, massive]}
-    leaf: {length_in: [3, 7], ratio: 1.05, margin: [coarse, double, toothed], base: flat, stalk: 0.75, lobes: [5, 5], sinus: 0.72, color: light, underside: [pale, white-felt], autumn: yellow}
+    plant: {habit: tree, form: vase, height_ft: [50, 115], spread: 0.8, bare_trunk: 0.18, details: [drooping, massive]}
+    leaf: {length_in: [2.5, 7], ratio: 1.05, margin: [coarse, double, toothed], base: flat, stalk: 0.75, lobes: [5, 5], sinus: 0.72, color: light, underside: [pale, white-felt], autumn: yellow}
     flower: {color: [red, yellow-green, yellow], type: brush, size_in: 0.5, cluster: axil, details: bare-twig}
     fruit: {color: [tan, green, brown], size_in: 2, wing_angle: 100, cluster: umbel, count: 3, details: curved}
     bark: {type: shaggy, color: gray, inner: red-brown, twig: red-brown}
     account:
       look_for: Lacy, deeply cut five-lobed leaves that flash silvery white when the wind turns them over.
       description: A fast-growing riverbank tree that can stand for weeks in floodwater. The trunk soon divides into several great limbs, whose branches sweep down and then curl up at the tips. It was once planted along countless streets, where its brittle wood litters the ground after storms.
-      size: Usually 50 to 80 ft tall, sometimes 100 ft, with a trunk 3 to 5 ft thick.
-      leaves: Opposite, 3 to 7 in long, cut well over halfway into five jaggedly toothed lobes. The middle lobe narrows toward its base. They fade to pale yellow in fall.
+      size: Usually 50 to 80 ft tall, exceptionally 115 ft, with a trunk 3 to 5 ft thick.
+      leaves: Opposite, 2½ to 7 in long, cut well over halfway into five jaggedly toothed lobes. The middle lobe narrows toward its base. They fade to pale yellow in fall.
       flowers: Tight reddish or greenish yellow tufts without petals, on bare twigs from February to April, often before any other tree blooms.
       fruit: Paired seeds with broad, curved wings 1½ to 2½ in long, one of the two often stunted. They spin down in late spring and sprout at once.
       bark: Silvery gray and smooth at first, later shaggy with long thin strips that lift at both ends.
@@ -294,7 +294,7 @@ species:
     caution:
       poison: Horses have been poisoned by the wilted leaves.
     plant: {habit: tree, form: oval, height_ft: [60, 115], spread: 0.7, density: dense}
-    leaf: {length_in: [3, 6], ratio: 0.97, margin: [coarse, entire], stalk: 0.7, lobes: [5, 5], sinus: 0.45, color: green, underside: [green, pale], autumn: orange}
+    leaf: {length_in: [3, 6], ratio: 0.97, margin: [coarse, entire], stalk: 0.7, lobes: [3, 5], sinus: 0.45, color: green, underside: [green, pale], autumn: orange}
     flower: {color: [yellow-green, yellow, green]}
     fruit: {color: [brown, green], size_in: 1.1, wing_angle: 40, cluster: umbel, count: 4, details: stalked}
     bark: {type: plated, color: gray, twig: brown}
@@ -302,7 +302,7 @@ species:
       look_for: Five-lobed leaves with U-shaped notches and just a few large points, smooth-edged in between.
       description: The tree behind the blaze of a New England fall, and a mainstay of northern hardwood forests along with beech and yellow birch. Its seedlings carpet the ground in deep shade, and old trees may pass 300 years. The planted Norway maple is much like it, but has milky sap in its leafstalks.
       size: Usually 60 to 80 ft tall, reaching 115 ft in old forest, with a trunk 2 to 3 ft thick.
-      leaves: Opposite, 3 to 6 in long and as wide, thin and flat, paler and nearly hairless beneath. They turn yellow, glowing orange or red, often one side of the crown first.
+      leaves: Opposite, 3 to 6 in long and as wide, thin, flat and sometimes only three-lobed, paler and nearly hairless beneath. They turn yellow, glowing orange or red, often one side of the crown first.
       flowers: Greenish yellow, hanging in tassels on threads up to 3 in long as the buds break in April or May.
       fruit: A horseshoe-shaped pair of round seeds with wings about 1 in long, falling in September and October.
       bark: Gray and finely cracked on young trees, later in long, hard plates that curl outward along one edge.

@@ -21,7 +21,7 @@ species:
       description: The only buckeye of the Far West keeps its own calendar. It leafs out bright green in February and escapes the dry season by letting its foliage wither from July on, so that healthy trees look dead on the golden hills.
       size: Usually 12 to 25 ft tall, sometimes 40 ft, and often wider, with several trunks.
       leaves: Opposite, with 5 or sometimes 7 finely toothed leaflets 3 to 6 in long, each on a short stalk and spread like fingers.
-      flowers: White or pale pink and sweet-scented, with long orange-tipped stamens, in dense spikes 6 to 10 in long from May to July.
+      flowers: White or pale pink and sweet-scented, with long orange-tipped stamens, in dense spikes 4 to 10 in long from May to July.
       fruit: A leathery, pear-shaped husk 2 to 3 in long that dangles from bare twigs in fall and usually holds one glossy orange-brown seed.
       bark: Smooth and pale gray to nearly white, often patched with lichens.
       twigs: Stout, with pointed, slightly sticky buds.
@@ -63,8 +63,8 @@ species:
     synonyms: [Aesculus arguta]
     states: AL AR GA IA IL IN KS KY MI MO MS NE OH OK PA TN TX VA WV
     frequency: common
-    plant: {habit: [tree, shrub], form: round, height_ft: [15, 70], spread: 0.75, density: dense}
-    leaf: {length_in: [6, 12], outline: [elliptic, obovate, lance], ratio: 2.7, leaflets: [5, 7], leaflet_in: 4.5, color: green, underside: [green, hairy], autumn: orange, scent: faint}
+    plant: {habit: [tree, shrub], form: round, height_ft: [15, 80], spread: 0.75, density: dense}
+    leaf: {length_in: [6, 12], outline: [elliptic, obovate, lance], ratio: 2.7, leaflets: [5, 11], leaflet_in: 4.5, color: green, underside: [green, hairy, pale], autumn: orange, scent: faint}
     flower: {color: [yellow-green, yellow], type: tube, size_in: 0.8, count: 30, details: long-stamens}
     fruit: {color: [tan, brown], size_in: 1.5, ratio: 1, seed_color: red-brown, details: spiny}
     bark: {type: scaly, color: gray, twig: red-brown}
@@ -73,8 +73,8 @@ species:
     account:
       look_for: Paired five-fingered leaves, greenish yellow flowers with long stamens, and prickly husks.
       description: The state tree of Ohio, named for a glossy seed whose pale scar suggests the eye of a deer. It greens up weeks ahead of the trees above it, and its foliage is often scorched and falling by late summer. From Kansas to Texas it is commonly a shrub with up to 11 narrow leaflets, known as Texas buckeye.
-      size: Usually 15 to 45 ft tall, occasionally 70 ft, with a trunk up to 2 ft thick.
-      leaves: Opposite, usually with 5 or 7 finely toothed leaflets 3 to 6 in long radiating from the end of a long stalk. Those that last until fall turn yellow or orange.
+      size: Usually 15 to 45 ft tall, rarely 80 ft, with a trunk up to 2 ft thick.
+      leaves: Opposite, usually with 5 or 7 finely toothed leaflets 3 to 6 in long radiating from the end of a long stalk, green or whitened beneath. Those that last until fall turn yellow or orange.
       flowers: Greenish yellow and about ¾ in long, with stamens curving well past the petals, in erect clusters 4 to 6 in tall in April and May.
       fruit: A tan husk 1 to 2 in wide, set with short, weak spines and holding 1 to 3 mahogany seeds.
       bark: Ashy gray and corky, becoming furrowed and scaly.
@@ -118,7 +118,7 @@ species:
     states: AL AR FL GA IL KY LA MO MS NC OK SC TN TX
     frequency: common
     plant: {habit: [shrub, tree], form: bushy, height_ft: [5, 30], spread: 0.9, stems: 2}
-    leaf: {length_in: [6, 12], outline: [elliptic, obovate, oblanceolate], ratio: 2.5, leaflets: [5, 7], leaflet_in: 4.5, color: dark, underside: [green, hairy], details: [glossy, red-stalk]}
+    leaf: {length_in: [6, 12], outline: [elliptic, obovate, oblanceolate], ratio: 2.5, margin: [fine, toothed, double], leaflets: [5, 7], leaflet_in: 4.5, color: dark, underside: [green, hairy], details: [glossy, red-stalk]}
     flower: {color: [red, yellow], type: tube, size_in: 1.3, count: 20}
     fruit: {color: [tan, brown], size_in: 1.8, ratio: 1.05, seed_color: red-brown}
     bark: {type: smooth, color: gray-brown, twig: brown}
@@ -128,11 +128,11 @@ species:
       look_for: Upright clusters of red, firecracker-shaped flowers above glossy, five-fingered leaves.
       description: An understory shrub or small tree of the South that may bloom when only 3 ft high. Its flowers open just as ruby-throated hummingbirds return in spring. The leaves come early and are often gone by September. A yellow-flowered variety grows in the Texas Hill Country.
       size: Usually 5 to 15 ft tall, occasionally a tree of 30 ft.
-      leaves: Opposite, with 5 or rarely 7 finely toothed, dark green leaflets 3 to 6 in long, on a stalk that is often red. The underside may be smooth or downy.
+      leaves: Opposite, with 5 or rarely 7 dark green leaflets 3 to 6 in long, on a stalk that is often red. Each tapers at both ends and has small, uneven, often doubled teeth. The underside may be smooth or downy. There is little fall color.
       flowers: Narrow scarlet tubes 1 to 1½ in long, in loose clusters 4 to 8 in tall from March to May.
-      fruit: A smooth, light brown husk 1½ to 2 in wide that splits in early fall to drop 1 to 3 shiny orange-brown seeds.
-      bark: Gray-brown and smooth, flaking a little with age.
-      twigs: Thick and crooked, with large shield-shaped leaf scars and a dry end bud.
+      fruit: A leathery, spineless, light brown husk 1½ to 2¼ in wide that splits in early fall to drop 1 to 3 shiny orange-brown seeds, each with a large scar.
+      bark: Thin, smooth and blotchy gray-brown, with scaly patches on older trunks.
+      twigs: Thick and crooked, with raised pores and large shield-shaped leaf scars. The dry, pointed, orange-brown end buds are up to ½ in long and often paired.
       habitat: Moist woods, bluffs, hammocks and stream banks, chiefly on the Coastal Plain.
     similar:
       Aesculus sylvatica: The flowers are yellow-green or cream, at most tinged with pink.

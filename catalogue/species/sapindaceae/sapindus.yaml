@@ -10,7 +10,7 @@ species:
     states: AR AZ CO KS LA MO NM OK TX
     frequency: common
     plant: {habit: [tree, shrub], form: round, height_ft: [15, 50], spread: 0.8}
-    leaf: {persistence: deciduous, length_in: [8, 15], outline: lance, ratio: 4, tip: [taper, acute], leaflets: [8, 18], leaflet_in: 2.8, color: yellow-green, underside: [green, hairy], autumn: yellow}
+    leaf: {persistence: deciduous, length_in: [8, 15], outline: lance, ratio: 4, tip: [taper, acute], leaflets: [8, 22], leaflet_in: 2.8, color: yellow-green, underside: [green, hairy], autumn: yellow}
     fruit: {type: berry, color: [yellow, orange, black], size_in: 0.5, ratio: 1, cluster: panicle, count: 14, seed_color: black}
     bark: {type: scaly, color: gray-brown, inner: red-brown, twig: gray}
     caution:
@@ -20,7 +20,7 @@ species:
       look_for: Clusters of see-through amber berries, each with one black seed, among leaves of many narrow, curved leaflets.
       description: A tough, round-headed tree of the southern plains and the Southwest that suckers into small groves along creeks and fences. The fruit lathers in water, which explains the name. In winter the bare crowns of female trees glow when low sun shines through the berries.
       size: Usually 15 to 35 ft tall, reaching 50 ft in bottomland, with a trunk 1 to 2 ft thick.
-      leaves: Alternate and 8 to 15 in long, with 8 to 18 untoothed, sickle-shaped leaflets of 1½ to 4 in, often staggered and usually lacking one at the tip. They turn deep gold.
+      leaves: Alternate and 8 to 15 in long, with 8 to 22 untoothed, sickle-shaped leaflets of 1½ to 4 in, often staggered and usually lacking one at the tip. They turn deep gold.
       flowers: Tiny and creamy white, massed in pyramid-shaped clusters 6 to 10 in long at the branch ends in May and June.
       fruit: A leathery, translucent yellow ball ½ in wide, ripening in fall, then wrinkling and darkening as it hangs until spring.
       bark: Gray to tan, splitting into narrow plates that flake to show red-brown beneath.

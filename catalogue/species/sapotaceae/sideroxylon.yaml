@@ -62,18 +62,18 @@ species:
     states: AL AR AZ FL GA IL KS KY LA MO MS NM OK SC TX
     frequency: common
     plant: {habit: [tree, shrub], form: irregular, height_ft: [12, 50], spread: 0.6, thorns: sometimes}
-    leaf: {arrangement: [alternate, whorled], persistence: [deciduous, evergreen], length_in: [1, 3.5], outline: [oblanceolate, obovate, elliptic], ratio: 2.6, tip: round, stalk: 0.12, color: dark, underside: [hairy, white-felt, rusty], details: [clustered, glossy]}
+    leaf: {arrangement: [alternate, whorled], persistence: [deciduous, evergreen], length_in: [0.6, 4], outline: [oblanceolate, obovate, elliptic], ratio: 2.6, tip: round, stalk: 0.12, color: dark, underside: [hairy, white-felt, rusty], details: [clustered, glossy]}
     fruit: {size_in: 0.42, ratio: 1.3}
     bark: {type: furrowed, color: dark-gray, inner: red-brown, twig: gray}
     account:
       look_for: Bunches of blunt, shiny leaves with dull woolly undersides, on stiff, often thorn-tipped twigs with milky sap.
       description: A tough, drought-proof tree of fencerows and rocky hills, easily mistaken at a distance for a small live oak. It stays green far into winter and drops its leaves with little color. In the Southwest it shrinks to a spiny, thicket-forming shrub along washes.
-      size: Usually 12 to 40 ft tall, sometimes 50 ft, with a trunk up to 2 ft thick.
-      leaves: Alternate or clustered on spurs, untoothed and 1 to 3½ in long, widest near the rounded tip. The felt beneath may be white, gray or tawny.
-      flowers: White, ⅛ in wide and sweet-scented, in dense, hairy-stalked tufts that swarm with insects in June and July.
-      fruit: A glossy black oval berry up to ½ in long, with one seed, ripening in September and October.
+      size: Usually 12 to 40 ft tall, sometimes 50 ft, with a narrow crown of short, stiff branches on a trunk up to 2 ft thick.
+      leaves: Alternate or clustered on spurs, untoothed and mostly 1 to 4 in long, widest near the rounded tip and narrowing gradually to a short stalk. The felt beneath may be white, gray or rusty, and the veins show through it.
+      flowers: White, five-lobed bells, ⅛ in wide and sweet-scented, in dense, hairy-stalked tufts of 7 or more that swarm with insects in June and July.
+      fruit: A glossy, purplish black oval berry up to ½ in long, with one large seed, ripening singly or in twos and threes in September and October.
       bark: Dark gray-brown, in a network of narrow, scaly ridges. Wounds ooze a clear gum.
-      twigs: Zigzag and woolly when young, with small, rusty, half-buried buds.
+      twigs: Zigzag and woolly when young, with small, rusty, half-buried buds. Some plants have a stout spine beside the leaves, and others are thornless.
       habitat: Dry open woods, limestone glades, bluffs, sandy uplands and prairie stream banks.
     similar:
       Sideroxylon lycioides: Longer, more pointed leaves are nearly hairless by summer.

@@ -9,19 +9,19 @@ species:
     other_names: [Water jacket, Anderson thornbush, Anderson's desert-thorn]
     states: AZ CA NM NV UT
     frequency: common
-    plant: {form: mound, height_ft: [2, 9], spread: 1.3, density: dense}
-    leaf: {length_in: [0.12, 0.65], outline: [oblanceolate, linear], ratio: 4.5, color: green}
+    plant: {form: mound, height_ft: [2, 10], spread: 1.3, density: dense}
+    leaf: {length_in: [0.12, 1.4], outline: [oblanceolate, linear], ratio: 4.5, color: green}
     flower: {color: [white, lavender, cream], type: tube, size_in: 0.45, petals: 5, cluster: axil}
     fruit: {size_in: 0.24, ratio: 1.25}
     bark: {color: gray, twig: light-gray}
     account:
       look_for: A dense, pale, thorny mound with tiny, plump, club-shaped leaves and small orange-red berries.
       description: This wolfberry leafs out with the winter rains, flowers and fruits quickly, then stands bare through the hot months. Its succulent leaves are almost round in cross section. Quail roost in the thorny interior and take the fruit.
-      size: Usually 2 to 5 ft tall, up to 9 ft along washes.
-      leaves: Alternate or bunched, hairless and ⅛ to ⅔ in long, thickest toward the tip.
+      size: Usually 2 to 5 ft tall, up to 10 ft along washes.
+      leaves: Alternate or bunched, usually hairless and ⅛ to ⅔ in long, thickest toward the tip. One desert variety has leaves up to 1⅜ in long.
       flowers: Slim whitish tubes nearly ½ in long, with four or five tiny lavender lobes, from February to May.
       fruit: A juicy, egg-shaped, many-seeded berry about ¼ in long.
-      bark: Gray to tan, lightly fissured.
+      bark: Silvery tan to dark brown, lightly fissured.
       twigs: Silvery, stiff and much branched, with needlelike thorn tips.
       habitat: Stony flats, slopes and washes in creosote bush and blackbrush scrub, below about 6,000 ft.
     similar:
@@ -83,7 +83,7 @@ species:
     frequency: common
     plant: {form: thicket, height_ft: [3, 8], spread: 1.3}
     leaf: {length_in: [0.5, 2], outline: [oblanceolate, elliptic, obovate], ratio: 3.3, tip: [round, acute], color: blue-green, underside: pale, details: clustered}
-    flower: {color: [yellow-green, cream, green, lavender], type: funnel, size_in: 0.8, petals: 5, cluster: axil, posture: hanging, details: long-stamens}
+    flower: {color: [yellow-green, cream, green, white, lavender], type: funnel, size_in: 0.8, petals: 5, cluster: axil, posture: hanging, details: long-stamens}
     fruit: {size_in: 0.38, ratio: 1.05, details: [calyx, bloom], color: [red, orange, purple, green]}
     bark: {color: red-brown, twig: tan}
     account:
@@ -91,7 +91,7 @@ species:
       description: The largest-leaved of the desert wolfberries suckers into thickets that can be picked out by color alone. In the Four Corners region it grows so regularly on ancient pueblo sites that archaeologists take it as a clue.
       size: Usually 3 to 6 ft tall, sometimes 8 ft.
       leaves: Bunched on spurs, ½ to 2 in long, flat, smooth and slightly leathery. They open very early and may fall by midsummer.
-      flowers: Creamy green, often purple-veined, and about ¾ in long, from March to June.
+      flowers: Creamy green or whitish, often purple-veined, and about ¾ in long, from March to June.
       fruit: A round red berry about ⅜ in wide with a waxy film; Mojave plants have harder, greenish purple fruit.
       bark: Dark reddish brown and rather glossy.
       twigs: Crooked and yellowish at first, with sharp thorns standing straight out.

@@ -16,13 +16,13 @@ species:
     bark: {type: peeling, inner: purple, details: fluted}
     account:
       look_for: A dark, straggly understory tree with flaking purple and rose bark, and pointed needles that are green beneath.
-      description: This slow-growing conifer lives for centuries in the deep shade of old forests, usually lopsided and draped with moss. Its hard, springy wood was the choice for bows and paddles. In the northern Rockies it is often a sprawling shrub, heavily browsed by moose.
+      description: This slow-growing conifer lives for centuries in the deep shade of old forests, usually lopsided and draped with moss. Its hard, springy wood was the choice for bows and paddles. In the northern Rockies it is often a sprawling shrub, heavily browsed by moose. Old trunks are often hollow, and broken ones can sprout again from the stump.
       size: Usually 15 to 35 ft tall, rarely 50 ft, with a fluted trunk 1 to 2 ft thick.
-      leaves: Flat needles about ½ to 1 in long in two rows, each with a short stalk and a fine, soft point.
+      leaves: Flat needles about ½ to 1 in long in two rows, each with a fine, soft point and a short stalk that runs down along the twig. They are dark or yellowish green above and paler below, without the white bands of hemlock or fir.
       flowers: Male trees have round, pale yellow pollen cones ⅛ in wide under the twigs from April to June.
       fruit: Instead of a cone, one hard seed sits in an open scarlet cup under ½ in wide, in late summer and fall.
-      bark: Very thin, shedding papery red-brown scales.
-      twigs: Slender and drooping, staying green into their second year.
+      bark: Very thin, shedding papery red-brown scales that uncover a reddish purple layer.
+      twigs: Slender, hairless and drooping, with small green buds, staying green into their second year.
       habitat: Shaded ravines, stream banks and moist conifer forest, from sea level to about 7,000 ft.
     similar:
       Tsuga heterophylla: Needles are blunt, with two white bands beneath, and it bears small cones.

@@ -9,18 +9,18 @@ species:
     other_names: [Wahoo elm, Cork elm]
     states: AL AR FL GA IL IN KS KY LA MO MS NC OK SC TN TX VA
     frequency: common
-    plant: {form: round, height_ft: [30, 70], spread: 0.75}
-    leaf: {length_in: [1.2, 3], outline: [elliptic, lance, oblong], ratio: 2.3, tip: acute, stalk: 0.04, underside: [hairy, green]}
+    plant: {form: round, height_ft: [30, 80], spread: 0.75}
+    leaf: {length_in: [1, 3.5], outline: [elliptic, lance, oblong], ratio: 2.3, tip: acute, stalk: 0.04, underside: [hairy, green]}
     flower: {color: [red-brown, red, green]}
-    fruit: {size_in: 0.33, ratio: 2.2, cluster: raceme, count: 5, details: [fringed, horned]}
+    fruit: {color: [tan, green, red-brown], size_in: 0.33, ratio: 2.2, cluster: raceme, count: 5, details: [fringed, horned]}
     bark: {type: furrowed, color: gray-brown, twig: red-brown, relief: fine}
     account:
       look_for: Small, narrow, double-toothed leaves on twigs edged with two flat, corky wings.
       description: The everyday elm of dry southern uplands, quick to invade pastures and roadsides. It makes a short trunk and an open, rounded crown of lacy branches. The wings show best on saplings and vigorous sprouts in full sun; an old or shaded tree may have almost none, so look over several branches.
-      size: Mostly 30 to 50 ft tall, reaching 70 ft in bottomlands, with a trunk 1 to 2 ft thick.
-      leaves: Alternate, almost stalkless and 1¼ to 3 in long, firm and pointed, with a base less lopsided than in other elms. They are usually smooth above and downy on the veins beneath.
+      size: Mostly 30 to 50 ft tall, reaching 80 ft in bottomlands, with a trunk 1 to 2 ft thick.
+      leaves: Alternate, almost stalkless and 1 to 3½ in long, firm and pointed, with a base less lopsided than in other elms. They are usually smooth above and downy on the veins beneath.
       flowers: Small reddish tufts in short clusters on leafless twigs in February and March.
-      fruit: A narrow, flat wafer about ⅓ in long, fringed with white hairs and tipped by two curved claws. It falls by April.
+      fruit: A narrow, often reddish wafer about ⅓ in long, fringed with white hairs and tipped by two curved claws. It falls by April.
       bark: Light gray-brown, with shallow furrows between flat, somewhat corky ridges.
       twigs: Slender and red-brown, growing wings up to ½ in wide from their first or second year.
       habitat: Old fields, fencerows, rocky glades and dry woods, and also well-drained stream terraces.
@@ -44,7 +44,7 @@ species:
       look_for: A vase-shaped tree with drooping branch ends and double-toothed leaves that are plainly lopsided at the base.
       description: Its trunk divides into great limbs that rise and arch outward like a fountain. Elms roofed the streets of American towns until Dutch elm disease, which arrived around 1930, killed most of the big ones. Young trees remain plentiful in low woods, since they bear seed before the fungus finds them.
       size: Now mostly 40 to 80 ft tall; survivors reach 120 ft, with a flared trunk 4 ft or more thick.
-      leaves: Alternate, oval and 3 to 6 in long, smooth or slightly rough above, with curved teeth and parallel side veins that rarely fork.
+      leaves: Alternate, oval and 3 to 6 in long, smooth or rough above, with curved teeth and parallel side veins that rarely fork.
       flowers: Reddish green and tiny, dangling in bunches on threadlike stalks from February to April, well before the leaves.
       fruit: An oval wafer nearly ½ in long, hairy only around the rim and deeply notched at the tip, ripe in mid-spring.
       bark: Ash gray, with spongy, crisscrossing ridges. A broken flake shows alternating cream and brown layers.
@@ -61,15 +61,15 @@ species:
     states: AR FL LA MO MS OK TN TX
     frequency: common
     plant: {form: oval, height_ft: [30, 90], spread: 0.7, details: drooping}
-    leaf: {length_in: [1, 2], outline: [elliptic, ovate], ratio: 1.8, margin: [double, toothed, scalloped], tip: [round, acute], underside: hairy, details: glossy}
-    flower: {color: [green, red-brown]}
+    leaf: {persistence: [deciduous, evergreen], length_in: [1, 2], outline: [elliptic, ovate], ratio: 1.8, margin: [double, toothed, scalloped], tip: [round, acute], underside: hairy, details: glossy}
+    flower: {color: [green, red-brown, red]}
     fruit: {size_in: 0.4, ratio: 1.6, cluster: axil, count: 4, details: [hairy, fringed, notched]}
     bark: {type: scaly, color: gray-brown, twig: red-brown}
     account:
       look_for: Stiff, blunt, sandpapery leaves no longer than a thumb, with winged seeds among them in fall.
       description: The most common elm in Texas, and the native elm with the smallest leaves. It endures drought, heavy clay and seasonal flooding alike, and is much used as a street tree. The name comes from its company with Ashe juniper, locally called cedar. Ball moss and mistletoe often crowd its crooked, drooping branches.
       size: Usually 30 to 60 ft tall, up to 90 ft in river bottoms, with a trunk 1 to 3 ft thick.
-      leaves: Alternate, thick and 1 to 2 in long, shiny but rough above and softly hairy beneath, with short, rather rounded teeth. They turn gold in November or December.
+      leaves: Alternate, thick and 1 to 2 in long, shiny but rough above and softly hairy beneath, with short, rather rounded teeth. They turn gold in November or December, but can stay green through winter in the far south.
       flowers: Inconspicuous reddish green clusters at the leaf bases from August to October, when most elms are long finished.
       fruit: A downy oval wafer about ⅜ in long, white-fringed and deeply notched, maturing about a month after bloom.
       bark: Light gray-brown, in broad, flat ridges that break into thin scales.
@@ -85,7 +85,7 @@ species:
     synonyms: [Ulmus fulva]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NE NH NJ NY OH OK PA RI SC SD TN TX VA VT WI WV
     frequency: common
-    plant: {form: vase, height_ft: [40, 100], spread: 0.7, bare_trunk: 0.38}
+    plant: {form: vase, height_ft: [40, 110], spread: 0.7, bare_trunk: 0.38}
     leaf: {length_in: [4, 7], outline: [obovate, ovate, oblong], ratio: 1.85, margin: [double, coarse], tip: taper, underside: hairy}
     flower: {color: [red-brown, red, green]}
     fruit: {size_in: 0.65, ratio: 1.1, cluster: head, count: 6}
@@ -93,7 +93,7 @@ species:
     account:
       look_for: Big, lopsided leaves as harsh as coarse sandpaper, and dark buds tipped with rusty hair.
       description: A coarser, stiffer tree than American elm, with a longer trunk and branches that ascend without weeping at the ends. It is named for its slick, gummy inner bark; lumbermen call it red elm for the heartwood. It is usually scattered singly through the woods, and suffers from Dutch elm disease.
-      size: Typically 40 to 65 ft tall, rarely 100 ft, with a trunk 1 to 2½ ft thick.
+      size: Typically 40 to 65 ft tall, rarely 110 ft, with a trunk 1 to 2½ ft thick.
       leaves: Alternate, 4 to 7 in long and double-toothed, narrowing abruptly to a long tip and often creased along the midrib. They are hairy beneath, and several side veins fork before reaching the edge.
       flowers: Dense, nearly stalkless reddish balls on bare twigs from February to April.
       fruit: A nearly round wafer ½ to ¾ in across, with a hairless rim and a patch of down over the seed.

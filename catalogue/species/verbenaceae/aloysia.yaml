@@ -12,13 +12,14 @@ species:
     frequency: common
     caution:
       poison: The foliage is poisonous to horses, mules and burros.
-    plant: {habit: shrub, form: thicket, height_ft: [4, 10], spread: 1, density: sparse}
+    plant: {habit: shrub, form: thicket, height_ft: [3, 15], spread: 1, density: sparse, thorns: sometimes}
     leaf: {persistence: [deciduous, evergreen], length_in: [0.25, 1], outline: [oblong, elliptic, lance], ratio: 3, margin: [entire, toothed], tip: [round, acute], base: wedge, veins: faint, stalk: 0.06, color: green, underside: [pale, hairy], scent: faint, details: clustered}
+    flower: {color: [white, lavender]}
     bark: {color: light-gray, twig: light-gray}
     account:
       look_for: Slim spikes of tiny white flowers that fill the air with vanilla a few days after rain.
       description: A thin, twiggy shrub that looks half dead in dry weather and revives with every good shower. On deep soil it forms thickets that shelter quail and javelinas, and bees work it from dawn to dusk.
-      size: From 4 to 10 ft tall, with many slender stems.
+      size: Usually 3 to 10 ft tall, rarely 15 ft, with many slender stems.
       leaves: Opposite, often with smaller ones bunched at their bases, ¼ to 1 in long, smooth-edged or with a few teeth.
       flowers: White or violet-tinged, in loose spikes 1 to 3 in long, repeatedly from March to November.
       fruit: Two minute nutlets enclosed in a bristly husk.

@@ -40,7 +40,7 @@ species:
       touch: The bristly leaves give some people an itchy rash.
       poison: The berries and foliage are poisonous to people, pets and livestock.
     plant: {habit: shrub, form: mound, height_ft: [2, 6], spread: 1.5, thorns: sometimes}
-    leaf: {persistence: [deciduous, evergreen], length_in: [1, 2.5], outline: [ovate, triangle, round], ratio: 1.25, margin: [coarse, toothed], tip: [acute, round], base: flat, color: green}
+    leaf: {persistence: [deciduous, evergreen], length_in: [1, 3], outline: [ovate, triangle, round], ratio: 1.25, margin: [coarse, toothed], tip: [acute, round], base: flat, color: green}
     flower: {color: [orange, yellow, red], size_in: 0.35}
     fruit: {color: [black, blue, green], size_in: 0.2, count: 10}
     bark: {color: gray-brown, twig: green}
@@ -48,7 +48,7 @@ species:
       look_for: Rounded heads of yellow, orange and red flowers over rough, pungent, coarsely toothed leaves.
       description: A low, spreading shrub that blooms straight through the worst of a Texas summer. It freezes back in the north of its range. Garden lantanas, which escape and cross with it, have longer leaves with many finer teeth and often pink flowers.
       size: From 2 to 6 ft tall and usually wider.
-      leaves: Opposite, wrinkled and 1 to 2½ in long, nearly as broad, and cut almost straight across the base.
+      leaves: Opposite, wrinkled and 1 to 3 in long, nearly as broad, and cut almost straight across the base.
       flowers: In heads 1 to 2 in wide from April to October, each floret opening yellow and deepening with age.
       fruit: Glossy blue-black beads under ¼ in wide, clustered like a blackberry.
       bark: Light gray-brown and slightly flaky.

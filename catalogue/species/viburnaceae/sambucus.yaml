@@ -10,8 +10,8 @@ species:
     synonyms: [Sambucus nigra subsp. canadensis, Sambucus simpsonii]
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS MT NC ND NE NH NJ NM NY OH OK PA RI SC SD TN TX VA VT WI WV WY
     frequency: common
-    plant: {habit: shrub, form: arching, height_ft: [5, 15], spread: 1.1, stems: 8}
-    leaf: {persistence: [deciduous, evergreen], length_in: [6, 13], outline: [elliptic, lance, ovate], ratio: 2.5, base: wedge, leaflets: [5, 11], leaflet_in: 3.8, color: green, underside: [green, hairy]}
+    plant: {habit: [shrub, tree], form: arching, height_ft: [5, 15], spread: 1.1, stems: 8}
+    leaf: {persistence: [deciduous, evergreen], length_in: [6, 13], outline: [elliptic, lance, ovate], ratio: 2.5, base: wedge, leaflets: [5, 11], leaflet_in: 3.8, color: green, underside: [green, hairy, pale]}
     flower: {color: [white, cream], cluster: flat}
     fruit: {color: [black, purple], size_in: 0.2, cluster: flat, posture: hanging, stalk_color: wine}
     bark: {type: warty, color: gray-brown, twig: tan}
@@ -20,8 +20,8 @@ species:
     account:
       look_for: Plate-sized flat heads of white flowers in early summer, above paired compound leaves on warty stems.
       description: A soft-wooded, fast-growing shrub that suckers into loose clumps along damp roadsides. Dozens of kinds of birds feed on its fruit. In Florida it stays leafy and blooms most of the year. Deadly water hemlock grows in the same ditches, but has alternate leaves and no woody stem.
-      size: Usually 5 to 12 ft tall, sometimes 15 ft.
-      leaves: Opposite, 6 to 13 in long, with 5 to 11 sharply toothed leaflets, usually 7. The lowest pair is sometimes divided again.
+      size: Usually 5 to 12 ft tall, sometimes a short-trunked tree of 15 ft.
+      leaves: Opposite, 6 to 13 in long, with 5 to 11 sharply toothed leaflets, usually 7, that are paler beneath. The lowest pair is sometimes divided again.
       flowers: Tiny, five-lobed and musky-sweet, in clusters 4 to 10 in across, mostly in June and July.
       fruit: Purple-black and under ¼ in wide, in heavy, drooping clusters on reddish stalks in late summer.
       bark: Gray-brown and dotted with raised corky pores.
@@ -66,17 +66,17 @@ species:
     states: AZ CA CO CT GA IA ID IL IN KY MA MD ME MI MN MO MT NC ND NH NJ NM NV NY OH OR PA RI SD TN UT VA VT WA WI WV WY
     frequency: common
     plant: {habit: [shrub, tree], form: arching, height_ft: [3, 20], spread: 1, stems: 6}
-    leaf: {length_in: [6, 12], outline: [lance, ovate, elliptic], ratio: 2.7, base: oblique, leaflets: [5, 7], leaflet_in: 4, color: dark, underside: [hairy, green, pale]}
+    leaf: {length_in: [4, 12], outline: [lance, ovate, elliptic], ratio: 2.7, base: oblique, leaflets: [5, 7], leaflet_in: 4, color: dark, underside: [hairy, green, pale]}
     flower: {color: [cream, white], cluster: panicle, posture: erect}
-    fruit: {color: [red, black], size_in: 0.2, cluster: panicle, posture: erect}
+    fruit: {color: [red, black, purple], size_in: 0.2, cluster: panicle, posture: erect}
     bark: {type: warty, color: gray-brown, twig: tan}
     caution:
       poison: The berries, seeds, leaves, bark and roots are poisonous.
     account:
       look_for: Pyramids of creamy flowers or small scarlet berries above paired leaves of 5 or 7 leaflets.
-      description: The elder of cool forests, in bloom as its purplish leaves unfold and often in fruit by the time other elders flower. It is nearly a tree on the Northwest coast and barely waist high at timberline. A form in the Rockies has shiny black fruit.
+      description: The elder of cool forests, in bloom as its purplish leaves unfold and often in fruit by the time other elders flower. It is nearly a tree on the Northwest coast and barely waist high at timberline. A form in the Rockies has shiny purple-black fruit.
       size: Usually 3 to 12 ft tall, reaching 20 ft near the Pacific.
-      leaves: Opposite, 6 to 12 in long and rank-smelling, the leaflets long-pointed, sharply toothed and often downy beneath.
+      leaves: Opposite, 4 to 12 in long and rank-smelling, the leaflets long-pointed, sharply toothed and often downy beneath.
       flowers: Tiny, with petals bent back, in egg-shaped or conical clusters 2 to 4 in tall from April to July.
       fruit: Bright red and under ¼ in wide, densely bunched, from June to August.
       bark: Gray to reddish brown, with large warts.

@@ -11,7 +11,7 @@ species:
     frequency: common
     plant: {habit: shrub, form: thicket, height_ft: [3, 6], spread: 0.9, density: sparse}
     leaf: {type: [palmate-lobed, simple], length_in: [2, 5], outline: [ovate, round], ratio: 1.1, margin: [coarse, toothed], tip: [acute, taper], base: heart, veins: palmate, stalk: 0.25, lobes: [3, 3], lobe_tip: pointed, sinus: 0.3, color: green, underside: hairy, autumn: pink}
-    fruit: {color: [black, blue, red], size_in: 0.32, ratio: 1.2, count: 9, posture: erect}
+    fruit: {color: [black, blue, red, purple], size_in: 0.32, ratio: 1.2, count: 9, posture: erect}
     bark: {color: gray-brown, twig: brown}
     account:
       look_for: What seems a patch of maple saplings, but with velvety leaves and flat clusters of flowers or black berries.
@@ -19,7 +19,7 @@ species:
       size: Usually 3 to 6 ft tall, in loose colonies.
       leaves: Opposite, 2 to 5 in long and coarsely toothed, with three pointed lobes, though some are barely lobed. The downy underside is peppered with minute dark dots.
       flowers: Creamy white, sometimes pink in bud and all the same size, in long-stalked clusters 1½ to 3 in wide in May and June.
-      fruit: About ⅓ in long, passing through red to blue-black and lasting into winter.
+      fruit: About ⅓ in long, passing through red and purple to blue-black and lasting into winter.
       bark: Smooth and gray-brown, on stems rarely thicker than a finger.
       twigs: Straight and finely hairy, with pointed, purplish buds.
       habitat: Upland woods, rocky slopes and ravines, usually on acid soil.
@@ -35,7 +35,7 @@ species:
     frequency: common
     plant: {habit: shrub, form: bushy, height_ft: [5, 15], spread: 0.9}
     leaf: {length_in: [1.5, 4], outline: [elliptic, ovate, oblong, lance], ratio: 2.2, margin: [fine, scalloped, wavy, entire], tip: [acute, taper], base: wedge, veins: looping, stalk: 0.14, color: green, underside: [green, rusty], autumn: red}
-    fruit: {color: [blue, pink, black], size_in: 0.35, ratio: 1.2, count: 18, details: bloom}
+    fruit: {color: [blue, pink, black, red], size_in: 0.35, ratio: 1.2, count: 18, details: bloom}
     bark: {color: gray-brown, twig: brown}
     account:
       look_for: Pink and blue berries in the same cluster, and long, slim, tan buds between dull paired leaves.
@@ -43,7 +43,7 @@ species:
       size: Usually 5 to 10 ft tall, sometimes 15 ft.
       leaves: Opposite, thickish and 1½ to 4 in long, with a short, blunt point and low, uneven teeth or none. They open bronze and turn crimson.
       flowers: Creamy and heavy-scented, in clusters 2 to 4 in wide raised on a short common stalk, in June and early July.
-      fruit: About ⅓ in long, changing from pale green to pink to waxy blue, then shriveling black.
+      fruit: About ⅓ in long, changing from pale green through pink or red to waxy blue, then shriveling black.
       bark: Gray-brown and smooth, with scattered pores.
       twigs: Dull and slightly scurfy. The flower bud has a swollen base that its two scales do not quite cover.
       habitat: Bog edges, swamps, lake shores, damp woods and rocky summits, on acid soil.
@@ -134,7 +134,7 @@ species:
     frequency: common
     plant: {habit: shrub, form: arching, height_ft: [3, 12], spread: 1.4, density: sparse, details: layered}
     leaf: {length_in: [4, 8], outline: [heart, round, ovate], ratio: 1.1, margin: [fine, toothed], tip: [acute, taper], base: heart, veins: straight, stalk: 0.22, color: green, underside: [rusty, hairy], autumn: wine}
-    flower: {size_in: 0.8, count: 12}
+    flower: {color: [white, cream, pink], size_in: 0.8, count: 12}
     fruit: {color: [red, black, purple], size_in: 0.35, ratio: 1.3, count: 14, posture: erect}
     bark: {color: gray-brown, twig: cinnamon}
     account:
@@ -142,7 +142,7 @@ species:
       description: A shrub of cool mountain forests whose branches bend down and root at the tips, making loops that trip anyone who leaves the trail. Its flowers light the understory before the trees are in leaf. The foliage starts turning in August, in blotches of bronze and purple.
       size: Usually 3 to 8 ft tall, rarely 12 ft.
       leaves: Opposite, 4 to 8 in long, heart-shaped at the base and finely toothed, with rusty fuzz on the veins beneath.
-      flowers: Flat, lacy clusters 3 to 5 in wide in May, with a ring of showy white sterile blooms up to 1 in across around tiny fertile ones.
+      flowers: Flat, lacy clusters 3 to 5 in wide in May, with a ring of showy white or pinkish sterile blooms up to 1 in across around tiny fertile ones.
       fruit: Oval and about ⅓ in long, bright red in late summer and finally purple-black.
       bark: Gray-brown to purplish, smooth with a few warts.
       twigs: Scurfy and cinnamon-colored. The buds have no scales, only two folded, felted leaves.
@@ -157,15 +157,15 @@ species:
     other_names: [Sheepberry, Sweet viburnum]
     states: CT IA IL IN KY MA MD ME MI MN MO MT ND NE NH NJ NY OH PA RI SD VA VT WI WV WY
     frequency: common
-    plant: {habit: [shrub, tree], form: upright, height_ft: [10, 30], spread: 0.7, stems: 4}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [10, 35], spread: 0.7, stems: 4}
     leaf: {length_in: [2, 4], outline: [ovate, elliptic], ratio: 1.9, margin: fine, tip: [taper, acute], base: round, veins: looping, stalk: 0.24, color: green, underside: green, autumn: wine, details: [glossy, winged-stalk]}
-    fruit: {color: [blue, black, red, yellow], size_in: 0.5, ratio: 1.35, count: 12, posture: hanging, stalk_color: red, details: bloom}
+    fruit: {color: [blue, black, red, pink, yellow], size_in: 0.5, ratio: 1.35, count: 12, posture: hanging, stalk_color: red, details: bloom}
     bark: {type: scaly, color: dark-gray, twig: gray-brown}
     account:
       look_for: Paired, long-tipped leaves on stalks with ruffled edges, and long gray buds shaped like a crane's head and bill.
       description: The tallest northern viburnum, a leggy, suckering shrub or small tree whose outer branches arch with age. Its wet wood and old fruit smell of goat, which may explain the name. Waxwings, grouse and robins feed on the clusters well into winter.
-      size: Usually 10 to 20 ft tall, occasionally 30 ft.
-      leaves: Opposite, shiny and 2 to 4 in long, with fine, sharp teeth and an abruptly drawn-out point. Fall color is a mix of orange, red and purple.
+      size: Usually 10 to 20 ft tall, occasionally 35 ft.
+      leaves: Opposite, shiny and 2 to 4 in long, with fine, sharp teeth, an abruptly drawn-out point and tiny black dots beneath. Fall color is a mix of orange, red and purple.
       flowers: Creamy white, in domed clusters 2 to 4½ in wide that branch directly from the twig tip, in May and June.
       fruit: Oval and about ½ in long, ripening through yellow and rose to waxy blue-black on drooping red stalks.
       bark: Dark gray, broken into small scaly plates on older trunks.
@@ -181,15 +181,15 @@ species:
     states: AL AR CT DC DE FL GA KY LA MD MS NC NJ NY PA RI SC TN TX VA
     frequency: common
     plant: {habit: [shrub, tree], form: upright, height_ft: [6, 20], spread: 0.8, stems: 4}
-    leaf: {persistence: [deciduous, evergreen], length_in: [2.5, 6], outline: [elliptic, oblong, obovate, lance], ratio: 2.3, margin: [entire, wavy, scalloped], tip: [acute, taper], base: wedge, veins: looping, stalk: 0.13, color: dark, underside: [green, rusty], autumn: wine, details: [glossy, rolled]}
+    leaf: {persistence: [deciduous, evergreen], length_in: [2.5, 6], outline: [elliptic, oblong, obovate, lance], ratio: 2.3, margin: [entire, wavy, scalloped], tip: [acute, taper, round], base: wedge, veins: looping, stalk: 0.13, color: dark, underside: [green, rusty], autumn: wine, details: [glossy, rolled]}
     fruit: {color: [blue, pink, black], size_in: 0.33, ratio: 1.1, count: 20, details: [bloom, stalked]}
     bark: {type: smooth, color: gray-brown, twig: red-brown}
     account:
       look_for: Glossy, smooth-edged paired leaves in a southern swamp, with berries that turn from bright pink to blue.
       description: An open, rather lanky shrub of acid wetlands, where it keeps company with sweetbay, red maple and often poison sumac. Its leathery foliage looks evergreen and in Florida may hang on well into winter. It is unrelated to the red-fruited holly that is also called possumhaw.
       size: Usually 6 to 12 ft tall, rarely a slender tree of 20 ft.
-      leaves: Opposite, 2½ to 6 in long, with slightly rolled or faintly scalloped edges and tiny rusty dots beneath. They turn maroon.
-      flowers: Creamy, in flat heads 2 to 5 in wide held on a bare stalk of 1 to 2 in, from April to June.
+      leaves: Opposite, 2½ to 6 in long, pointed or blunt, with slightly rolled or faintly scalloped edges and tiny rusty dots beneath. They turn maroon.
+      flowers: Creamy, in flat heads 2 to 5 in wide held on a bare stalk of 1 to 2 in, from March to early July.
       fruit: Nearly round, about ⅓ in long and waxy, with several colors showing at once in early fall.
       bark: Gray-brown, smooth or lightly warty.
       twigs: Somewhat shiny, ending in a narrow, pointed, red-brown bud.
@@ -227,15 +227,15 @@ species:
     other_names: [Smooth blackhaw, Blackhaw viburnum, Stagbush]
     states: AL AR CT DC DE GA IA IL IN KS KY LA MD MI MO MS NC NJ NY OH OK PA SC TN TX VA WI WV
     frequency: common
-    plant: {habit: [shrub, tree], form: bushy, height_ft: [8, 25], spread: 0.8, stems: 3, density: dense}
-    leaf: {length_in: [1.2, 3.2], outline: [elliptic, ovate, obovate], ratio: 1.7, margin: fine, tip: [acute, round], base: round, veins: looping, stalk: 0.19, color: green, underside: green, autumn: wine, details: red-stalk}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [8, 30], spread: 0.8, stems: 3, density: dense}
+    leaf: {length_in: [1.2, 3.5], outline: [elliptic, ovate, obovate], ratio: 1.7, margin: fine, tip: [acute, round], base: round, veins: looping, stalk: 0.19, color: green, underside: green, autumn: wine, details: red-stalk}
     fruit: {color: [blue, black, pink], size_in: 0.45, ratio: 1.4, count: 9, posture: hanging, stalk_color: red, details: bloom}
     bark: {type: blocky, color: gray-brown, twig: gray, relief: fine}
     account:
       look_for: Stiff side twigs paired at right angles like fish bones, with small, finely toothed oval leaves on reddish stalks.
       description: A rigid, twiggy shrub or crooked little tree with the outline of a hawthorn but no true thorns. It blooms at about the same time as flowering dogwood and has similar checkered bark. Birds, foxes and squirrels take the fruit through fall and early winter.
-      size: Usually 8 to 15 ft tall, reaching 25 ft, with a trunk up to 6 in thick.
-      leaves: Opposite, hairless and rather dull, 1¼ to 3¼ in long, blunt or short-pointed. They turn red to deep purple.
+      size: Usually 8 to 15 ft tall, reaching 30 ft, with a trunk up to 6 in thick.
+      leaves: Opposite, hairless and rather dull, 1¼ to 3½ in long, blunt or short-pointed. They turn red to deep purple.
       flowers: White, in gently domed, stalkless clusters 2 to 4 in wide in April and May.
       fruit: Nearly ½ in long, pinkish and then blue-black with a waxy film, holding one flat stone.
       bark: Gray-brown, broken into small, rough rectangles.
@@ -252,14 +252,14 @@ species:
     synonyms: [Viburnum rafinesquianum, Viburnum affine]
     states: AL AR CT DE GA IA IL IN KY MA MD MI MN MO NC ND NH NJ NY OH OK PA SC SD TN VA VT WI WV
     frequency: occasional
-    plant: {habit: shrub, form: bushy, height_ft: [3, 8], spread: 0.9, stems: 8}
+    plant: {habit: shrub, form: bushy, height_ft: [3, 10], spread: 0.9, stems: 8}
     leaf: {length_in: [1.2, 3], outline: [ovate, elliptic], ratio: 1.6, margin: [coarse, toothed], tip: [acute, taper], base: round, veins: straight, stalk: 0.07, color: green, underside: [hairy, green], autumn: wine}
     fruit: {color: [black, purple, blue], size_in: 0.32, ratio: 1.4, count: 12, posture: erect}
     bark: {color: gray, twig: gray-brown}
     account:
       look_for: Small, coarsely toothed, nearly stalkless leaves in pairs, soft beneath, on a shrub of dry woods.
       description: The upland arrowwood, lower and finer-twigged than its relative of wet ground. It forms chest-high patches under oaks and hickories, from the Piedmont to the edge of the northern prairie. In October the foliage turns a smoky rose-purple that picks out every colony on a hillside.
-      size: Usually 3 to 6 ft tall, seldom 8 ft.
+      size: Usually 3 to 6 ft tall, seldom 10 ft.
       leaves: Opposite and 1¼ to 3 in long, with about 4 to 10 teeth on a side. The very short stalk usually has a pair of bristlelike appendages (stipules).
       flowers: Creamy white and rather rank-smelling, in flat clusters 1½ to 3 in wide from late April to June.
       fruit: Slightly flattened, glossy purple-black and about ⅓ in long, ripe by August.
@@ -276,14 +276,14 @@ species:
     states: AL AR FL GA IL IN KS KY LA MO MS NC OH OK SC TN TX VA
     frequency: occasional
     plant: {habit: [tree, shrub], form: round, height_ft: [10, 30], spread: 0.85}
-    leaf: {length_in: [1.5, 3.5], outline: [elliptic, obovate, ovate], ratio: 1.55, margin: fine, tip: [round, acute], base: wedge, veins: looping, stalk: 0.15, color: dark, underside: [rusty, green], autumn: red, details: glossy}
+    leaf: {length_in: [1, 3.5], outline: [elliptic, obovate, ovate], ratio: 1.55, margin: fine, tip: [round, acute], base: wedge, veins: looping, stalk: 0.15, color: dark, underside: [rusty, green], autumn: red, details: glossy}
     fruit: {color: [blue, black, purple], size_in: 0.5, ratio: 1.4, count: 10, posture: hanging, stalk_color: red, details: bloom}
     bark: {type: blocky, color: dark-brown, twig: gray}
     account:
       look_for: Very shiny, leathery paired leaves, with dark rust-colored velvet on the buds and leafstalks.
       description: The southern blackhaw, a slow-growing understory tree that tolerates more heat and drought than any other native viburnum and ranges well into central Texas. It usually stands alone or in a small group of root sprouts, with a short trunk and a stiff, irregular crown. Bluebirds, waxwings and foxes feed on the fruit.
       size: Usually 10 to 20 ft tall, occasionally 30 ft, with a trunk up to 10 in thick.
-      leaves: Opposite, 1½ to 3½ in long, finely toothed and mostly blunt, with reddish hairs along the midrib beneath. They turn glowing shades of pink, red and purple.
+      leaves: Opposite, 1 to 3½ in long, finely toothed and mostly blunt, with reddish hairs along the midrib beneath. They turn glowing shades of pink, red and purple.
       flowers: Bright white and about ¼ in wide, in rounded clusters up to 5 in across, just after the leaves from March to May.
       fruit: Dark blue and waxy, oval and about ½ in long, drooping on red stalks in fall.
       bark: Dark brown to nearly black, checked into squares like that of flowering dogwood.

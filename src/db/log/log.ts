@@ -11,6 +11,10 @@ export interface Log {
   write<T>(task: LogTask<T>): Promise<T>;
 }
 
+async function rollBack(db: Database): Promise<void> {
+  if (await db.isInTransactionAsync()) await db.execAsync('ROLLBACK');
+}
+
 // Not withTransactionAsync: on a full disk SQLite rolls back by itself, and that method's own
 // ROLLBACK then fails and hides the cause.
 async function transact<T>(db: Database, task: LogTask<T>): Promise<T> {
@@ -20,26 +24,31 @@ async function transact<T>(db: Database, task: LogTask<T>): Promise<T> {
     await db.execAsync('COMMIT');
     return result;
   } catch (error) {
-    if (await db.isInTransactionAsync()) await db.execAsync('ROLLBACK');
+    await rollBack(db);
     throw error;
   }
 }
 
+// Not quick_check, which passes a damaged index that would hide sightings from a list.
 async function isSound(db: Database): Promise<boolean> {
   try {
-    const [row] = await db.getAllAsync<{ quick_check: string }>('PRAGMA quick_check(1)', []);
-    return row?.quick_check === 'ok';
+    const [row] = await db.getAllAsync<{ integrity_check: string }>('PRAGMA integrity_check', []);
+    return row?.integrity_check === 'ok';
   } catch (error) {
-    if (/not a database|malformed/.test(String(error))) return false;
+    if (/not a database|malformed|unsupported file format/.test(String(error))) return false;
     throw error;
   }
 }
+
+const isBlank = async (db: Database): Promise<boolean> =>
+  (await db.getAllAsync('SELECT 1 FROM sqlite_master', [])).length === 0;
 
 /** Writes nothing until the file is known to be sound and of a version that this app can read. */
 async function prepare(db: Database): Promise<void> {
   if (!(await isSound(db))) throw new LogError('damaged');
   const [row] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
+  if (version <= 0 && !(await isBlank(db))) throw new LogError('damaged');
   if (version > MIGRATIONS.length) throw new LogError('newer');
 
   for (const [index, migration] of MIGRATIONS.entries()) {
@@ -69,6 +78,8 @@ export function createLog(open: () => Promise<Database>): Log {
     await turn.acquire();
     try {
       connection ??= await connect();
+      // If an earlier rollback failed, half a write would otherwise be read as saved.
+      await rollBack(connection);
       return await task(connection);
     } finally {
       turn.release();

@@ -1,3 +1,4 @@
+import { isPlaceholder } from '~/lib/map/coordinates';
 import type { Fix } from '~/lib/sightings/sighting';
 
 export interface LocationService {
@@ -20,7 +21,11 @@ export async function findFix(location: LocationService, onSlow: () => void): Pr
     const access = await location.requestAccess();
     if (access !== 'granted') return access;
     clock = setTimeout(onSlow, SLOW_AFTER_MS);
-    return await location.currentFix();
+    const began = Date.now();
+    const fix = await location.currentFix();
+    // Timers stand still while the phone sleeps.
+    if (Date.now() - began > SLOW_AFTER_MS) onSlow();
+    return isPlaceholder(fix) ? 'failed' : fix;
   } catch {
     return 'failed';
   } finally {

@@ -15,11 +15,15 @@ export const wallClockOf = (timestamp: string): WallClock =>
 
 const offsetOf = (timestamp: string): string => timestamp.slice(-'+hh:mm'.length);
 
-/** Resets the clock. A sighting from another time zone stays in that zone. */
+const fitsThisZone = (timestamp: string): boolean =>
+  localTimestamp(parseISO(timestamp)) === timestamp;
+
+/** Resets the clock. The offset changes only for a time of this zone that crosses daylight saving. */
 export function withWallClock(timestamp: string, clock: WallClock): string {
   if (clock === wallClockOf(timestamp)) return timestamp;
-  const madeInThisZone = localTimestamp(parseISO(timestamp)) === timestamp;
-  return `${clock}:00${offsetOf(madeInThisZone ? localTimestamp(parseISO(clock)) : timestamp)}`;
+  const reset = `${clock}:00${offsetOf(timestamp)}`;
+  if (!fitsThisZone(timestamp) || fitsThisZone(reset)) return reset;
+  return `${clock}:00${offsetOf(localTimestamp(parseISO(clock)))}`;
 }
 
 // Read as UTC, which has no daylight-saving gap to move an hour out of.

@@ -38,7 +38,7 @@ export const reportFailure =
   (error: unknown): void =>
     show({ topic: 'failure', message: `${what} ${describeError(error)}`, failure: true });
 
-/** For when a second try has worked. */
+/** For when a later write has worked, beside which an old failure would only mislead. */
 export const dismissFailure = (): void =>
   useNotices
     .getState()

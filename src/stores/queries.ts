@@ -2,6 +2,7 @@ import { keepPreviousData, QueryClient, queryOptions, useQuery } from '@tanstack
 import { readDetail } from '~/db/catalogue/read-detail';
 import type { LogTask } from '~/db/log/log';
 import { useApp } from './app';
+import { dismissFailure } from './notices';
 
 // Every query reads a local file: none waits for a network, and only a write makes one stale.
 export const queryClient = new QueryClient({
@@ -22,6 +23,7 @@ export const writeLogQuietly = <T>(task: LogTask<T>): Promise<T> =>
 
 export async function writeLog<T>(task: LogTask<T>): Promise<T> {
   const result = await writeLogQuietly(task);
+  dismissFailure();
   void queryClient.invalidateQueries({ queryKey: ['log'] });
   return result;
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { LogError } from '~/db/log/log-error';
 import {
   countBySpecies,
   countSightings,
@@ -86,4 +87,8 @@ export const offerToRestore = (deleted: DeletedSighting): void =>
   );
 
 export const removeSighting = (id: string): Promise<void> =>
-  writeLog((db) => deleteSighting(db, id)).then(offerToRestore, reportFailure(t('failed.delete')));
+  writeLog((db) => deleteSighting(db, id)).then(offerToRestore, (error: unknown) => {
+    // A second tap finds it deleted already, which is no failure.
+    if (!(error instanceof LogError && error.fault === 'sightingGone'))
+      reportFailure(t('failed.delete'))(error);
+  });

@@ -1,9 +1,10 @@
+import type { Database } from '~/db/database';
 import { clearDraft } from '~/db/log/drafts';
 import type { LogTask } from '~/db/log/log';
 import { addSighting, changeSighting, deleteSighting } from '~/db/log/write-sightings';
 import { t } from '~/i18n';
-import { changedFields, checkFields } from '~/lib/sightings/draft';
-import { dismissFailure, notify, reportFailure } from '../notices';
+import { changedFields, checkFields, type Draft } from '~/lib/sightings/draft';
+import { notify, reportFailure } from '../notices';
 import { writeLog, writeLogQuietly } from '../queries';
 import { offerToRestore, revealSighting } from '../sightings';
 import { releaseSearch } from './position';
@@ -22,7 +23,6 @@ async function finish<T>(task: LogTask<T>, onDone: (result: T) => void, failure:
     await clearDraft(db);
     return task(db);
   }).then((result) => {
-    dismissFailure();
     onDone(result);
     close();
   }, reportFailure(failure));
@@ -31,18 +31,24 @@ async function finish<T>(task: LogTask<T>, onDone: (result: T) => void, failure:
   useEditor.setState({ finishing: null });
 }
 
+function store(db: Database, { id, isNew, fields: typed, untouched }: Draft) {
+  const fields = checkFields(typed);
+  if (typeof fields === 'string') throw new Error(t(`editor.faults.${fields}`));
+  return isNew
+    ? addSighting(db, id, fields)
+    : changeSighting(db, id, changedFields(fields, untouched));
+}
+
 export async function saveDraft(): Promise<void> {
   const draft = openDraft();
   if (!draft) return;
-  const { id, isNew, untouched } = draft;
-  const fields = checkFields(draft.fields);
-  if (typeof fields === 'string') return notify(t(`editor.faults.${fields}`));
+  const { isNew } = draft;
+  const checked = checkFields(draft.fields);
+  if (typeof checked === 'string') return notify(t(`editor.faults.${checked}`));
 
   await finish(
-    (db) =>
-      isNew
-        ? addSighting(db, id, fields)
-        : changeSighting(db, id, changedFields(fields, untouched)),
+    // Read again in its turn: the form can change while earlier writes hold the log.
+    (db) => store(db, openDraft() ?? draft),
     (saved) => {
       releaseSearch({ attach: isNew && saved.position === null });
       if (isNew) revealSighting(saved);

@@ -14,7 +14,12 @@ function show(draft: Draft, restored = false): void {
   useEditor.setState({ draft, restored, open: true });
 }
 
+/** The log holds one draft, so one that a slow or failed start has not yet shown must come first. */
+const resumeIfMissed = async (): Promise<boolean> =>
+  !useEditor.getState().checkedForDraft && resumeDraft();
+
 export async function beginSighting(speciesId: number | null): Promise<void> {
+  if (await resumeIfMissed()) return;
   const fields = {
     speciesId,
     listName: await readLog(readLastUsedListName),
@@ -30,6 +35,7 @@ export async function beginSighting(speciesId: number | null): Promise<void> {
 }
 
 export async function beginEditing(id: string): Promise<void> {
+  if (await resumeIfMissed()) return;
   const sighting = await readLog((db) => readSighting(db, id));
   const fields = pick(sighting, [
     'speciesId',
@@ -45,6 +51,7 @@ export async function beginEditing(id: string): Promise<void> {
 /** Reopens what was unsaved when the app closed. It asks for no fix: the user may be home by now. */
 export async function resumeDraft(): Promise<boolean> {
   const draft = await readLog(readDraft);
+  useEditor.setState({ checkedForDraft: true });
   if (draft) show(draft, true);
   return draft !== null;
 }

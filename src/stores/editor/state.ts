@@ -14,6 +14,8 @@ interface EditorState {
   open: boolean;
   /** The draft was found unsaved at start. */
   restored: boolean;
+  /** The log has been asked for such a draft. */
+  checkedForDraft: boolean;
   gps: GpsStatus;
   /** Settles when the save or deletion under way is over. */
   finishing: Promise<unknown> | null;
@@ -23,6 +25,7 @@ export const useEditor = create<EditorState>(() => ({
   draft: null,
   open: false,
   restored: false,
+  checkedForDraft: false,
   gps: 'idle',
   finishing: null,
 }));

@@ -10,3 +10,8 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// The source, as Metro takes it: in the CommonJS build only some callbacks become worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);

@@ -86,7 +86,7 @@ species:
     plant: {form: mound, height_ft: [1, 4], spread: 1.2, density: dense}
     leaf: {persistence: evergreen, length_in: [0.5, 1.75], outline: [round, ovate, diamond], ratio: 1.05, margin: [coarse, spiny], tip: [acute, round], base: flat, stalk: 0.3, color: silver, underside: [white-felt, pale]}
     flower: {color: [wine, yellow, green]}
-    fruit: {type: wafer, also: dry, color: [tan, yellow-green], size_in: 0.45, ratio: 1, cluster: spike}
+    fruit: {type: wafer, also: dry, color: [tan, yellow-green, green, red], size_in: 0.45, ratio: 1, cluster: spike}
     bark: {color: gray, twig: white}
     account:
       look_for: A compact, ghostly white shrub with twisted, jagged leaves shaped like holly.
@@ -94,7 +94,7 @@ species:
       size: A rounded bush 1 to 3 ft tall, seldom 4 ft.
       leaves: Alternate, evergreen, ½ to 1¾ in long and about as wide, with large, irregular teeth that look sharper than they are. They may turn pinkish in summer heat.
       flowers: From January to April, in short dense spikes. Male plants show purplish red buds that open to shed yellow pollen.
-      fruit: Two round, flat, veiny bracts nearly ½ in across that clasp a single seed.
+      fruit: Two round, flat, veiny bracts nearly ½ in across that clasp a single seed, greenish or reddish before they dry tan.
       bark: Gray and roughened on the low, twisted trunk.
       twigs: Brittle, white-coated and spineless.
       habitat: Hot alkaline fans, washes and barren hills of the Mojave and western Sonoran deserts.
@@ -132,16 +132,16 @@ species:
     states: AZ CA NV UT
     frequency: common
     plant: {form: bushy, height_ft: [2, 6], spread: 1.3, density: dense, thorns: sometimes}
-    leaf: {length_in: [0.1, 0.75], outline: [oblong, oblanceolate, elliptic], ratio: 2.8, tip: [acute, round], base: wedge, stalk: 0, details: clustered}
-    fruit: {type: nutlets, color: [tan, brown], size_in: 0.15, ratio: 0.9, cluster: panicle, details: warty}
+    leaf: {length_in: [0.1, 0.75], outline: [oblong, oblanceolate, obovate, elliptic], ratio: 2.8, tip: [acute, round], base: wedge, stalk: 0, details: clustered}
+    fruit: {type: nutlets, color: [tan, brown], size_in: 0.12, ratio: 0.9, cluster: panicle, details: warty}
     bark: {color: gray, twig: tan}
     account:
       look_for: A pale, finely twiggy desert bush with bunches of very small gray leaves and masses of tiny toothed fruits.
       description: Allscale forms nearly pure stands on fine valley soils, and once covered much land that is now irrigated farms around Phoenix and in the San Joaquin Valley. It sheds most of its foliage in a long drought and then looks straw-colored.
       size: From 2 to 6 ft tall, rounded and a little wider than high.
       leaves: Alternate or bunched, stalkless, oblong and scurfy. Most are ⅛ to ⅜ in long, reaching ¾ in on fresh shoots.
-      flowers: Yellowish specks strung along slender branched spikes in late summer and fall, on separate male and female plants.
-      fruit: A pair of tan bracts about ⅙ in wide, with toothed rims and usually warty faces.
+      flowers: Yellowish specks strung along slender branched spikes between spring and fall, on separate male and female plants.
+      fruit: A pair of tan bracts about ⅛ in wide, with toothed rims and usually warty faces.
       bark: Gray, shallowly split near the ground.
       twigs: Thin and yellowish tan, the old bare ones sometimes weakly spiny.
       habitat: Moderately alkaline plains, washes and dry lake margins below about 5,000 ft.

@@ -16,7 +16,7 @@ species:
       description: A low-forking tree found in three separate regions, the Ozarks, the southern Cumberland Plateau and the Texas Hill Country. Many old trunks were cut for the orange dye in their wood.
       size: From 12 to 35 ft tall, with one or several trunks up to 1 ft thick.
       leaves: Alternate and untoothed, 2 to 6 in long, broadest beyond the middle. They unfold pink and finish the year blazing orange and scarlet.
-      flowers: Tiny and greenish yellow, scattered through loose 6 in sprays in April and May.
+      flowers: Tiny and greenish yellow, scattered through loose 6 to 10 in sprays in April and May.
       fruit: A few dry, kidney-shaped fruits under ¼ in long, among many furry empty stalks that make the smoke.
       bark: Gray-brown, in thin plates that lift at the lower edge like fish scales.
       twigs: Orange to purplish with a waxy film and strong-smelling sap.

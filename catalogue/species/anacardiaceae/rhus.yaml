@@ -85,15 +85,15 @@ species:
     other_names: [Lemonade sumac]
     states: CA
     frequency: common
-    plant: {habit: [shrub, tree], form: mound, height_ft: [3, 20], spread: 1.5, density: dense}
-    leaf: {type: simple, persistence: evergreen, length_in: [1, 2.5], outline: [elliptic, ovate], ratio: 1.5, margin: [entire, toothed], tip: round, base: round, stalk: 0.12, color: dark, underside: [green, pale], scent: faint}
+    plant: {habit: [shrub, tree], form: mound, height_ft: [3, 26], spread: 1.5, density: dense}
+    leaf: {type: simple, persistence: evergreen, length_in: [1, 2.5], outline: [elliptic, ovate], ratio: 1.5, margin: [entire, toothed, spiny], tip: round, base: round, stalk: 0.12, color: dark, underside: [green, pale], scent: faint}
     flower: {color: [pink, white], type: cup, size_in: 0.22, cluster: panicle, petals: 5}
     fruit: {color: [red, orange], size_in: 0.4, cluster: head, count: 7}
     bark: {type: scaly, color: gray, inner: red-brown, twig: red-brown}
     account:
       look_for: Flat, stiff, round-tipped evergreen leaves and sticky, flattened red fruits on slopes near the sea.
       description: On exposed bluffs the wind shears this shrub into a tight, waist-high hedge, while in sheltered canyons it can grow into a short-trunked tree. It crosses with sugar bush where the two meet.
-      size: Mostly 3 to 10 ft tall and broader than that, rarely 20 ft.
+      size: Mostly 3 to 10 ft tall and broader than that, rarely a tree of 26 ft.
       leaves: Alternate, oval and leathery, 1 to 2½ in long, with pale veins. Smooth edges and small sharp teeth occur on one plant.
       flowers: Pink or white, under ¼ in wide, in stubby clusters from February to May.
       fruit: A downy red lozenge nearly ½ in across, glazed with a whitish ooze in summer.
@@ -158,7 +158,7 @@ species:
     other_names: [Sugar sumac]
     states: AZ CA
     frequency: common
-    plant: {habit: [shrub, tree], form: bushy, height_ft: [6, 20], spread: 1.2, density: dense}
+    plant: {habit: [shrub, tree], form: bushy, height_ft: [6, 30], spread: 1.2, density: dense}
     leaf: {type: simple, persistence: evergreen, length_in: [1.5, 3.5], outline: [ovate, elliptic], ratio: 1.5, margin: [entire, wavy], tip: [acute, taper], base: round, stalk: 0.25, color: green, underside: [green, pale], scent: faint, details: [glossy, red-stalk]}
     flower: {color: [white, pink, cream], type: cup, size_in: 0.22, cluster: panicle, petals: 5}
     fruit: {size_in: 0.28, cluster: panicle}
@@ -166,7 +166,7 @@ species:
     account:
       look_for: Thick, glossy, pointed leaves folded into a trough, with tight clusters of red buds in winter.
       description: A solid, rounded evergreen that stays fresh green through the hottest chaparral summer. It takes the place of lemonade berry away from the coast and sprouts from its base after fire.
-      size: Around 6 to 15 ft tall and wide, sometimes a 20 ft tree.
+      size: Around 6 to 15 ft tall and wide, sometimes a tree of 20 to 30 ft.
       leaves: Alternate, broadly egg-shaped and hairless, 1½ to 3½ in long, with smooth edges and a reddish stalk.
       flowers: White to pinkish cups backed by red sepals, packed in short fingers from March to May.
       fruit: Flattened, reddish and sticky, a little over ¼ in wide, ripe by midsummer.

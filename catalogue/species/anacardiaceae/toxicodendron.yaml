@@ -42,14 +42,14 @@ species:
       touch: Brushing any part in any season can raise an itching, blistering rash. Wash with soap and water as soon as possible.
       poison: All parts are poisonous to people, as is the smoke from burning plants.
     plant: {habit: shrub, form: upright, height_ft: [1, 4], spread: 0.9, stems: 4, density: sparse}
-    leaf: {type: [trifoliate, pinnate, pinnate-lobed], length_in: [4, 9], leaflets: [3, 3], leaflet_in: 2.8, outline: [ovate, diamond, elliptic], ratio: 1.4, margin: [scalloped, coarse, wavy], tip: [round, acute], base: wedge, lobes: [3, 7], lobe_tip: round, sinus: 0.25, color: green, underside: hairy, autumn: orange}
+    leaf: {type: [trifoliate, pinnate, pinnate-lobed], length_in: [4, 10], leaflets: [3, 3], leaflet_in: 2.8, outline: [ovate, diamond, elliptic, obovate], ratio: 1.4, margin: [scalloped, coarse, wavy], tip: [round, acute], base: wedge, lobes: [3, 7], lobe_tip: round, sinus: 0.25, color: green, underside: hairy, autumn: orange}
     fruit: {color: [cream, tan, white, green], size_in: 0.22, details: hairy}
     bark: {color: gray-brown, twig: tan}
     account:
       look_for: A knee-high shrub of dry sand with three velvety, blunt-lobed leaflets like little white oak leaves.
       description: Unlike poison ivy, this plant never climbs and has no hairy aerial roots. Slender stems rise here and there from underground runners, and are easily overlooked among oak seedlings and wiregrass.
-      size: Usually 1 to 2 ft tall, seldom as much as 4 ft.
-      leaves: Alternate, 4 to 9 in long with the stalk, bunched near the stem tip. The three thickish leaflets are dull above and softly hairy below, the middle one long-stalked.
+      size: Usually 1 to 2 ft tall, seldom more than 4 ft.
+      leaves: Alternate, 4 to 10 in long with the stalk, bunched near the stem tip. The three thickish leaflets are dull or shiny above and softly hairy below, the middle one long-stalked.
       flowers: Yellowish green, in short sprays beneath the leaves in April and May.
       fruit: Tan to ivory and nearly ¼ in wide, usually downy while young.
       bark: Thin and dull gray-brown on pencil-thick stems.

@@ -10,7 +10,7 @@ species:
     frequency: occasional
     caution:
       poison: As in the common pawpaw, the seeds and bark are poisonous.
-    plant: {habit: [shrub, tree], form: upright, height_ft: [3, 18], spread: 0.7, stems: 2, density: sparse}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [2, 20], spread: 0.7, stems: 2, density: sparse}
     leaf: {length_in: [2.5, 7], outline: [obovate, oblanceolate], ratio: 2.1, tip: [acute, taper], color: green, underside: [rusty, hairy, green], autumn: yellow, scent: strong}
     flower: {color: [wine, brown, purple], type: bell, size_in: 0.5, cluster: axil, petals: 6, details: bare-twig}
     fruit: {size_in: 1.8, ratio: 1.6, count: 2}
@@ -18,7 +18,7 @@ species:
     account:
       look_for: A pawpaw in miniature, with rusty twigs and nearly stalkless maroon flowers no wider than a fingernail.
       description: An open understory shrub of the Deep South that usually grows singly instead of in patches. It takes drier, sandier ground than the common pawpaw, and zebra swallowtails lay their eggs on its new leaves.
-      size: Mostly 3 to 8 ft tall, rarely a thin tree of 18 ft.
+      size: Mostly 2 to 8 ft tall, rarely a thin tree of 20 ft.
       leaves: Alternate, 2½ to 7 in long, widest near the short-pointed tip, with reddish hairs on the veins below and a green-pepper odor.
       flowers: Fleshy, brownish purple and about ½ in wide, on last year's wood from February to April.
       fruit: Lumpy, greenish yellow and 1 to 2½ in long, maturing in summer.

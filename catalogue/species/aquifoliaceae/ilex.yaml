@@ -14,7 +14,7 @@ species:
     caution:
       poison: As in other hollies, the red fruit can cause vomiting if swallowed.
     plant: {habit: [shrub, tree], form: upright, height_ft: [6, 20], spread: 0.8, stems: 3, density: sparse}
-    leaf: {persistence: deciduous, length_in: [1, 3.5], outline: [elliptic, ovate, obovate], ratio: 1.9, margin: [fine, scalloped, entire], tip: [acute, taper], stalk: 0.12, color: green, underside: [green, hairy], autumn: yellow, details: clustered}
+    leaf: {persistence: deciduous, length_in: [1, 3.5], outline: [elliptic, ovate, obovate, lance], ratio: 1.9, margin: [fine, toothed, scalloped, entire], tip: [acute, taper], stalk: 0.12, color: green, underside: [green, hairy], autumn: yellow, details: clustered}
     fruit: {color: red, size_in: 0.3, count: 2}
     bark: {color: dark-brown, twig: purple}
     account:
@@ -23,7 +23,7 @@ species:
       size: Usually 6 to 15 ft tall, now and then a 20 ft tree.
       leaves: Alternate or bunched on spurs, elliptic and 1 to 3½ in long, with a short point and small teeth mostly above the middle. They may be smooth or downy beneath.
       flowers: Tiny and white, with 4 or 5 petals, among the new leaves from March to May.
-      fruit: Cherry red, about ⅓ in wide and very short-stalked, ripe in August or September and gone before winter.
+      fruit: Cherry red, about ⅓ in wide and very short-stalked, ripe in August or September and usually gone before winter.
       bark: Dark brown to nearly black, flaking a little on the oldest stems.
       twigs: Slender and purplish, with pale dots and stubby spur shoots.
       habitat: Sandhills, scrub, dry hammocks and well-drained wooded slopes.
@@ -39,9 +39,9 @@ species:
     caution:
       poison: The dull red fruit can upset the stomach badly if swallowed.
     plant: {habit: [shrub, tree], form: upright, height_ft: [5, 16], spread: 0.7, stems: 4, density: sparse}
-    leaf: {persistence: deciduous, length_in: [2, 3.5], outline: [oblong, elliptic], ratio: 2.1, margin: [fine, entire], tip: [acute, round], base: round, stalk: 0.15, color: green, underside: hairy}
+    leaf: {persistence: deciduous, length_in: [2, 3.5], outline: [oblong, elliptic, ovate], ratio: 2.1, margin: [fine, entire], tip: [acute, round], base: round, stalk: 0.15, color: green, underside: hairy}
     flower: {color: [white, yellow]}
-    fruit: {color: red, size_in: 0.35, count: 2, details: stalked}
+    fruit: {color: [red, pink], size_in: 0.35, count: 2, details: stalked}
     bark: {color: gray-brown, twig: gray}
     account:
       look_for: Dull oblong leaves, net-veined and downy beneath, and red fruit with a matte, velvety look, beside blackwater streams.
@@ -49,7 +49,7 @@ species:
       size: A few-stemmed shrub 5 to 16 ft tall, rarely treelike.
       leaves: Alternate and 2 to 3½ in long, rounded at the base, with teeth so small that the edge can seem smooth. A raised network of veins shows below.
       flowers: Small, white to yellowish and four-petaled, opening in April or May on separate male and female plants.
-      fruit: Round, about ⅓ in across and never shiny, on a stalk about as long as itself. It colors in October and can hang until spring.
+      fruit: Round, rosy red, about ⅓ in across and never shiny, on a stalk about as long as itself. It colors in October and can hang until spring.
       bark: Thin and gray-brown, smooth apart from scattered pores.
       twigs: Finely hairy in their first season, later bald and gray.
       habitat: Banks of sandy-bottomed creeks, cypress-gum swamps and clay-floored Carolina bays.
@@ -247,14 +247,14 @@ species:
     frequency: occasional
     caution:
       poison: The scarlet fruit causes nausea if swallowed.
-    plant: {habit: [tree, shrub], form: oval, height_ft: [8, 35], spread: 0.65, stems: 3}
+    plant: {habit: [tree, shrub], form: oval, height_ft: [8, 40], spread: 0.65, stems: 3}
     leaf: {persistence: deciduous, length_in: [2.5, 6], outline: [ovate, elliptic, lance], ratio: 2.2, margin: [fine, toothed], tip: [taper, acute], stalk: 0.13, color: green, underside: [green, hairy], autumn: yellow, details: clustered}
     fruit: {color: [red, orange], size_in: 0.4, count: 2}
     bark: {type: lenticelled, color: gray-brown, twig: red-brown}
     account:
       look_for: Large, thin, long-pointed, sharply toothed leaves tufted on spurs, with short-stalked red fruit, in Appalachian woods.
       description: Few people would take this for a holly until it fruits, since the soft foliage suggests a cherry or a plum. It has the largest leaves of the native hollies and forms open clumps beneath oaks and northern hardwoods.
-      size: Most often 8 to 20 ft tall, becoming a 35 ft tree in the southern mountains.
+      size: Most often 8 to 20 ft tall, becoming a 40 ft tree in the southern mountains.
       leaves: Alternate, egg-shaped to elliptic and 2½ to 6 in long, dull green with sunken veins, sometimes downy beneath. They turn yellow before falling.
       flowers: White and under ¼ in wide, with 4 or 5 petals, clustered at the leaf bases in May and June.
       fruit: Scarlet and nearly ½ in across, holding several grooved stones. It ripens in early fall and seldom lasts far into winter.
@@ -301,14 +301,14 @@ species:
     frequency: occasional
     caution:
       poison: The winter berries are mildly toxic if swallowed.
-    plant: {habit: [tree, shrub], form: irregular, height_ft: [6, 25], spread: 0.65, details: crooked}
+    plant: {habit: [tree, shrub], form: irregular, height_ft: [6, 30], spread: 0.65, details: crooked}
     leaf: {persistence: evergreen, length_in: [0.4, 1.5], outline: [oblong, linear, lance, elliptic], ratio: 4.2, margin: [entire, fine], tip: [bristle, acute], veins: faint, stalk: 0.07, color: dark, underside: green, details: [glossy, rolled]}
     fruit: {color: [red, orange, yellow], size_in: 0.25, count: 1}
     bark: {type: warty, color: light-gray, twig: gray}
     account:
       look_for: Tiny, stiff, narrow evergreen leaves on rigid pale branches, with red berries, standing in a shallow pineland pond.
       description: A crooked little tree or large shrub that shares seasonal ponds with pondcypress and swamp tupelo. It is closely related to dahoon, and plants halfway between the two turn up where they meet.
-      size: Ordinarily 6 to 18 ft tall, rarely 25 ft, with a short trunk.
+      size: Ordinarily 6 to 18 ft tall, rarely 30 ft, with a short trunk.
       leaves: Alternate, leathery and dark green, up to 1½ in long and only about ¼ in wide. The edges turn under slightly, and the tip has a minute sharp point.
       flowers: White, four-petaled and very small, tucked among the leaves in May or thereabouts.
       fruit: Usually solitary, ¼ in wide and red, on some plants orange or yellow, lasting from October into winter.

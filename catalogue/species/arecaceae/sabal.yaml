@@ -82,14 +82,14 @@ species:
     other_names: [Cabbage palmetto, Sabal palm, Carolina palmetto]
     states: AL FL GA NC SC
     frequency: common
-    plant: {habit: tree, form: palm, height_ft: [25, 80], spread: 0.35, bare_trunk: 0.7, stems: 1, density: dense}
+    plant: {habit: tree, form: palm, height_ft: [20, 90], spread: 0.35, bare_trunk: 0.7, stems: 1, density: dense}
     leaf: {length_in: [36, 72], stalk: 1.1, sinus: 0.7, color: green, details: [arched, threads, drooping]}
     fruit: {size_in: 0.4, posture: hanging}
     bark: {type: thatched, color: gray-brown, inner: brown}
     account:
       look_for: A ball-shaped crown of curved, thready fans on a single trunk, often latticed with old leaf bases.
       description: The state tree of both Florida and South Carolina grows throughout the Florida peninsula and hugs the coast north to Cape Fear. It survives fire, flood, salt spray and hurricanes. A seedling spends many years as a trunkless rosette before it begins to rise.
-      size: Usually 25 to 50 ft tall, occasionally 80 ft, with a trunk 1 to 1½ ft thick from bottom to top.
+      size: Usually 20 to 50 ft tall, occasionally 90 ft, with a trunk 1 to 1½ ft thick from bottom to top.
       leaves: Dull green blades 3 to 6 ft long. The stalk continues as a midrib that arches downward, and the drooping segments fray into threads.
       flowers: Creamy, fragrant and under ¼ in wide, by the thousand on branching stalks as long as the leaves, in June and July.
       fruit: Round, black and a little over ⅓ in wide, in hanging sprays that draw robins and raccoons in fall.

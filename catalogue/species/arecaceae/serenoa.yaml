@@ -5,7 +5,7 @@ species:
     synonyms: [Serenoa serrulata]
     states: AL FL GA LA MS SC
     frequency: common
-    plant: {habit: shrub, form: palmetto, height_ft: [3, 20], spread: 1.8, stems: 4, density: dense, thorns: sometimes}
+    plant: {habit: [shrub, tree], form: palmetto, height_ft: [2, 25], spread: 1.8, stems: 4, density: dense, thorns: sometimes}
     leaf: {type: fan, arrangement: [alternate, whorled], persistence: evergreen, length_in: [18, 36], stalk: 1.4, sinus: 0.75, color: green, underside: [green, pale], details: spiny-stalk}
     flower: {color: [cream, white], type: star, size_in: 0.2, cluster: panicle, petals: 3}
     fruit: {type: berry, color: [black, blue, orange, yellow], size_in: 0.8, ratio: 1.5, cluster: panicle}
@@ -13,7 +13,7 @@ species:
     account:
       look_for: Thickets of stiff, round fans on thin stalks edged with small sharp teeth like a saw blade.
       description: This sprawling palm carpets the pine flatwoods of Florida and the neighboring coasts. Its stems creep, fork and root as they go, so one plant can spread widely and live for many centuries. It burns fiercely and resprouts at once.
-      size: Normally 3 to 7 ft tall. In shade a stem may lean upward to 20 ft.
+      size: Normally 2 to 7 ft tall. In shade a stem may rise like a small tree to 25 ft.
       leaves: Fans 1½ to 3 ft across, deeply cut and without a midrib. Most are green or yellow-green, but a waxy silver-blue form grows along the Atlantic shore.
       flowers: Cream-colored and heavily scented, in branched plumes shorter than the leaves, from March to July.
       fruit: Olive-shaped, up to 1 in long and rank-smelling, turning from yellow-orange to blue-black in early fall.

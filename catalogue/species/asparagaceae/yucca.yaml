@@ -11,14 +11,14 @@ species:
     other_names: [Aloe yucca, Dagger plant]
     states: AL FL GA LA MS NC SC TX
     frequency: occasional
-    plant: {habit: [shrub, tree], height_ft: [5, 20], spread: 0.6, stems: 3, density: dense, details: skirt}
+    plant: {habit: [shrub, tree], height_ft: [5, 25], spread: 0.6, stems: 3, density: dense, details: skirt}
     leaf: {length_in: [10, 24], ratio: 11, margin: [fine, entire], color: dark}
     flower: {color: [white, cream], size_in: 2}
     fruit: {type: berry, also: pod, color: [purple, black, green], size_in: 3, ratio: 2.2, posture: hanging}
     account:
       look_for: Leaning stems set with rigid, needle-tipped dark green daggers whose edges are finely rough and have no threads.
       description: A coastal yucca that grows until it is top-heavy, topples, and turns upward again, building an impassable clump. The leaf tips pierce clothing and often stand at eye level. Long planted across the South, it lingers at old homesites.
-      size: Usually 5 to 12 ft tall, rarely 20 ft, on stems about 4 in thick.
+      size: Usually 5 to 12 ft tall, rarely 25 ft, on stems about 4 in thick.
       leaves: Flat, 10 to 24 in long and 1 to 2 in wide, with minute teeth. They bristle from much of the stem's length.
       flowers: Waxy white bells about 2 in long, often purple-tinged, in a dense cluster seated just within the top leaves in early summer.
       fruit: Hanging, oblong and about 3 in long, with blackish purple pulp. It does not split.
@@ -38,7 +38,7 @@ species:
     plant: {habit: tree, height_ft: [12, 40], spread: 0.8, bare_trunk: 0.35, stems: 1, details: [crooked, skirt]}
     leaf: {length_in: [5, 14], ratio: 18, margin: [fine, entire], color: gray-green}
     flower: {color: [cream, white, yellow-green], size_in: 2}
-    fruit: {type: capsule, also: [pod, fleshy], color: [tan, green], size_in: 3, ratio: 1.7, parts: 3}
+    fruit: {type: capsule, also: [pod, fleshy], color: [tan, green, red-brown], size_in: 3, ratio: 1.7, parts: 3}
     bark: {relief: coarse}
     account:
       look_for: A shaggy tree with thick, angular arms, each ending in a ball of short, stiff daggers.
@@ -46,7 +46,7 @@ species:
       size: Commonly 12 to 30 ft tall, rarely 40 ft, with a trunk 1 to 3 ft thick.
       leaves: Gray-green, 5 to 14 in long and about ½ in wide, spine-tipped, with tiny teeth and no threads along the yellowish edges.
       flowers: Thick, greenish cream and about 2 in long, barely opening, in tight clusters from March to May. Trees skip dry years.
-      fruit: Egg-shaped, 2 to 4 in long, green and spongy at first, then drying tan and falling unopened.
+      fruit: Egg-shaped, 2 to 4 in long, green and spongy at first, then drying tan or reddish and falling unopened.
       bark: Thatched with dead leaves, which finally wear off to reveal corky gray-brown plates.
       twigs: A limb forks only after its tip has flowered or been damaged.
       habitat: High desert flats and gentle gravelly slopes, mostly from 2,000 to 6,000 ft.
@@ -85,7 +85,7 @@ species:
     states: NM TX
     frequency: occasional
     plant: {habit: tree, height_ft: [8, 25], spread: 0.45, stems: 1, density: dense, details: [skirt, massive]}
-    leaf: {length_in: [24, 48], ratio: 14, color: green, details: threads}
+    leaf: {length_in: [17, 48], ratio: 14, color: yellow-green, details: threads}
     flower: {color: [white, cream], size_in: 3}
     fruit: {type: berry, also: pod, color: [brown, green], size_in: 4, ratio: 2.8, posture: hanging, details: beaked}
     bark: {relief: coarse}
@@ -93,8 +93,8 @@ species:
       look_for: A huge, evenly rounded head of broad, rigid blades on one stout trunk with a neat thatch.
       description: The bulkiest yucca of the Chihuahuan Desert grows in open stands in the mountains of far western Texas, most famously at Dagger Flat in Big Bend National Park. It is also moved to roadsides and ranch gates throughout the region.
       size: Generally 8 to 20 ft tall, at most 25 ft, with a trunk a foot or more thick.
-      leaves: Smooth, 2 to 4 ft long and up to 3 in wide, with a stout spine and coarse, curled fibers on the margins.
-      flowers: White, about 3 in long, with the petals joined into a short tube at the base. Hundreds crowd one massive cluster in March or April.
+      leaves: Smooth and yellowish green, 1½ to 4 ft long and up to 3 in wide, with a stout spine and coarse, curled fibers on the margins.
+      flowers: White or greenish white, 2 to 4½ in long, with the petals joined into a short tube at the base. Hundreds crowd one massive cluster in March or April.
       fruit: Drooping, beaked and roughly 4 in long, fleshy before it dries brown.
       bark: Dark and scaly beneath a dense coat of flattened dead leaves.
       twigs: Usually unbranched, or forked once or twice near the top.
@@ -131,17 +131,17 @@ species:
     synonyms: [Yucca mohavensis]
     states: AZ CA NV UT
     frequency: common
-    plant: {habit: [shrub, tree], height_ft: [3, 16], spread: 0.8, stems: 3, details: skirt}
-    leaf: {length_in: [13, 48], ratio: 18, color: yellow-green, details: threads}
+    plant: {habit: [shrub, tree], height_ft: [3, 20], spread: 0.8, stems: 3, details: skirt}
+    leaf: {length_in: [12, 60], ratio: 18, color: yellow-green, details: threads}
     flower: {size_in: 1.6}
     fruit: {type: berry, also: [pod, dry], color: [green, brown], size_in: 3.5, ratio: 2.5, posture: hanging}
     account:
       look_for: A clump of short trunks bearing long yellow-green bayonets with coarse fibers peeling from their edges.
       description: This stocky yucca often grows beside the Joshua tree, but also extends through the chaparral to the San Diego coast. It sprouts from the base after fire or injury, and rings of stems from a single plant may be centuries old.
-      size: Typically 3 to 10 ft tall, occasionally 16 ft, with trunks 6 to 12 in thick.
-      leaves: Rigid, channeled and spine-tipped, from just over 1 ft to 4 ft long and about 1½ in wide.
+      size: Typically 3 to 10 ft tall, occasionally 16 to 20 ft, with trunks 6 to 12 in thick.
+      leaves: Rigid, channeled and spine-tipped, from 1 to 5 ft long and about 1½ in wide.
       flowers: Rounded cream bells 1 to 2 in long, commonly stained purple, in a dense cluster half sunk in the leaves from March to May.
-      fruit: A thick, hanging green cylinder 3 to 4 in long that turns leathery without opening. Woodrats haul it away.
+      fruit: A thick, hanging green cylinder 2 to 4 in long that turns leathery without opening. Woodrats haul it away.
       bark: Gray-brown and ridged where the dead leaves have fallen.
       twigs: Each trunk is unbranched or has a few upright forks.
       habitat: Rocky desert slopes, creosote bush flats and dry coastal scrub, mostly below 6,000 ft.

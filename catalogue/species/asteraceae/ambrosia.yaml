@@ -13,16 +13,16 @@ species:
     leaf: {type: simple, length_in: [0.5, 1.25], outline: [triangle, lance, ovate], ratio: 2.2, margin: [toothed, fine], tip: acute, base: wedge, stalk: 0.4, color: gray-green, underside: [white-felt, hairy], scent: faint}
     flower: {color: [yellow-green, green, yellow]}
     fruit: {type: bur, also: dry, color: [tan, yellow-green], size_in: 0.25, cluster: spike, details: spiny}
-    bark: {color: dark-brown, twig: brown}
+    bark: {color: dark-brown, twig: red-brown}
     account:
       look_for: A knee-high, dusty green mound with small, toothed, narrowly triangular leaves, filling the ground between saguaros.
       description: This plain shrub is often the most numerous woody plant in the Arizona Upland desert. Its crown, thick with dead twigs, shades and hides seedling cacti and paloverdes. It greens up with winter rain and looks lifeless by June.
       size: Usually 1 to 2 ft tall, seldom 3 ft, and somewhat wider.
       leaves: Mostly alternate, stalked and ½ to 1¼ in long. They begin woolly, then turn smooth and slightly sticky above while staying whitish beneath.
-      flowers: Small, nodding, yellow-green heads in short spikes from February to April, shedding pollen that causes hay fever.
+      flowers: Small, nodding, yellow-green heads in short spikes from December to April, shedding pollen that causes hay fever.
       fruit: A round bur about ¼ in across, bristling with flattened spines.
       bark: Dark brown and ridged on older stems.
-      twigs: Thin and brittle, downy at first and later resinous.
+      twigs: Thin and brittle, downy at first and later reddish brown and resinous.
       habitat: Gravelly plains and rocky foothill slopes of the Sonoran Desert, mostly at 1,000 to 3,000 ft.
     similar:
       Ambrosia dumosa: Paler overall, with tiny leaves cut into many rounded lobes.
@@ -43,7 +43,7 @@ species:
       look_for: A low dome of bone-white twigs with tiny, gray, intricately lobed leaves, growing among creosote bushes.
       description: Together with creosote bush, this woody ragweed covers most of the hottest, driest desert valleys. It spends much of the year leafless and revives after a soaking rain. Burros and other grazers browse it readily.
       size: Typically 8 in to 2 ft tall, occasionally 3 ft, and broader than high.
-      leaves: Alternate or bunched, ⅓ to 1½ in long, deeply cut once or more into small blunt lobes and covered in short whitish hair.
+      leaves: Alternate or bunched, ⅓ to 1½ in long, deeply cut, usually two or three times over, into small blunt lobes and covered in short whitish hair.
       flowers: Greenish yellow male and female heads mingle on the same short spike, from late winter through spring and sometimes in fall.
       fruit: A golden or purplish bur about ¼ in wide, with straight, sharp spines.
       bark: Pale gray, the old base splitting into separate strands.
@@ -59,16 +59,16 @@ species:
     synonyms: [Hymenoclea monogyra]
     states: AZ CA NM NV TX
     frequency: occasional
-    plant: {form: broom, height_ft: [3, 13], spread: 0.8}
-    leaf: {type: [simple, heath, pinnate-lobed], length_in: [0.5, 2.5], outline: linear, ratio: 25, margin: entire, tip: acute, veins: faint, stalk: 0, lobes: [3, 5], lobe_tip: pointed, sinus: 0.95, color: green, underside: green, scent: strong}
+    plant: {form: broom, height_ft: [1, 13], spread: 0.8}
+    leaf: {type: [simple, heath, pinnate-lobed], length_in: [0.25, 2.75], outline: linear, ratio: 25, margin: entire, tip: acute, veins: faint, stalk: 0, lobes: [3, 5], lobe_tip: pointed, sinus: 0.95, color: green, underside: green, scent: strong}
     flower: {color: [cream, white, yellow-green]}
     fruit: {type: winged, also: dry, color: [cream, white, tan], size_in: 0.18, cluster: spike}
     bark: {color: gray-brown, twig: tan}
     account:
       look_for: Tall, wandlike stems with threadlike green leaves, forming feathery thickets in sandy washes.
       description: Flash floods flatten or bury this shrub, and it promptly sprouts again, trapping sand into bars as it grows. The foliage is concentrated toward the top and has a sharp, resinous odor. Its autumn bloom separates it from the spring-flowering cheesebush.
-      size: Commonly 3 to 8 ft tall, up to 13 ft beside larger channels.
-      leaves: Alternate, ½ to 2½ in long and hardly thicker than thread, grooved on top. Lower ones sometimes fork into a few strands.
+      size: From 1 to 8 ft tall, up to 13 ft beside larger channels.
+      leaves: Alternate, ¼ to 2¾ in long and hardly thicker than thread, grooved on top. Lower ones sometimes fork into a few strands.
       flowers: Tiny cream heads without rays, crowded along the upper branches from August to November.
       fruit: A spindle under ¼ in long, belted by a single ring of narrow, pearly wings.
       bark: Gray-brown and lightly furrowed low on the stems.

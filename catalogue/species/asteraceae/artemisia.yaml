@@ -36,18 +36,18 @@ species:
     states: AZ CA CO NM NV TX UT
     frequency: occasional
     plant: {form: mound, height_ft: [0.7, 2], spread: 1.4}
-    leaf: {type: [tip-lobed, simple], length_in: [0.3, 1], outline: [wedge, linear], ratio: 4, margin: [entire, coarse], tip: acute, lobes: [3, 3], lobe_tip: pointed, sinus: 0.15}
+    leaf: {type: [tip-lobed, simple], length_in: [0.2, 1.2], outline: [wedge, linear], ratio: 4, margin: [entire, coarse], tip: acute, lobes: [3, 3], lobe_tip: pointed, sinus: 0.15}
     bark: {color: gray-brown, type: fibrous, twig: white}
     account:
       look_for: A low, silvery sagebrush of rimrock whose narrow leaves end in three small, sharp teeth.
       description: Often passed over as a stunted big sagebrush, this drought-hardy species of the Colorado Plateau has many curving stems instead of a trunk. Its scent is milder and sweeter, and livestock and deer browse it closely in winter.
       size: From 8 in to 2 ft tall, in a loose, rounded clump.
-      leaves: Evergreen, silky and ⅓ to 1 in long, narrowly wedge-shaped. Many on each plant lack teeth altogether.
-      flowers: Tiny, often nodding yellowish heads in narrow plumes from August to October. A lens may show one or two minute rays.
+      leaves: Evergreen, silky and ¼ to 1¼ in long, narrowly wedge-shaped. Many on each plant lack teeth altogether.
+      flowers: Tiny, often nodding yellowish heads in narrow plumes from June to October. A lens may show one or two minute rays.
       fruit: Smooth, ribbed specks, only a few to each woolly head, ripe in late fall.
       bark: Grayish brown, loosening in thin shreds.
       twigs: Slender and white-silky, the flowering ones often bowed.
-      habitat: Sandstone ledges, limestone breaks and gravelly canyon slopes at about 3,000 to 7,500 ft.
+      habitat: Sandstone ledges, limestone breaks and gravelly canyon slopes at about 3,000 to 8,000 ft.
     similar:
       Artemisia tridentata: Larger, with a distinct trunk and rounded leaf teeth.
       Artemisia nova: Has darker, blunt-toothed leaves and stiffly upright brown seed stalks.
@@ -225,13 +225,13 @@ species:
     states: CO ID MT NV OR UT WA WY
     frequency: occasional
     plant: {form: bushy, height_ft: [0.5, 6], spread: 1.1}
-    leaf: {type: [tip-lobed, palmate-lobed], persistence: [evergreen, deciduous], length_in: [0.5, 1.5], outline: [wedge, linear], ratio: 2.4, tip: [round, acute], lobes: [3, 3], lobe_tip: [round, pointed], sinus: 0.8, color: gray-green, details: clustered}
+    leaf: {type: [tip-lobed, palmate-lobed, simple], persistence: [evergreen, deciduous], length_in: [0.5, 1.5], outline: [wedge, linear], ratio: 2.4, tip: [round, acute], lobes: [3, 3], lobe_tip: [round, pointed], sinus: 0.8, color: gray-green, details: clustered}
     bark: {color: gray-brown, type: fibrous, twig: light-gray}
     account:
       look_for: A soft-textured sagebrush whose leaves are deeply cleft into three long, narrow fingers.
       description: It grows with bunchgrasses on slightly cooler, moister ground than most big sagebrush, and looks finer and a little greener beside it. Some plants sprout again after fire. East of the Continental Divide in Wyoming it takes a dwarf form on bare ridges.
       size: Usually 1½ to 3 ft tall, rarely 6 ft; the dwarf form reaches only about 6 in.
-      leaves: Mostly evergreen, gray-hairy and aromatic, ½ to 1½ in long. The lobes are sometimes forked again.
+      leaves: Mostly evergreen, gray-hairy and aromatic, ½ to 1½ in long. The lobes are sometimes forked again, while the uppermost leaves are often undivided.
       flowers: Small yellowish heads in narrow, erect plumes in August and September.
       fruit: Tiny resin-dotted seeds, ripe by October.
       bark: Pale grayish brown and loosely shredding.

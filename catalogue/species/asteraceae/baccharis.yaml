@@ -134,7 +134,7 @@ species:
     other_names: [Broom baccharis, Rosinbush]
     states: AZ CA NM NV TX
     frequency: common
-    plant: {form: broom, height_ft: [3, 12], spread: 1, density: dense}
+    plant: {form: broom, height_ft: [3, 13], spread: 1, density: dense}
     leaf: {type: [simple, leafless], persistence: [deciduous, evergreen], length_in: [0.2, 1.25], outline: [linear, oblanceolate], ratio: 8, margin: entire, tip: [acute, round], veins: faint, stalk: 0, color: light}
     flower: {color: [cream, white, yellow]}
     fruit: {size_in: 0.4}
@@ -142,9 +142,9 @@ species:
     account:
       look_for: A bright green, nearly leafless broom of fine upright twigs that sheds clouds of white fluff in early winter.
       description: Green stems do the work of leaves, so this shrub looks fresh in the worst drought. It seeds freely into road edges and vacant lots. In bloom it has a heavy honey scent and swarms with butterflies and bees.
-      size: Usually 3 to 8 ft tall and as wide, reaching 12 ft.
+      size: Usually 3 to 8 ft tall and as wide, reaching 13 ft.
       leaves: Alternate, narrow and mostly under ¾ in long, longer on seedlings. Most fall before flowering, leaving only tiny scales.
-      flowers: Small cream heads set singly on countless twig tips from September to November.
+      flowers: Small cream heads set singly on countless twig tips from August to November.
       fruit: Silky tufts over ⅓ in long that pile up in drifts under female plants.
       bark: Gray-brown and furrowed at the base.
       twigs: Sharply angled, grooved and slightly sticky, without joints.

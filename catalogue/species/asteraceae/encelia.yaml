@@ -10,15 +10,15 @@ species:
     states: CA
     frequency: common
     plant: {form: bushy, height_ft: [2, 5], spread: 1.4}
-    leaf: {length_in: [1.25, 2.5], outline: [ovate, lance, diamond], ratio: 2.1, tip: acute, stalk: 0.25, color: green, underside: [green, hairy], scent: faint}
+    leaf: {length_in: [1.25, 3], outline: [ovate, lance, diamond], ratio: 2.1, tip: acute, stalk: 0.25, color: green, underside: [green, hairy], scent: faint}
     flower: {color: yellow, type: daisy, size_in: 2.25, petals: 18, eye: brown}
     bark: {color: gray-brown, twig: green}
     account:
       look_for: A sprawling, green-leaved coastal shrub with chocolate-centered yellow daisies, one to a stalk.
       description: This fast grower turns southern California sea bluffs and freeway banks yellow in early spring. By late summer it has dropped most of its foliage and stands as a thicket of pale sticks until the rains return. Goldfinches pick over the old heads.
       size: From 2 to 5 ft tall and often broader.
-      leaves: Alternate, 1¼ to 2½ in long and narrowly egg-shaped, with three main veins. They are green on both sides and rarely toothed.
-      flowers: Heads 2 in or more across with 15 to 25 rays, mainly from February to June.
+      leaves: Alternate, 1¼ to 3 in long and narrowly egg-shaped, with three main veins. They are green on both sides and rarely toothed.
+      flowers: Heads 1½ to 3 in across with 15 to 25 rays, mainly from February to June.
       fruit: Flat, dark seeds about ⅕ in long, fringed with silky hair.
       bark: Grayish brown and thin.
       twigs: Slender, softly hairy when young, and easily broken.

@@ -11,16 +11,16 @@ species:
     synonyms: [Haplopappus ericoides]
     states: CA
     frequency: common
-    plant: {form: mound, height_ft: [1, 4], spread: 1.4, density: dense}
-    leaf: {type: [heath, simple], persistence: evergreen, length_in: [0.12, 0.6], ratio: 9, tip: [acute, round], color: green, scent: faint, details: clustered}
+    plant: {form: mound, height_ft: [1, 5], spread: 1.4, density: dense}
+    leaf: {type: [heath, simple], persistence: evergreen, length_in: [0.12, 0.75], ratio: 9, tip: [acute, round], color: green, scent: faint, details: clustered}
     flower: {size_in: 0.35, cluster: panicle}
     fruit: {size_in: 0.25, cluster: panicle}
     bark: {color: gray-brown, twig: green}
     account:
       look_for: A compact dune shrub with tiny bunched needles like a heather's, topped with yellow in fall.
       description: Mock heather is a leading shrub on old, settled dunes along the central California coast, where it grows with bush lupines. Its deep green mounds stand out among gray neighbors, and it flowers when most of them have finished.
-      size: Usually 1 to 3 ft tall, sometimes 4 ft, and broader than high.
-      leaves: Evergreen, resinous and nearly cylindrical, mostly ⅛ to ½ in long, each with a fan of shorter leaves at its base.
+      size: Usually 1 to 3 ft tall, sometimes 5 ft, and broader than high.
+      leaves: Evergreen, resinous and nearly cylindrical, mostly ⅛ to ¾ in long, each with a fan of shorter leaves at its base.
       flowers: Small heads with only 2 to 6 short rays, crowded at the branch ends from August to November.
       fruit: Slim seeds with tawny bristles about ¼ in long.
       bark: Gray-brown, roughening on half-buried stems.
@@ -46,7 +46,7 @@ species:
       description: Out of bloom it could pass for a dwarf conifer wedged among the rocks. It keeps its rich color through heat and frost, then disappears under golden flowers in autumn. It is widely planted along desert streets.
       size: From 1 to 3½ ft tall, with a broad, rounded top.
       leaves: Alternate, evergreen and about ½ to ¾ in long, pitted with resin glands and pointing upward along the stem.
-      flowers: Small heads with a few narrow rays, in dense clusters from September to November.
+      flowers: Small heads with a few narrow rays, in dense clusters between August and January.
       fruit: Hairy seeds in fluffy, pale tan tufts that linger into winter.
       bark: Gray and somewhat shreddy on the bare lower stems.
       twigs: Upright, green and gummy when young.

@@ -7,7 +7,7 @@ species:
     states: CA
     frequency: common
     plant: {habit: shrub, form: bushy, height_ft: [1, 6], spread: 1.3}
-    leaf: {type: simple, arrangement: alternate, persistence: evergreen, length_in: [0.4, 1.75], outline: [oblanceolate, obovate, linear], ratio: 3.8, margin: [toothed, entire, coarse], tip: [acute, round], base: wedge, veins: faint, stalk: 0, color: gray-green, underside: [green, hairy], scent: faint, details: clustered}
+    leaf: {type: simple, arrangement: alternate, persistence: evergreen, length_in: [0.2, 1.75], outline: [oblanceolate, obovate, linear], ratio: 3.8, margin: [toothed, entire, coarse], tip: [acute, round], base: wedge, veins: faint, stalk: 0, color: gray-green, underside: [green, hairy], scent: faint, details: clustered}
     flower: {color: yellow, type: brush, size_in: 0.35, cluster: flat}
     fruit: {type: tuft, color: [tan, white], size_in: 0.3, cluster: flat}
     bark: {color: gray-brown, twig: tan}

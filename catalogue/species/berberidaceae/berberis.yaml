@@ -59,7 +59,7 @@ species:
     states: AZ CA CO NM NV UT
     frequency: occasional
     plant: {form: bushy, height_ft: [4, 15], spread: 1.1, density: dense}
-    leaf: {length_in: [1.25, 4], outline: [ovate, elliptic], ratio: 1.6, base: flat, veins: faint, stalk: 0.1, leaflets: [5, 9], leaflet_in: 0.75, color: blue-green, underside: pale}
+    leaf: {type: [pinnate, trifoliate], length_in: [1.25, 4], outline: [ovate, elliptic], ratio: 1.6, base: flat, veins: faint, stalk: 0.1, leaflets: [3, 9], leaflet_in: 0.75, color: blue-green, underside: pale}
     flower: {size_in: 0.45, count: 5}
     fruit: {also: dry, color: [wine, yellow, red, purple, blue], size_in: 0.6, ratio: 1, count: 4, details: bloom}
     bark: {twig: gray-brown}
@@ -67,9 +67,9 @@ species:
       look_for: A big blue-gray shrub with small, crimped, fiercely spiny leaflets and hollow, puffy berries.
       description: A characteristic shrub of Colorado Plateau canyons, easy to find at Grand Canyon, Capitol Reef and Canyonlands. In bloom the whole bush turns yellow, and its honey scent carries well down the trail.
       size: Commonly 4 to 8 ft tall and as wide, sometimes 15 ft.
-      leaves: Evergreen and 1¼ to 4 in long, with five to nine rigid leaflets. The end one is at most 1 in long and not much narrower than the rest.
-      flowers: Golden cups nearly ½ in across, three to six in a loose cluster, from April to June.
-      fruit: Round and over ½ in wide, yellowish to dull red or purplish, becoming dry and inflated in summer.
+      leaves: Evergreen and 1¼ to 4 in long, with three to nine rigid leaflets. The end one is at most 1 in long and not much narrower than the rest.
+      flowers: Golden cups nearly ½ in across, three to twelve in a loose cluster, from April to June.
+      fruit: Round and often over ½ in wide, yellowish to dull red or purplish, becoming dry and inflated in summer.
       bark: Gray-brown, shredding on the oldest trunks.
       twigs: Stiff, smooth and tan to grayish purple, with leaves bunched on short side shoots.
       habitat: Slickrock benches, dry washes and pinyon-juniper woodland, from about 3,000 to 7,500 ft.
@@ -135,7 +135,7 @@ species:
     frequency: scarce
     rare: true
     plant: {form: bushy, height_ft: [3, 13], spread: 1.1, density: dense}
-    leaf: {type: [pinnate, trifoliate], length_in: [1.5, 3.5], outline: [lance, elliptic], ratio: 3.3, base: wedge, veins: faint, stalk: 0.1, leaflets: [3, 5], leaflet_in: 1.2, color: blue-green, underside: pale}
+    leaf: {type: [pinnate, trifoliate], length_in: [1.5, 4], outline: [lance, elliptic], ratio: 3.3, base: wedge, veins: faint, stalk: 0.1, leaflets: [3, 5], leaflet_in: 1.2, color: blue-green, underside: pale}
     flower: {size_in: 0.3, count: 6}
     fruit: {color: [red, orange], size_in: 0.25, ratio: 1, count: 5}
     bark: {twig: red-brown}
@@ -143,8 +143,8 @@ species:
       look_for: Narrow, nearly flat blue-green leaflets edged with fine bristles, on a large shrub with small red berries.
       description: This federally endangered shrub survives in a scattering of small stands in Los Angeles, San Bernardino and Riverside counties. Suburbs and flood channels have replaced most of its habitat, and seedlings are seldom found. It is far more numerous in gardens.
       size: Between 3 and 13 ft tall, forming a broad dome.
-      leaves: Evergreen, 1½ to 3½ in long, with three or five dull leaflets, the end one longest. Young foliage is tinged pink.
-      flowers: Clear yellow and about ⅓ in wide, in many short, loose clusters in March and April.
+      leaves: Evergreen, 1½ to 4 in long, with three or five dull leaflets, the end one longest. Young foliage is tinged pink.
+      flowers: Clear yellow and about ⅓ in wide, in many short, loose clusters from February to May.
       fruit: Round, juicy and ¼ in wide, yellowish red to red by early summer.
       bark: Gray-brown, roughening on old stems.
       twigs: Long and stiff, brownish purple, lined with short leafy spurs.

@@ -60,7 +60,7 @@ species:
     states: DE GA MD OK
     frequency: scarce
     rare: true
-    plant: {habit: [shrub, tree], form: upright, height_ft: [12, 30], spread: 0.75, stems: 6}
+    plant: {habit: [shrub, tree], form: upright, height_ft: [12, 33], spread: 0.75, stems: 6}
     leaf: {length_in: [2, 4], outline: [elliptic, obovate, oblong], ratio: 1.9, margin: fine, tip: [acute, round], base: wedge, stalk: 0.2, color: dark, underside: green, details: glossy}
     flower: {color: [yellow, yellow-green], size_in: 2, details: null}
     fruit: {size_in: 0.9, ratio: 1.35, count: 2, details: stalked}
@@ -68,10 +68,10 @@ species:
     account:
       look_for: A glossy-leaved alder standing in water, hung with yellow catkins in early fall instead of spring.
       description: The only native alder that blooms in autumn. It grows wild in three small areas hundreds of miles apart, on the Delmarva Peninsula, in northwestern Georgia and in south-central Oklahoma, probably the remnants of a once wide range.
-      size: A clump of slender trunks 12 to 30 ft tall.
+      size: A clump of slender trunks 12 to 33 ft tall.
       leaves: Alternate, narrowly oval and 2 to 4 in long, rather leathery and deep shining green, with small, well-spaced single teeth.
       flowers: Golden male catkins up to 2½ in long dangle among full-grown leaves from August to October.
-      fruit: Plump, dark cones ¾ to 1 in long, large for an alder, ripening a year after flowering.
+      fruit: Plump, dark cones ½ to 1⅛ in long, large for an alder, ripening a year after flowering.
       bark: Light gray to reddish brown and smooth, with faint pores.
       twigs: Slim and soon hairless, with stalked buds and no overwintering male catkins.
       habitat: Sunny edges of ponds, freshwater tidal rivers and spring-fed streams. Despite its name, it avoids salt water.
@@ -84,15 +84,15 @@ species:
     states: AZ NM
     frequency: occasional
     rare: true
-    plant: {habit: tree, form: oval, height_ft: [30, 80], spread: 0.55}
-    leaf: {length_in: [2, 3.5], outline: [elliptic, ovate, lance], ratio: 1.8, margin: [double, toothed], tip: acute, base: wedge, stalk: 0.22, color: dark, underside: [green, hairy]}
+    plant: {habit: tree, form: oval, height_ft: [30, 100], spread: 0.55}
+    leaf: {length_in: [2, 3.5], outline: [elliptic, ovate, lance], ratio: 1.8, margin: [double, toothed], tip: [acute, taper], base: wedge, stalk: 0.22, color: dark, underside: [green, hairy]}
     flower: {color: [yellow-green, yellow], size_in: 3}
     fruit: {size_in: 0.65, ratio: 1.6, count: 4}
     bark: {type: plated, color: gray-brown, twig: red-brown}
     account:
       look_for: A tall canyon-bottom tree with small woody cones and sharply double-toothed leaves that taper at both ends.
       description: One of the largest American alders, this straight-trunked tree shades trout streams below the Mogollon Rim and in the ranges to the south. It needs its roots in running water, so it seldom strays more than a few yards from the bank.
-      size: Commonly 30 to 60 ft tall, sometimes 80 ft, with a trunk up to 3 ft thick.
+      size: Commonly 30 to 60 ft tall, sometimes 100 ft, with a trunk up to 3 ft thick.
       leaves: Alternate, narrowly oval to lance-shaped and 2 to 3½ in long, with a wedge-shaped base and some down along the veins beneath.
       flowers: Clustered greenish yellow catkins about 3 in long, shedding pollen in February and March.
       fruit: Short-stalked brown cones ½ to 1 in long that stay on the tree after the seeds drop.

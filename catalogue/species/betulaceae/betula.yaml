@@ -60,16 +60,16 @@ species:
     other_names: [Dwarf birch, Bog birch, Glandular birch, Scrub birch]
     states: CA CO ID ME MT NH NM NY OR SD UT WA WY
     frequency: occasional
-    plant: {habit: shrub, form: bushy, height_ft: [1, 8], spread: 1.3, stems: 10}
-    leaf: {length_in: [0.3, 1.2], outline: [round, obovate], ratio: 1.1, margin: [scalloped, toothed], tip: round, base: round, veins: looping, stalk: 0.2, color: dark, underside: green, autumn: red, details: glossy}
+    plant: {habit: shrub, form: bushy, height_ft: [1, 10], spread: 1.3, stems: 10}
+    leaf: {length_in: [0.2, 1.2], outline: [round, obovate], ratio: 1.1, margin: [scalloped, toothed], tip: round, base: round, veins: looping, stalk: 0.2, color: dark, underside: green, autumn: red, details: glossy}
     flower: {size_in: 0.7}
     fruit: {size_in: 0.7, ratio: 2.6, posture: erect}
     bark: {type: smooth, color: dark-brown, twig: gray-brown}
     account:
       look_for: A low shrub with round, scalloped leaves the size of a dime, on twigs rough with resin warts.
       description: An arctic birch that follows the western mountains south and reappears on a few alpine summits in the Northeast. It mingles with low willows and is easily overlooked until September, when it turns wet meadows copper and scarlet.
-      size: From 1 ft tall on windswept ground to 6 or 8 ft in shelter.
-      leaves: Alternate, thick and shiny, ⅓ to 1¼ in long, with about three pairs of side veins. The green underside is dotted with sticky glands.
+      size: From 1 ft tall on windswept ground to as much as 10 ft in shelter.
+      leaves: Alternate, thick and shiny, ¼ to 1¼ in long, with about three pairs of side veins. The green underside is dotted with sticky glands.
       flowers: Stubby yellowish catkins under 1 in long appear with the leaves soon after snowmelt.
       fruit: An upright cone ½ to 1 in long, shedding nutlets with very narrow wings in late summer.
       bark: Dark brown, tight and smooth, never papery.
@@ -234,16 +234,16 @@ species:
     states: VA
     frequency: scarce
     rare: true
-    plant: {habit: tree, form: oval, height_ft: [25, 45], spread: 0.5}
-    leaf: {length_in: [0.8, 2], outline: [round, ovate], ratio: 1.1, margin: [toothed, double], tip: round, base: heart, stalk: 0.3, color: dark, underside: green, scent: faint}
+    plant: {habit: tree, form: oval, height_ft: [15, 60], spread: 0.5}
+    leaf: {length_in: [0.8, 2.5], outline: [round, ovate, elliptic], ratio: 1.1, margin: [toothed, double], tip: round, base: heart, stalk: 0.3, color: dark, underside: green, scent: faint}
     flower: {size_in: 2}
     fruit: {size_in: 0.7, ratio: 1.6, posture: erect}
     bark: {type: lenticelled, color: dark-brown, twig: red-brown}
     account:
       look_for: A dark-barked, wintergreen-scented birch with small, almost circular leaves.
       description: Found in 1914, lost for sixty years and rediscovered in 1975 along one creek in Smyth County, this was the first tree protected by the Endangered Species Act. Nearly all living examples were planted. Many botanists regard it as an unusual leaf form of sweet birch.
-      size: A slender tree 25 to 45 ft tall.
-      leaves: Alternate and ¾ to 2 in long, blunt at the tip and heart-shaped at the base, with irregular teeth and no more than six pairs of side veins.
+      size: A slender tree 15 to 45 ft tall, rarely 60 ft.
+      leaves: Alternate and ¾ to 2½ in long, blunt at the tip and heart-shaped at the base, with irregular teeth and no more than six pairs of side veins.
       flowers: Drooping yellow-brown male catkins shed pollen in late April and early May.
       fruit: A compact, upright cone about ¾ in long, with smooth scales and tiny winged seeds.
       bark: Blackish brown and tight, with thin crosswise pores.

@@ -21,10 +21,10 @@ species:
       size: From 10 to 35 ft tall, with stems about 6 in thick.
       leaves: Alternate, broadly oval and 1 to 2½ in long, blunt or short-pointed and downy beneath, often with tiny stalked glands on the leafstalk.
       flowers: Brownish green male catkins about 1 in long open with the leaves in April or May.
-      fruit: A hanging cluster about 1 in long of flattened, straw-colored bladders, each holding one nutlet.
+      fruit: A hanging cluster, 1 to 1½ in long, of flattened, straw-colored bladders, each holding one nutlet.
       bark: Ashy brown, loosening in narrow vertical flakes.
       twigs: Fine and woolly in their first year, later smooth.
-      habitat: Cliff bases, seeps and sheltered canyons among oak, pinyon and ponderosa pine, at about 4,000 to 7,500 ft.
+      habitat: Cliff bases, seeps and sheltered canyons among oak, pinyon and ponderosa pine, at about 4,000 to 8,000 ft.
     similar:
       Betula occidentalis: Bark is smooth and glossy bronze, and the twigs are warty.
   - id: 144

@@ -7,7 +7,7 @@ species:
     states: TX
     frequency: common
     plant: {habit: [tree, shrub], form: round, height_ft: [15, 50], spread: 0.9, stems: 2, density: dense}
-    leaf: {type: simple, arrangement: alternate, persistence: [evergreen, deciduous], length_in: [1.25, 3.5], outline: [elliptic, ovate], ratio: 1.7, margin: [entire, toothed], tip: [acute, round], base: round, stalk: 0.1, color: dark, underside: [hairy, green]}
+    leaf: {type: simple, arrangement: alternate, persistence: [evergreen, deciduous], length_in: [1.25, 3.5], outline: [elliptic, ovate], ratio: 1.7, margin: [entire, toothed], tip: [acute, round, bristle], base: round, stalk: 0.1, color: dark, underside: [hairy, green]}
     flower: {color: white, type: star, size_in: 0.3, cluster: panicle, petals: 5}
     fruit: {type: berry, color: [orange, yellow, red], size_in: 0.3, cluster: panicle}
     bark: {type: scaly, color: gray-brown, inner: red-brown, twig: brown, details: fluted}

@@ -34,7 +34,7 @@ species:
     frequency: common
     rare: true
     plant: {habit: shrub, form: upright, height_ft: [3, 10], spread: 1}
-    leaf: {length_in: [2, 6.5], outline: [elliptic, lance, ovate], ratio: 3, margin: [scalloped, toothed, entire], tip: acute, color: gray-green, underside: [white-felt, hairy], scent: faint}
+    leaf: {length_in: [1, 6.5], outline: [elliptic, lance, ovate, oblong], ratio: 3, margin: [scalloped, toothed, entire], tip: [acute, round], color: gray-green, underside: [white-felt, hairy], scent: faint}
     flower: {color: [lavender, purple]}
     fruit: {details: hairy}
     bark: {color: gray-brown, twig: light-gray}
@@ -42,7 +42,7 @@ species:
       look_for: Thick, scalloped gray leaves that feel like flannel, below curled clusters of lavender flowers.
       description: Patches of this open, suckering shrub show as pale smudges against darker Southern California chaparral. The amount of wool varies, and some plants are nearly green on the upper leaf surface. New shoots rise from the roots soon after a fire.
       size: Reaches 3 to 10 ft, becoming bare below with age.
-      leaves: Alternate, 2 to 6½ in long and broadly lance-shaped, usually blunt-toothed, with strongly raised veins beneath.
+      leaves: Alternate, 1 to 6½ in long and broadly lance-shaped, usually blunt-toothed, with strongly raised veins beneath.
       flowers: Downy funnels about ½ in long, open from April to June and busy with butterflies.
       fruit: A hairy capsule ⅛ in long, hidden among the dried sepals.
       bark: Dull brown, loosening in strips near the base.

@@ -12,17 +12,17 @@ species:
     frequency: common
     caution:
       touch: Barbed spines and tufts of hairlike bristles lodge in the skin and are hard to remove.
-    plant: {habit: [shrub, tree], height_ft: [3, 10], spread: 1.2, bare_trunk: 0.1, stems: 4, density: sparse}
+    plant: {habit: [shrub, tree], height_ft: [3, 13], spread: 1.2, bare_trunk: 0.1, stems: 4, density: sparse}
     leaf: {color: green}
-    flower: {color: [yellow, orange, red], size_in: 2, eye: red}
+    flower: {color: [yellow, orange, red, purple], size_in: 2, eye: red}
     fruit: {type: berry, also: dry, color: [tan, green], size_in: 1.1, ratio: 1.3, details: [spiny, warty]}
     bark: {color: gray-brown}
     account:
       look_for: An open, antlerlike cactus with long, lumpy joints and dry fruit covered in spines.
-      description: A straggling cholla that branches near the ground, with spines sparse enough to let the green stems show. Flower color varies so much that neighbors on one hillside may be yellow, bronze and brick red. Drought or cold tints the joints purple.
-      size: Usually 3 to 6 ft tall and at least as wide, occasionally 10 ft.
+      description: A straggling cholla that branches near the ground, with spines sparse enough to let the green stems show. Flower color varies so much that neighbors on one hillside may be yellow, bronze, brick red and purplish. Drought or cold tints the joints purple.
+      size: Usually 3 to 6 ft tall and at least as wide, rarely 13 ft.
       leaves: Tiny, fleshy and soon shed. Straw-colored to brown spines about 1 in long take their place, each in a papery sheath.
-      flowers: Glossy cups about 2 in across with dark red stamen stalks, in April and May.
+      flowers: Glossy cups about 2 in across with dark red stamen stalks, from March to June.
       fruit: About 1 in long, knobby and burlike. It dries tan and drops within a few months.
       bark: Gray-brown and rough on the short main stems.
       twigs: Firmly attached joints 4 to 12 in or more long and about 1 in thick, with long, narrow bumps.
@@ -39,18 +39,18 @@ species:
     frequency: common
     caution:
       touch: Joints break off at the lightest contact and anchor in the skin with barbed spines. Lift them away with a comb, never with fingers.
-    plant: {habit: [shrub, tree], height_ft: [3, 8], spread: 0.55, bare_trunk: 0.45, stems: 1, density: dense}
+    plant: {habit: [shrub, tree], height_ft: [2, 10], spread: 0.55, bare_trunk: 0.45, stems: 1, density: dense}
     leaf: {color: silver}
-    flower: {color: [yellow-green, green], size_in: 1.5, eye: green}
-    fruit: {type: berry, color: [yellow, yellow-green], size_in: 0.75, ratio: 1.2, details: warty}
+    flower: {color: [yellow-green, green, cream], size_in: 1.5, eye: green}
+    fruit: {type: berry, color: [yellow, yellow-green], size_in: 1.1, ratio: 1.5, details: warty}
     bark: {color: dark-brown, twig: yellow}
     account:
       look_for: Stubby arms so thick with pale golden spines that they look furry, bunched on top of a blackish trunk.
       description: This cholla glows when the sun is low behind it. Fallen joints litter the ground and take root, so a whole hillside stand may be copies of one plant. Woodrats pile the joints around their dens as a defense.
-      size: Most stand 3 to 5 ft tall, and a few reach 8 ft.
+      size: Most stand 2 to 5 ft tall, and a few reach 10 ft.
       leaves: Seen only briefly, as small nubs on new growth. The interlacing spines are about 1 in long.
-      flowers: Pale green to greenish yellow and about 1½ in wide, at the ends of the joints from March to May.
-      fruit: Yellow, leathery and strongly bumpy, about ¾ in long, never in chains. The seeds are usually sterile.
+      flowers: Pale green, greenish yellow or cream and about 1½ in wide, at the ends of the joints from March to May.
+      fruit: Yellow, leathery and strongly bumpy, ¾ to 1½ in long, never in chains. The seeds are usually sterile.
       bark: Hidden by old spines and dead branches that darken to brown or black.
       twigs: Loosely attached joints 2 to 5 in long and about 2 in thick.
       habitat: The hottest rocky slopes and gravel fans, generally below 3,000 ft.

@@ -11,16 +11,16 @@ species:
     frequency: occasional
     plant: {habit: shrub, form: open, height_ft: [2, 6], spread: 1.1, density: sparse}
     leaf: {length_in: [1.2, 3.5], outline: [ovate, elliptic, oblong], ratio: 1.8, tip: [acute, round], base: round, stalk: 0.11, color: light, underside: green, autumn: yellow}
-    flower: {color: [yellow, cream, yellow-green], size_in: 0.7, posture: hanging}
-    fruit: {color: red, size_in: 0.38, ratio: 1.4, posture: hanging, details: stalked}
+    flower: {color: [yellow, cream, yellow-green, white], size_in: 0.7, posture: hanging}
+    fruit: {color: [red, orange], size_in: 0.38, ratio: 1.4, posture: hanging, details: stalked}
     bark: {color: gray-brown, twig: tan}
     account:
       look_for: Twin pale yellow bells, then twin red berries that point away from each other, hanging under thin paired leaves.
       description: A loose, straggling shrub scattered through shady northern woods, never in dense thickets. It is one of the first to leaf out and bloom, feeding queen bumblebees and newly arrived hummingbirds. Solid pith separates it from the invasive Asian honeysuckles, whose older twigs are hollow.
       size: Usually 2 to 4 ft tall, occasionally 6 ft.
       leaves: Opposite, egg-shaped and 1¼ to 3½ in long, smooth except for a fine fringe of hairs along the edge and stalk.
-      flowers: Straw-colored funnels about ¾ in long with a small bump at the base, two to a slender stalk, in April and May.
-      fruit: Two tapered, glossy berries, each about ⅓ in long and barely joined, ripe in June and July.
+      flowers: Straw-colored to whitish funnels about ¾ in long with a small bump at the base, two to a slender stalk, in April and May.
+      fruit: Two tapered, glossy red or orange-red berries, each about ⅓ in long and barely joined, ripe in June and July.
       bark: Light gray-brown, peeling in threads on older stems.
       twigs: Thin and hairless, straw-colored to purplish, white inside.
       habitat: Cool, moist hardwood and mixed forest, ravines and swamp hummocks, at high elevations in the South.

@@ -39,7 +39,7 @@ species:
     frequency: occasional
     plant: {habit: shrub, form: open, height_ft: [1.5, 4], spread: 1.4, density: sparse}
     leaf: {length_in: [0.25, 0.8], outline: [oblanceolate, elliptic, lance], ratio: 2.8, margin: entire, tip: [acute, round], base: wedge, veins: faint, color: blue-green, underside: [pale, green]}
-    flower: {color: [pink, lavender, white], type: tube, size_in: 0.5}
+    flower: {color: [pink, lavender, white, cream], type: tube, size_in: 0.5}
     fruit: {size_in: 0.33, ratio: 1.5, count: 2}
     bark: {color: light-gray, twig: red-brown}
     caution:
@@ -49,7 +49,7 @@ species:
       description: The most drought-hardy snowberry, a sparse, intricately branched bush of Great Basin and canyon-country rocks. It is easy to pass until it blooms, when its sweet scent carries several yards. Its leaves are the smallest in the genus and its flowers the most slender.
       size: Usually 1½ to 3 ft tall, seldom 4 ft, and wider than high.
       leaves: Opposite, ¼ to ¾ in long, narrow, untoothed and slightly thick, with a waxy coat.
-      flowers: Pink to pale lavender tubes about ½ in long with five flat lobes, one or two at a leaf base, in May and June.
+      flowers: Pink, pale lavender or cream tubes about ½ in long with five flat lobes, one or two at a leaf base, in May and June.
       fruit: A white, oval, rather dry berry about ⅓ in long, with two seeds.
       bark: Whitish gray and stringy on old stems.
       twigs: Reddish when new, often standing out at right angles.

@@ -64,18 +64,18 @@ species:
     frequency: scarce
     caution:
       poison: The fruit and foliage are poisonous.
-    plant: {habit: [shrub, tree], form: open, height_ft: [6, 18], spread: 0.9, density: sparse}
-    leaf: {length_in: [1.5, 4.5], outline: [ovate, elliptic, obovate], ratio: 2, stalk: 0.12, color: light, underside: green, autumn: yellow}
-    flower: {color: [wine, purple, brown], type: open, size_in: 0.45, cluster: axil, petals: 5, posture: hanging}
-    fruit: {color: [pink, red, green], size_in: 0.5, ratio: 0.75, parts: 3, details: stalked}
+    plant: {habit: [shrub, tree], form: open, height_ft: [6, 20], spread: 0.9, density: sparse}
+    leaf: {length_in: [1.25, 6], outline: [ovate, elliptic, obovate], ratio: 2, stalk: 0.12, color: light, underside: green, autumn: yellow}
+    flower: {color: [wine, purple, brown, pink], type: open, size_in: 0.45, cluster: axil, petals: 5, posture: hanging}
+    fruit: {color: [pink, red, green, white], size_in: 0.5, ratio: 0.75, parts: 3, details: stalked}
     bark: {type: smooth, color: light-gray, twig: green}
     account:
       look_for: Small, flat, speckled maroon flowers dangling on threads beneath thin, paired leaves in deep shade.
       description: A straggling shrub that is seldom plentiful anywhere, usually met as a few plants beside a creek under redwoods or firs. Despite the name, its fall foliage is mostly a quiet yellow.
-      size: From 6 to 18 ft tall, with weak, wide-reaching branches.
-      leaves: Opposite, hairless and 1½ to 4½ in long, with very fine teeth and usually a drawn-out tip.
-      flowers: Nearly ½ in wide, with five round, brownish purple petals edged in a paler shade, from April to June.
-      fruit: A smooth, three-lobed capsule about ½ in across, opening in fall on red-coated seeds.
+      size: From 6 to 20 ft tall, with weak, wide-reaching branches.
+      leaves: Opposite, hairless and 1¼ to 6 in long, with very fine teeth and usually a drawn-out tip.
+      flowers: Nearly ½ in wide, with five round, brownish purple or pinkish petals edged in a paler shade, from April to June.
+      fruit: A smooth, three-lobed, whitish to pink or red capsule about ½ in across, opening in fall on red-coated seeds.
       bark: Thin, smooth and pale gray.
       twigs: Slim, greenish and somewhat angled.
       habitat: Shaded stream banks and damp ravines near the coast and in the mountains.

@@ -70,7 +70,7 @@ species:
       size: Commonly 2 to 5 ft tall, rarely 8 ft.
       leaves: Evergreen, leathery, dark and about ¼ to ⅔ in long, the edges curled under to the midrib and nearly hiding the hairy underside.
       flowers: Minute, petal-less and cream or pinkish, tucked among the leaves from April to June.
-      fruit: A small hard seed trailing a twisted plume 1 to 1½ in long.
+      fruit: A small hard seed trailing a twisted plume 1 to 1¾ in long.
       bark: Gray and smooth, fissured only at the gnarled base.
       twigs: Short, pale and interlocking, sometimes almost spine-tipped.
       habitat: Slickrock, canyon rims and desert mountain ledges, from about 4,000 to 9,000 ft.
@@ -137,7 +137,7 @@ species:
     frequency: scarce
     rare: true
     plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 25], spread: 0.85, stems: 2}
-    leaf: {length_in: [1, 2.5], outline: [elliptic, obovate], ratio: 1.5, margin: [toothed, scalloped, entire], tip: [round, acute], base: round, underside: white-felt, details: [rolled, glossy]}
+    leaf: {length_in: [1, 2.5], outline: [elliptic, ovate, obovate, round], ratio: 1.5, margin: [toothed, scalloped, entire], tip: [round, acute], base: round, underside: white-felt, details: [rolled, glossy]}
     fruit: {size_in: 2.25}
     bark: {type: smooth, color: gray-brown, twig: red-brown}
     account:
@@ -147,7 +147,7 @@ species:
       leaves: Leathery, oval and 1 to 2½ in long, shiny above, with low teeth toward the tip that the rolled edge may conceal.
       flowers: Woolly, cream-colored cups with many stamens and no petals, clustered at the leaf bases in March and April.
       fruit: A silky seed bearing a curved plume about 2 to 2½ in long.
-      bark: Grayish brown and smooth, with shallow cracks in age.
+      bark: Grayish brown, smooth at first and roughened by shallow cracks in age.
       twigs: Stout and reddish under a woolly coat.
       habitat: The steep, rocky sides of one dry canyon, in coastal sage scrub.
     similar:

@@ -36,8 +36,8 @@ species:
     synonyms: [Crataegus engelmannii]
     states: AL AR FL GA IL KS KY LA MO MS NC OK SC TN TX VA
     frequency: occasional
-    plant: {form: spreading, height_ft: [10, 30], spread: 1.1, details: layered}
-    leaf: {type: simple, length_in: [1, 2], outline: [obovate, oblanceolate], ratio: 1.9, margin: [fine, toothed], tip: [round, acute], stalk: 0.12, color: dark, underside: hairy, autumn: orange, details: glossy}
+    plant: {form: spreading, height_ft: [10, 30], spread: 1.1, thorns: sometimes, details: layered}
+    leaf: {type: simple, length_in: [1, 2.5], outline: [obovate, oblanceolate], ratio: 1.9, margin: [fine, toothed, scalloped], tip: [round, acute], stalk: 0.12, color: dark, underside: hairy, autumn: orange, details: glossy}
     flower: {size_in: 0.6, count: 9}
     fruit: {color: [red, orange, yellow], size_in: 0.38, count: 5}
     bark: {color: dark-gray, twig: gray-brown}
@@ -45,11 +45,11 @@ species:
       look_for: Small, shiny, unlobed spoon-shaped leaves that are downy beneath, on hairy, long-thorned twigs.
       description: In effect a hairy, smaller-leaved cockspur hawthorn, and some botanists treat it as no more than that. It is most plentiful in Louisiana and Arkansas, where its wide, level branches stand out in pastures and prairie remnants.
       size: Generally 10 to 20 ft tall, sometimes 30 ft, with a crown as broad.
-      leaves: Stiff, 1 to 2 in long and short-stalked, finely toothed around the blunt outer half and tapering evenly to the base.
-      flowers: White, a little over ½ in wide, on densely hairy stalks in April or May.
+      leaves: Stiff, 1 to 2½ in long and short-stalked, finely toothed around the blunt outer half and tapering evenly to the base.
+      flowers: White, a little over ½ in wide, on densely hairy stalks from March to May.
       fruit: Orange to red, sometimes yellowish, about ⅜ in wide with two or three stones, ripe in October.
       bark: Dark gray and broken into narrow scales.
-      twigs: Downy in their first year, with slender blackish thorns 1 to 2 in long.
+      twigs: Downy in their first year, usually with slender blackish thorns 1 to 2 in long.
       habitat: Clay prairies, glades, brushy fields and open low woods.
     similar:
       Crataegus crus-galli: Leaves, twigs and flower stalks are all hairless.
@@ -61,7 +61,7 @@ species:
     other_names: [Blue haw, Pomette bleue]
     states: AL AR GA LA MS OK TX
     frequency: occasional
-    plant: {form: round, height_ft: [20, 45], spread: 0.8, density: dense, thorns: sometimes}
+    plant: {form: round, height_ft: [20, 50], spread: 0.8, density: dense, thorns: sometimes}
     leaf: {type: [simple, pinnate-lobed], length_in: [0.75, 2], outline: [elliptic, oblanceolate, obovate], ratio: 2.1, margin: [scalloped, fine], tip: [acute, round], veins: looping, stalk: 0.25, lobes: [3, 3], lobe_tip: [round, pointed], sinus: 0.35, color: dark, underside: green, autumn: orange, details: glossy}
     flower: {color: [white, orange], size_in: 0.45, count: 18}
     fruit: {color: [blue, black], size_in: 0.42, count: 6, details: [crown, bloom]}
@@ -69,7 +69,7 @@ species:
     account:
       look_for: A southern hawthorn with blue fruit and short, curved thorns.
       description: One of the largest hawthorns, and the only one in the South whose fruit is not red, orange or yellow. It is centered on Louisiana and eastern Texas, where old trees have a real trunk and a dense, lustrous crown.
-      size: From 20 to 45 ft tall, with a trunk up to 18 in thick.
+      size: From 20 to 50 ft tall, with a trunk up to 18 in thick.
       leaves: Shiny, narrowly oval and ¾ to 2 in long, with low rounded teeth. Only those on vigorous shoots are lobed.
       flowers: Under ½ in wide, in crowded clusters in April and May, opening white and fading to orange.
       fruit: Nearly ½ in across and black under a bright blue wax, from late August.
@@ -87,7 +87,7 @@ species:
     states: AL AR GA IA IL IN KS KY LA MD MI MN MO MS NC NE NJ NY OH OK PA TN TX VA WI WV
     frequency: occasional
     plant: {form: spreading, height_ft: [8, 20], spread: 0.95, density: sparse, thorns: sometimes}
-    leaf: {type: [simple, pinnate-lobed], length_in: [2, 4], outline: [elliptic, ovate, diamond], ratio: 1.45, margin: [double, toothed], tip: acute, stalk: 0.15, lobes: [7, 9], lobe_tip: pointed, sinus: 0.12, color: yellow-green, underside: hairy, autumn: orange}
+    leaf: {type: [simple, pinnate-lobed], length_in: [2, 4], outline: [elliptic, ovate, diamond], ratio: 1.45, margin: [double, toothed], tip: acute, stalk: 0.15, lobes: [7, 11], lobe_tip: pointed, sinus: 0.12, color: yellow-green, underside: hairy, autumn: orange}
     flower: {size_in: 0.55, count: 24, eye: pink}
     fruit: {color: [orange, red], size_in: 0.35, ratio: 1.3, count: 10, posture: erect, details: [crown, pear]}
     bark: {color: gray, twig: gray-brown}
@@ -96,9 +96,9 @@ species:
       description: Most hawthorns crowd together in sunny pastures, but this one lives singly in the shade of taller trees. It is also among the last to bloom, opening weeks after its neighbors have dropped their petals. With its broad leaves and scanty thorns it is easily passed by as something else.
       size: A slender tree or tall shrub, 8 to 20 ft high, with thin, level branches.
       leaves: Alternate, 2 to 4 in long and sharply double-toothed, often with a few slight lobes beyond the middle. The blade runs down onto the short stalk and stays softly hairy beneath.
-      flowers: White and about ½ in wide, with some 20 pink anthers, in broad, woolly clusters from mid-May through June.
-      fruit: Shiny orange-red and about ⅓ in long, in September and October. Its two or three stones are pitted on the inner face.
-      bark: Pale to dark gray, thin and lightly furrowed.
+      flowers: White and about ½ in wide, with some 20 pink anthers, in broad, woolly clusters in May and June, or April in the South.
+      fruit: Shiny orange-red or bright red and about ⅓ in long, in September and October. Its two or three stones are pitted on the inner face.
+      bark: Pale to dark gray, becoming thick and furrowed on old trunks.
       twigs: Woolly when new, and either unarmed or with occasional thorns 1 to 2 in long.
       habitat: Open woods, ravines and rocky banks of small streams, especially over limestone.
     similar:
@@ -137,14 +137,14 @@ species:
     states: CT DE IL IN KY MA MD ME MI MN NC NH NJ NY OH PA RI VA VT WI WV
     frequency: occasional
     plant: {form: round, height_ft: [15, 35], spread: 0.95}
-    leaf: {type: [pinnate-lobed, simple], length_in: [2, 3.5], outline: [ovate, round], ratio: 1.2, margin: [double, toothed], tip: acute, base: round, stalk: 0.45, lobes: [9, 11], lobe_tip: pointed, sinus: 0.18, underside: green, autumn: orange}
+    leaf: {type: [pinnate-lobed, simple], length_in: [1.25, 3.5], outline: [ovate, round], ratio: 1.2, margin: [double, toothed], tip: acute, base: round, stalk: 0.45, lobes: [7, 11], lobe_tip: pointed, sinus: 0.18, underside: green, autumn: orange}
     flower: {size_in: 0.75, count: 10, eye: pink}
     fruit: {color: red, size_in: 0.5, ratio: 1.15, count: 6, posture: hanging}
     account:
       look_for: Broad, thin leaves edged with many small sharp lobes, and drooping bunches of bright red, slightly oblong fruit.
       description: One of the larger hawthorns of the Northeast and the lower Great Lakes, often left standing in old pastures because cattle will not touch it. It has a short trunk and a full, rounded head of crooked branches. Robins and ruffed grouse take the fruit, which softens and falls early in autumn.
       size: Commonly 15 to 25 ft tall, reaching 35 ft, with a trunk up to 1 ft thick.
-      leaves: Alternate, egg-shaped and 2 to 3½ in long, with four or five shallow, toothed lobes on a side and a rounded base. They are slightly rough above when young and nearly hairless by summer.
+      leaves: Alternate, egg-shaped and 1¼ to 3½ in long, with three to five shallow, toothed lobes on a side and a rounded base. They are slightly rough above when young and nearly hairless by summer.
       flowers: White and ¾ in wide, usually with 10 or fewer rose-colored anthers, in loose, lightly hairy clusters in May.
       fruit: Glossy scarlet and about ½ in long, topped by jagged sepals and holding four or five stones.
       bark: Grayish brown, separating into narrow, flaky plates.
@@ -211,7 +211,7 @@ species:
     states: AL AR CT DC DE GA IL IN KY MA MD MI MO MS NC NH NJ NY OH OK PA RI SC TN VA VT WI WV
     frequency: occasional
     plant: {habit: [shrub, tree], form: bushy, height_ft: [3, 20], spread: 1, thorns: sometimes, details: crooked}
-    leaf: {type: [pinnate-lobed, simple], length_in: [1.5, 2.75], outline: [ovate, elliptic], ratio: 1.35, margin: [double, toothed], tip: acute, stalk: 0.4, lobes: [7, 9], lobe_tip: pointed, sinus: 0.2, underside: [green, hairy], autumn: orange}
+    leaf: {type: [pinnate-lobed, simple], length_in: [1.25, 2.75], outline: [ovate, elliptic], ratio: 1.35, margin: [double, toothed], tip: acute, stalk: 0.4, lobes: [7, 9], lobe_tip: pointed, sinus: 0.2, underside: [green, hairy], autumn: orange}
     flower: {size_in: 0.7, count: 5, eye: cream}
     fruit: {color: [orange, red-brown, green, yellow, red], size_in: 0.42, count: 3}
     bark: {color: gray}
@@ -219,8 +219,8 @@ species:
       look_for: A shrubby upland hawthorn with dark, bead-like glands on its leafstalks and a few bronze or russet fruits.
       description: An irregular, twiggy bush of dry Appalachian and Ozark woods. Though wholly American, it was first described from a plant growing in the botanical garden at Copenhagen. Its many local forms were once given names of their own.
       size: Most are 3 to 10 ft tall; a few make 20 ft trees.
-      leaves: Alternate, oval and 1½ to 2¾ in long, with three or four short, sharp lobes on each side and gland-tipped lower teeth.
-      flowers: White and nearly ¾ in wide, with 10 pale anthers, three to seven together among sticky little bracts in April or May.
+      leaves: Alternate, oval and 1¼ to 2¾ in long, with three or four short, sharp lobes on each side and gland-tipped lower teeth.
+      flowers: White and nearly ¾ in wide, with 10 cream or pink anthers, three to seven together among sticky little bracts in April or May.
       fruit: Hard, under ½ in wide and greenish, yellow or ruddy orange in October, with the sepals raised on a collar.
       bark: Gray, becoming rough and scaly near the base.
       twigs: Thin and crooked, with slender thorns 1 to 2 in long.
@@ -308,7 +308,7 @@ species:
     other_names: [Riverflat hawthorn, Mayhaw]
     states: AL AR FL LA MS TX
     frequency: occasional
-    plant: {form: oval, height_ft: [12, 30], spread: 0.75, thorns: sometimes}
+    plant: {form: oval, height_ft: [12, 35], spread: 0.75, thorns: sometimes}
     leaf: {type: simple, length_in: [1.75, 3], outline: [elliptic, oblong, lance], ratio: 2.4, margin: [scalloped, fine, wavy], tip: [acute, round], stalk: 0.1, color: dark, underside: [rusty, hairy], autumn: yellow}
     flower: {color: [white, pink], size_in: 1, cluster: umbel, count: 4, eye: red, details: bare-twig}
     fruit: {color: red, size_in: 0.6, cluster: umbel, count: 3}
@@ -316,11 +316,11 @@ species:
     account:
       look_for: Long, narrow, unlobed leaves with rusty hair on the veins beneath, and red fruit in spring.
       description: The mayhaw of Louisiana and the Big Thicket blooms over dark floodwater while the swamp is still leafless. It has a taller, cleaner trunk than most hawthorns, and spring floods carry off its buoyant fruit.
-      size: A narrow-crowned tree 12 to 30 ft tall.
+      size: A narrow-crowned tree 12 to 30 ft tall, occasionally 35 ft.
       leaves: Dull dark green, 1¾ to 3 in long and widest near the middle, with faintly scalloped or wavy edges and many side veins.
       flowers: About 1 in wide, white or tinged pink, with rose-red anthers, in small bunches in February and March.
       fruit: Cranberry red and ½ to ¾ in across, falling from late April through May.
-      bark: Gray-brown, scaling off to expose a redder layer.
+      bark: Gray-brown, scaling off to expose a redder layer, and dark and deeply fissured on old trunks.
       twigs: Rusty-woolly at first, with few stout thorns about 1 in long.
       habitat: Sloughs, river flats and ponded depressions in the pinewoods.
     similar:
@@ -334,7 +334,7 @@ species:
     states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC OH PA SC TN VA WV
     frequency: occasional
     plant: {form: oval, height_ft: [15, 35], spread: 0.8, density: dense}
-    leaf: {type: [pinnate-lobed, palmate-lobed, simple], length_in: [1, 2.75], outline: [triangle, ovate], ratio: 1.15, margin: [toothed, double], tip: [acute, taper], base: flat, stalk: 0.5, lobes: [3, 5], lobe_tip: pointed, sinus: 0.4, color: dark, underside: [green, pale], autumn: red, details: glossy}
+    leaf: {type: [pinnate-lobed, palmate-lobed, simple], length_in: [1, 3], outline: [triangle, ovate], ratio: 1.15, margin: [toothed, double], tip: [acute, taper], base: flat, stalk: 0.5, lobes: [3, 5], lobe_tip: pointed, sinus: 0.4, color: dark, underside: [green, pale], autumn: red, details: glossy}
     flower: {size_in: 0.45, count: 24, eye: cream}
     fruit: {color: [red, orange], size_in: 0.23, count: 18}
     bark: {relief: fine, details: thorns}
@@ -342,11 +342,11 @@ species:
       look_for: Glossy triangular leaves like a small red maple's, but alternate, with masses of tiny, shiny red fruit.
       description: A neat, upright hawthorn that took its name from Washington, DC, where it was raised for hedges around 1800. It is scattered and rather uncommon in the wild, but so widely planted that birds have sown it well north of its natural range. Cedar waxwings and robins clear the branches in late winter.
       size: Usually 15 to 30 ft tall, occasionally 35 ft, with a dense, egg-shaped crown.
-      leaves: Hairless, 1 to 2¾ in long and squared or heart-shaped at the base, with 3 or 5 toothed lobes, the middle one much the longest. They open reddish and end the year scarlet or purple.
+      leaves: Hairless, 1 to 3 in long and squared or heart-shaped at the base, with 3 or 5 toothed lobes, the middle one much the longest. They open reddish and end the year scarlet or purple.
       flowers: White and under ½ in wide, with pale yellow anthers, in crowded clusters in late May and June, after other hawthorns.
       fruit: Round, lacquer red and about ¼ in wide, coloring in October and staying bright for months.
       bark: Light gray-brown and thin, in narrow scales, sometimes bearing branched thorns.
-      twigs: Fine, shiny brown and zigzag, with needle-sharp thorns 1 to 2 in long.
+      twigs: Fine, shiny brown and zigzag, with needle-sharp thorns 1 to 3 in long.
       habitat: Low woods, stream banks, thickets and old fields.
     similar:
       Acer rubrum: Leaves are opposite, and the twigs have no thorns.
@@ -431,18 +431,18 @@ species:
     other_names: [Pasture hawthorn, Small-fruited hawthorn]
     states: AL AR FL GA IL KY LA MO MS NC OK SC TN TX VA
     frequency: occasional
-    plant: {form: spreading, height_ft: [10, 25], spread: 0.95, stems: 2, thorns: sometimes, details: layered}
-    leaf: {type: [tip-lobed, simple, pinnate-lobed], length_in: [0.5, 1.5], outline: [oblanceolate, wedge, obovate], ratio: 2.1, margin: [scalloped, toothed], tip: [round, acute], veins: faint, stalk: 0.1, lobes: [3, 3], lobe_tip: round, sinus: 0.3, color: blue-green, underside: green, autumn: yellow, details: glossy}
+    plant: {form: spreading, height_ft: [10, 35], spread: 0.95, stems: 2, thorns: sometimes, details: layered}
+    leaf: {type: [tip-lobed, simple, pinnate-lobed], length_in: [0.5, 1.5], outline: [oblanceolate, wedge, obovate], ratio: 2.1, margin: [scalloped, toothed], tip: [round, acute], veins: faint, stalk: 0.1, lobes: [3, 3], lobe_tip: round, sinus: 0.3, color: blue-green, underside: green, autumn: orange, details: glossy}
     flower: {size_in: 0.38, count: 20, eye: yellow}
     fruit: {color: red, size_in: 0.2, count: 12}
     bark: {type: mottled, color: tan, inner: orange}
     account:
       look_for: Tiny spatula-shaped leaves, many with three blunt lobes at the tip, above a smooth trunk mottled orange and gray.
       description: A fine-textured southern hawthorn whose bark is as handsome as a crape myrtle's. The branches spread in flat sprays, lined so evenly with small leaves that they can look like fronds. It holds its foliage late into fall, and its fruit is about the smallest of any hawthorn.
-      size: Ordinarily 10 to 20 ft tall, now and then 25 ft, on one or more sinewy trunks.
+      size: Ordinarily 10 to 20 ft tall, now and then 35 ft, on one or more sinewy trunks.
       leaves: Alternate, firm, bluish green and ½ to 1½ in long, narrowing gradually into a winged stalk. Those on flowering spurs are merely scalloped, while those on long shoots are deeply cleft.
       flowers: White and only ⅜ in wide, with pale yellow anthers, packed in tight, hairless clusters in April and May.
-      fruit: Bright red beads under ¼ in across, ripening in October and November and hanging into winter.
+      fruit: Bright red beads under ¼ in across, ripening from September onward and hanging into winter.
       bark: Shed in thin flakes that leave patches of cream, tan and orange-brown.
       twigs: Red-brown and slightly zigzag, with sparse straight thorns up to 1½ in long.
       habitat: Bottomland edges, clay pastures, fencerows and rocky woods, often on limy soil.

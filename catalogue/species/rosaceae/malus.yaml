@@ -15,16 +15,16 @@ species:
     caution:
       poison: The seeds contain compounds that release cyanide.
     plant: {form: spreading, height_ft: [15, 30], spread: 1, details: crooked}
-    leaf: {length_in: [1, 2.75], outline: [elliptic, oblong, lance], ratio: 2.4, margin: [scalloped, toothed, entire], tip: [round, acute], base: wedge, stalk: 0.3, lobes: [3, 7], lobe_tip: [round, pointed], sinus: 0.15, underside: green, autumn: wine}
+    leaf: {length_in: [1, 3], outline: [elliptic, oblong, lance], ratio: 2.4, margin: [scalloped, toothed, fine, entire], tip: [round, acute], base: wedge, stalk: 0.3, lobes: [3, 7], lobe_tip: [round, pointed], sinus: 0.15, underside: green, autumn: wine}
     flower: {size_in: 1.1}
     fruit: {size_in: 1}
     account:
       look_for: Fragrant pink blossoms or small green apples among narrow, blunt leaves on stiff, spur-covered branches.
       description: The wild apple of the Southeast is a low, wide, twiggy tree that often suckers into a small grove. It goes unnoticed until spring, when its scent drifts well beyond the edge of the woods. Near the Gulf it may keep a few leaves into winter. Deer, foxes and quail feed on the windfalls.
       size: Usually 15 to 25 ft tall, at most 30 ft, with a short trunk up to 10 in thick.
-      leaves: Alternate, 1 to 2¾ in long and over twice as long as wide, tapered at the base and nearly hairless. The teeth are low and rounded or almost absent; strong shoots bear broader, slightly lobed leaves.
+      leaves: Alternate, 1 to 3 in long and over twice as long as wide, tapered at the base and nearly hairless. The teeth are low and rounded, fine or almost absent; strong shoots bear broader, slightly lobed leaves.
       flowers: Deep pink in bud, opening paler and about 1 in wide, three to five on long stalks from March to May.
-      fruit: A hard, waxy, yellow-green apple about 1 in across, dropping in early fall.
+      fruit: A hard, waxy, yellow-green apple about 1 in across, sometimes flushed red, dropping in early fall.
       bark: Gray to reddish brown, in narrow ridges that flake into small plates.
       twigs: Brown and soon smooth, with short side shoots that may harden into thorns.
       habitat: Moist woodland borders, stream terraces, fencerows and old fields, mainly at low elevations.

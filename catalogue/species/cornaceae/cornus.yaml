@@ -60,16 +60,16 @@ species:
     states: AL FL GA MS NC SC
     frequency: scarce
     plant: {habit: shrub, form: upright, height_ft: [5, 15], spread: 0.8, stems: 4, density: sparse}
-    leaf: {length_in: [1.5, 3.5], outline: [elliptic, ovate], ratio: 2, margin: [entire, wavy], base: wedge, stalk: 0.08, color: green, underside: [hairy, green], autumn: wine}
+    leaf: {length_in: [1.2, 3.5], outline: [elliptic, ovate], ratio: 2, margin: [entire, wavy], base: round, stalk: 0.08, color: green, underside: [hairy, green], autumn: wine}
     fruit: {color: [blue, white], size_in: 0.22, count: 10}
     bark: {color: gray, twig: red-brown}
     account:
       look_for: Small paired leaves that feel like fine sandpaper, and pale blue fruit, on a slim shrub of limy coastal woods.
       description: The southeastern counterpart of roughleaf dogwood, and long confused with it, so that older books use this Latin name for both. It grows as loose clumps in the shade of hardwoods. Finding it is a good sign that limestone, marl or old shell lies just below the surface.
       size: Usually 5 to 12 ft tall, rarely 15 ft, with a few thin stems.
-      leaves: Opposite, very short-stalked and 1½ to 3½ in long, with arching veins, stiff little hairs above and curled hairs beneath.
-      flowers: Small and creamy, in flat or slightly domed clusters 1 to 2 in wide from April to June.
-      fruit: Under ¼ in wide, light blue to bluish white, ripening in late summer.
+      leaves: Opposite, very short-stalked and 1¼ to 3½ in long, with arching veins, stiff little hairs above and curled hairs beneath.
+      flowers: Small and creamy, in domed clusters 1 to 2 in wide from April to June.
+      fruit: About ¼ in wide, blue to bluish white, ripening on maroon stalks in late summer.
       bark: Gray, splitting into small plates on the oldest stems.
       twigs: Green to bronze or maroon, rough with short hairs, and white inside.
       habitat: Moist hammocks, bluffs and low woods on the Coastal Plain.

@@ -11,14 +11,14 @@ species:
     synonyms: [Cupressus arizonica, Callitropsis arizonica]
     states: AZ CA NM TX
     frequency: occasional
-    plant: {form: pyramidal, height_ft: [30, 80], spread: 0.5, density: dense}
+    plant: {form: pyramidal, height_ft: [15, 80], spread: 0.5, density: dense}
     leaf: {color: blue-green}
     fruit: {color: [gray, red-brown], size_in: 1, details: [horned, bloom]}
     bark: {color: gray-brown, inner: red-brown}
     account:
       look_for: A straight, cone-shaped tree with gray-blue scaly foliage and woody cones like small soccer balls.
       description: Wild groves are scattered through the canyons of southwestern mountains, including the Chiricahuas, the Santa Catalinas and the Chisos. It is much more often seen planted, as a windbreak or yard tree. Smooth-barked trees around Sedona and the California groves are often ranked as separate species.
-      size: Usually 30 to 60 ft tall, to 80 ft beside streams, with a trunk 1 to 3 ft thick.
+      size: Usually 30 to 60 ft tall, to 80 ft beside streams, with a trunk 1 to 3 ft thick. It stays low and bushy where fires recur.
       leaves: Pointed, waxy scales about 1/16 in long, often flecked with resin and somewhat skunky when bruised.
       flowers: Masses of yellow pollen cones ⅛ in long shed from late fall to early spring.
       fruit: Round cones about 1 in wide, with six or eight pointed shields. They ripen in two years and may stay shut for many more.

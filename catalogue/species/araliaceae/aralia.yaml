@@ -6,7 +6,7 @@ species:
     states: AL AR DC DE FL GA IL IN KY LA MD MO MS NC NJ OH OK PA SC TN TX VA WV
     frequency: common
     caution:
-      touch: Sap from the bark and roots can irritate the skin.
+      irritant: Sap from the bark and roots can irritate the skin.
       poison: The berries are mildly poisonous.
     plant: {habit: [tree, shrub], form: flat-topped, height_ft: [10, 35], spread: 0.6, bare_trunk: 0.6, stems: 3, density: sparse, thorns: always}
     leaf: {type: [bipinnate, pinnate], arrangement: alternate, persistence: deciduous, length_in: [24, 60], pinnae: [6, 10], leaflets: [5, 13], leaflet_in: 2.8, outline: ovate, ratio: 1.8, margin: [fine, toothed], tip: [taper, acute], base: round, color: blue-green, underside: pale, autumn: yellow, details: spiny-stalk}

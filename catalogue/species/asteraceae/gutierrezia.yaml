@@ -7,7 +7,7 @@ species:
     states: AZ CA CO ID KS MN MT ND NE NM NV OK OR SD TX UT WA WY
     frequency: common
     caution:
-      poison: The foliage is poisonous, and causes illness and miscarriage in cattle and sheep.
+      animals: The foliage is poisonous, and causes illness and miscarriage in cattle and sheep.
     plant: {habit: shrub, form: broom, height_ft: [0.6, 3], spread: 1.3, density: dense}
     leaf: {type: [simple, heath], arrangement: alternate, persistence: [deciduous, evergreen], length_in: [0.4, 2.5], outline: linear, ratio: 20, margin: entire, tip: acute, base: wedge, veins: faint, stalk: 0, color: yellow-green, underside: green, scent: strong}
     flower: {color: yellow, type: daisy, size_in: 0.22, petals: 5, cluster: flat, eye: yellow}

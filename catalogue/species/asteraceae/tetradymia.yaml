@@ -11,7 +11,7 @@ species:
     states: AZ CA CO ID MT NM NV OR UT WA WY
     frequency: common
     caution:
-      poison: The shoots and buds are poisonous, causing liver damage and severe sunburn in sheep.
+      animals: The shoots and buds are poisonous, causing liver damage and severe sunburn in sheep.
     plant: {height_ft: [0.7, 3], spread: 1.3}
     leaf: {type: simple, length_in: [0.3, 1.5], outline: [linear, oblanceolate, lance], ratio: 7, tip: acute, color: silver, underside: white-felt}
     bark: {color: gray, type: fibrous, twig: white}
@@ -35,7 +35,7 @@ species:
     states: CA ID NV OR UT
     frequency: occasional
     caution:
-      poison: The most poisonous horsebrush; its spring growth has killed whole bands of sheep.
+      animals: The most poisonous horsebrush; its spring growth has killed whole bands of sheep.
     plant: {height_ft: [1, 4], spread: 1.3, thorns: sometimes}
     leaf: {type: [heath, simple], length_in: [0.2, 0.5], outline: linear, ratio: 8, tip: [round, acute], color: light, underside: [green, hairy], scent: faint, details: [clustered, fleshy]}
     bark: {color: gray, type: fibrous, twig: white}
@@ -59,7 +59,7 @@ species:
     states: CA CO ID MT NM NV OR UT WY
     frequency: occasional
     caution:
-      poison: The shoots and buds are poisonous and can damage the liver in sheep.
+      animals: The shoots and buds are poisonous and can damage the liver in sheep.
     plant: {height_ft: [1.5, 4], spread: 1.4, thorns: always}
     leaf: {type: [heath, simple], length_in: [0.15, 1], outline: [linear, oblanceolate], ratio: 7, tip: [round, acute], color: green, underside: green, details: [clustered, fleshy]}
     flower: {size_in: 0.6, cluster: axil}

@@ -40,7 +40,7 @@ species:
     fruit: {size_in: 1.8, ratio: 2.8, cluster: head, count: 2, details: [beaked, hairy]}
     bark: {type: smooth, color: gray-brown, twig: tan}
     caution:
-      touch: The fine, stiff bristles on the husks break off in the skin and itch.
+      irritant: The fine, stiff bristles on the husks break off in the skin and itch.
     account:
       look_for: Paired nuts, each sealed in a bristly green husk that narrows to a long spout.
       description: A shade-tolerant shrub that can fill the understory of northern aspen and pine woods. The Pacific form, California hazelnut, grows taller and has rounder, velvety leaves and a shorter beak.

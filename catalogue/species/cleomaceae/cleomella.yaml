@@ -8,7 +8,7 @@ species:
     frequency: common
     plant: {habit: shrub, form: bushy, height_ft: [2, 7], spread: 1.15}
     leaf: {type: [trifoliate, palmate], arrangement: alternate, persistence: [evergreen, deciduous], length_in: [1, 3], leaflets: [3, 3], leaflet_in: 1.1, outline: [oblong, elliptic, lance], ratio: 3.5, margin: entire, tip: [acute, bristle, round], base: wedge, veins: faint, color: gray-green, underside: [green, hairy], scent: strong}
-    flower: {color: yellow, type: bell, size_in: 0.7, cluster: raceme, petals: 4, details: long-stamens}
+    flower: {color: yellow, type: bell, size_in: 0.7, cluster: raceme, petals: 4, details: long-stamens, posture: erect}
     fruit: {type: bladder, color: [tan, green], size_in: 1.6, ratio: 2, count: 3, posture: hanging, parts: 2, details: [stalked, beaked]}
     bark: {color: gray-brown, twig: green}
     account:

@@ -81,7 +81,7 @@ species:
     states: AL AZ CA CO CT DE GA IA ID IL IN KY MA MD ME MI MN MT NC ND NE NH NJ NM NV NY OH OR PA RI SC SD UT VA VT WA WI WV WY
     frequency: common
     caution:
-      poison: The foliage is toxic to livestock and can make cows miscarry.
+      animals: The foliage is toxic to livestock and can make cows miscarry.
     plant: {habit: [shrub, tree], form: mound, height_ft: [1, 30], spread: 2.6}
     leaf: {type: flat, arrangement: whorled, length_in: [0.25, 0.7], ratio: 9, tip: [bristle, acute], color: green, underside: [green, pale], scent: faint, details: banded}
     fruit: {color: [blue, black, green], size_in: 0.33, cluster: axil}

@@ -9,7 +9,7 @@ species:
     plant: {habit: shrub, form: thicket, height_ft: [1, 5], spread: 1.8, density: dense}
     leaf: {type: simple, arrangement: alternate, persistence: evergreen, length_in: [0.5, 2], outline: [oblong, elliptic, oblanceolate], ratio: 2.8, margin: [entire, fine], tip: [acute, round], base: wedge, veins: faint, stalk: 0.06, color: green, underside: [rusty, pale], autumn: red-brown}
     flower: {color: white, type: urn, size_in: 0.25, cluster: raceme, petals: 5, count: 10, posture: hanging}
-    fruit: {type: capsule, color: [brown, red-brown], size_in: 0.16, ratio: 0.8, cluster: raceme, parts: 5, details: [beaked, calyx]}
+    fruit: {type: capsule, color: [brown, red-brown], size_in: 0.16, ratio: 0.8, cluster: raceme, parts: 5, details: [beaked, calyx], posture: hanging}
     bark: {color: red-brown, twig: tan}
     account:
       look_for: Dull, scurfy leaves that point upward and shrink toward the tip of each arching twig, in knee-high bog thickets.

@@ -14,7 +14,7 @@ species:
       poison: The leaves and nectar are poisonous to people and livestock.
     plant: {habit: shrub, form: upright, height_ft: [3, 13], spread: 0.85}
     leaf: {length_in: [1, 3], outline: [elliptic, oblong, lance, oblanceolate, obovate], ratio: 2.4, tip: [acute, taper]}
-    fruit: {size_in: 0.17}
+    fruit: {size_in: 0.17, posture: hanging}
     bark: {color: gray-brown, twig: red-brown}
     account:
       look_for: Stiff, nearly straight rows of narrow white bells, all hanging from one side of a leafless stalk.

@@ -14,6 +14,7 @@ species:
     plant: {habit: shrub, form: arching, height_ft: [2, 6.5], spread: 1.5}
     leaf: {length_in: [2, 5], outline: [elliptic, oblong, lance], ratio: 2.5, margin: [fine, entire], tip: [acute, taper], base: wedge, stalk: 0.08}
     bark: {color: brown, twig: green}
+    fruit: {posture: hanging}
     account:
       look_for: Low, arching stems with two rows of leathery, short-pointed leaves and stubby white flower clusters at their bases.
       description: The lowland counterpart of mountain doghobble makes loose evergreen patches on shaded swamp floors. New growth comes out bronze, and foliage exposed to winter sun takes on a purple tone.

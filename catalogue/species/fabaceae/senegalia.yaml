@@ -11,7 +11,7 @@ species:
     states: TX
     frequency: common
     caution:
-      poison: The foliage is poisonous in quantity and causes a staggering illness in sheep and goats.
+      animals: The foliage is poisonous in quantity and causes a staggering illness in sheep and goats.
     plant: {form: bushy, height_ft: [3, 20], spread: 1.1, thorns: sometimes}
     leaf: {persistence: [deciduous, evergreen], length_in: [1.5, 6.5], outline: [linear, oblong], ratio: 5, tip: [acute, round], pinnae: [10, 28], leaflets: [50, 110], leaflet_in: 0.16, color: gray-green, underside: [hairy, green]}
     flower: {color: [cream, white], type: globe, size_in: 0.5, cluster: raceme}

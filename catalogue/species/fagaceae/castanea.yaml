@@ -11,7 +11,7 @@ species:
     rare: true
     plant: {habit: [tree, shrub], form: oval, height_ft: [10, 100], spread: 0.7}
     leaf: {length_in: [3.5, 12], outline: [lance, oblong, elliptic, oblanceolate], ratio: 3.2, tip: [taper, acute], base: wedge, color: green, underside: green}
-    flower: {size_in: 7}
+    flower: {size_in: 7, posture: erect}
     fruit: {size_in: 2.3}
     bark: {type: interlacing, color: gray-brown, twig: red-brown}
     account:

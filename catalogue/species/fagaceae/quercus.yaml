@@ -556,7 +556,7 @@ species:
     states: AZ CO NM NV OK TX UT WY
     frequency: common
     caution:
-      poison: Cattle are poisoned when they feed heavily on the buds and new leaves.
+      animals: Cattle are poisoned when they feed heavily on the buds and new leaves.
     plant: {habit: [tree, shrub], form: irregular, height_ft: [6, 60], spread: 0.85, stems: 4, details: crooked}
     leaf: {type: pinnate-lobed, persistence: deciduous, length_in: [2.5, 6], outline: [obovate, elliptic], ratio: 1.65, margin: entire, base: wedge, stalk: 0.14, lobes: [5, 11], lobe_tip: round, sinus: 0.65, color: green, underside: [hairy, pale, green], autumn: orange, details: glossy}
     flower: {size_in: 1.3}
@@ -714,7 +714,7 @@ species:
     fruit: {size_in: 0.9, ratio: 1.3, cup: 0.42}
     bark: {type: scaly, color: light-gray, twig: brown}
     caution:
-      poison: The spring buds and young leaves are well known for poisoning cattle.
+      animals: The spring buds and young leaves are well known for poisoning cattle.
     account:
       look_for: A knee-high oak that blankets sand dunes, bearing surprisingly large acorns.
       description: What appears to be a field of seedlings is the top of a huge underground plant, whose buried stems may spread over acres and live for centuries. It holds the sands of the southern High Plains in place and shelters lesser prairie-chickens. Plants of the Four Corners canyon country are probably hybrids.

@@ -289,7 +289,7 @@ species:
     states: CA CO CT ID MA ME MI MN MT NH NJ NV NY OR PA RI SD UT VA VT WA WI WV WY
     frequency: common
     caution:
-      touch: Scratches from the fine prickles raise a rash or swelling in some people.
+      irritant: Scratches from the fine prickles raise a rash or swelling in some people.
     plant: {form: arching, height_ft: [2, 6], spread: 1.2, thorns: always}
     leaf: {length_in: [1, 2.75], margin: [double, coarse, toothed, scalloped], lobes: [3, 7], lobe_tip: [pointed, round], sinus: 0.65, color: dark, underside: green, autumn: yellow, scent: faint, details: glossy}
     flower: {color: [pink, wine, red, yellow-green], type: open, size_in: 0.22, cluster: raceme, count: 10}

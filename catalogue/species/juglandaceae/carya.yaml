@@ -1,7 +1,7 @@
 shared:
   plant: {habit: tree}
   leaf: {type: pinnate, arrangement: alternate, persistence: deciduous, margin: [fine, toothed], tip: [taper, acute], base: wedge, autumn: yellow, scent: faint}
-  flower: {color: [yellow-green], type: catkin, posture: hanging, count: 3}
+  flower: {color: [yellow-green], type: catkin, posture: hanging, count: 3, details: loose}
   fruit: {type: husk, color: [brown, green], parts: 4}
 species:
   - id: 541

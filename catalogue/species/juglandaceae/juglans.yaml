@@ -41,7 +41,7 @@ species:
     fruit: {also: fleshy, color: [green, brown], size_in: 2.2, ratio: 1.65, cluster: head, count: 3, posture: hanging, details: hairy}
     bark: {type: interlacing, color: light-gray, inner: dark-gray, twig: gray-brown}
     caution:
-      touch: Juice from the husks stains the skin and can irritate it.
+      irritant: Juice from the husks stains the skin and can irritate it.
     account:
       look_for: Sticky, lemon-shaped green fruit, and bark with broad, flat, silvery ridges.
       description: A short-trunked, open-crowned walnut that ranges farther north than black walnut. Butternut canker, a fungal disease first noticed in 1967, has killed most of the trees, and survivors usually show sooty, sunken wounds and dead limbs. Its husks once dyed homespun cloth tan. Vigorous trees near houses are often hybrids with Japanese walnut.
@@ -144,8 +144,8 @@ species:
     fruit: {also: fleshy, color: [yellow-green, green, black, brown], size_in: 2.2}
     bark: {type: interlacing, color: dark-gray, inner: dark-brown, twig: gray-brown, relief: coarse}
     caution:
-      touch: The husks stain skin dark brown for days and give some people a rash.
-      poison: Moldy fallen husks and nuts are poisonous to dogs, and the wood shavings harm horses.
+      irritant: The husks stain skin dark brown for days and give some people a rash.
+      animals: Moldy fallen husks and nuts are poisonous to dogs, and the wood shavings harm horses.
     account:
       look_for: Green fruit nearly the size of a tennis ball, and long, sharp-smelling leaves that often lack an end leaflet.
       description: The most valuable timber tree of the eastern forest, with chocolate-colored heartwood and an open crown of heavy limbs. It leafs out late and drops its foliage early, leaving the fruit hanging on bare branches. Its roots release juglone, a substance that stunts some neighboring plants.

@@ -8,7 +8,7 @@ species:
     plant: {habit: shrub, form: arching, height_ft: [3, 10], spread: 1.2}
     leaf: {type: simple, arrangement: opposite, persistence: deciduous, length_in: [3, 8], outline: [ovate, elliptic], ratio: 1.9, margin: [toothed, scalloped], tip: [taper, acute], base: wedge, stalk: 0.2, color: light, underside: [hairy, white-felt], autumn: yellow, scent: faint}
     flower: {color: [pink, lavender, white], type: open, size_in: 0.18, petals: 4, cluster: axil, details: long-stamens}
-    fruit: {type: berry, color: [magenta, purple, white], size_in: 0.18, ratio: 1, cluster: head, count: 24}
+    fruit: {type: berry, color: [magenta, purple, white], size_in: 0.18, ratio: 1, cluster: axil, count: 24}
     bark: {type: smooth, color: gray-brown, twig: tan}
     account:
       look_for: Tight balls of glossy magenta berries that circle the arching stems at each pair of leaves.

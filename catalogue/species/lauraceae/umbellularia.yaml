@@ -6,7 +6,7 @@ species:
     states: CA OR
     frequency: common
     caution:
-      touch: The leaf oil irritates some people's skin, and breathing it deeply can bring on a sharp headache.
+      irritant: The leaf oil irritates some people's skin, and breathing it deeply can bring on a sharp headache.
     plant: {habit: [tree, shrub], form: round, height_ft: [10, 100], spread: 0.85, bare_trunk: 0.2, stems: 3, density: dense}
     leaf: {type: simple, arrangement: alternate, persistence: evergreen, length_in: [1.25, 5], outline: [lance, oblong, elliptic], ratio: 3.7, margin: entire, tip: [acute, taper], base: wedge, veins: looping, stalk: 0.07, color: dark, underside: [green, pale], scent: strong, details: glossy}
     flower: {color: [yellow, cream, yellow-green], type: star, size_in: 0.25, cluster: umbel, petals: 6, count: 8}

@@ -8,7 +8,7 @@ species:
     states: FL
     frequency: common
     caution:
-      touch: The milky sap can irritate sensitive skin and the eyes.
+      irritant: The milky sap can irritate sensitive skin and the eyes.
     plant: {habit: tree, form: spreading, height_ft: [35, 65], spread: 1.15, density: dense, details: [buttressed, massive]}
     leaf: {persistence: [evergreen, deciduous], length_in: [2, 5], outline: [elliptic, oblong, obovate], ratio: 1.9, tip: [acute, round], base: wedge, stalk: 0.22, color: dark}
     flower: {color: green}
@@ -35,7 +35,7 @@ species:
     states: FL
     frequency: occasional
     caution:
-      touch: Its white latex may cause a mild rash.
+      irritant: Its white latex may cause a mild rash.
     plant: {habit: [tree, shrub], form: round, height_ft: [25, 50], spread: 1, details: buttressed}
     leaf: {persistence: [evergreen, deciduous], length_in: [2, 6], outline: [ovate, elliptic], ratio: 1.6, tip: [taper, acute], base: round, stalk: 0.45, color: green}
     flower: {color: green}

@@ -7,7 +7,7 @@ species:
     states: AR OK TX
     frequency: common
     caution:
-      touch: Milky sap from the fruit and stems gives some people a rash.
+      irritant: Milky sap from the fruit and stems gives some people a rash.
     plant: {habit: tree, form: round, height_ft: [20, 65], spread: 1, bare_trunk: 0.2, thorns: sometimes, details: crooked}
     leaf: {type: simple, arrangement: alternate, persistence: deciduous, length_in: [2.5, 6], outline: [ovate, lance], ratio: 2, margin: entire, tip: taper, base: round, veins: looping, stalk: 0.35, color: green, underside: [green, pale, hairy], autumn: yellow, details: glossy}
     flower: {color: [green, yellow-green], type: globe, size_in: 1, cluster: axil}

@@ -8,7 +8,7 @@ species:
     frequency: occasional
     plant: {habit: [tree, shrub], form: oval, height_ft: [10, 45], spread: 0.65}
     leaf: {type: simple, arrangement: opposite, persistence: evergreen, length_in: [2, 6], outline: [elliptic, oblanceolate, lance], ratio: 3, margin: entire, tip: [acute, round], base: wedge, veins: faint, stalk: 0.14, color: dark, underside: [green, pale], details: [glossy, rolled]}
-    flower: {color: [cream, white], type: bell, size_in: 0.2, cluster: axil, petals: 4}
+    flower: {color: [cream, white], type: bell, size_in: 0.2, cluster: axil, petals: 4, posture: erect}
     fruit: {type: berry, color: [blue, purple, black], size_in: 0.55, ratio: 1.25, cluster: axil, count: 3}
     bark: {type: smooth, color: gray-brown, twig: light-gray}
     account:

@@ -11,7 +11,7 @@ species:
     states: CT IL IN MA MD ME MI MN NH NJ NY OH PA RI VT WI WV
     frequency: common
     plant: {form: pyramidal, height_ft: [30, 80], spread: 0.38}
-    leaf: {length_in: [0.6, 1.2], color: blue-green}
+    leaf: {length_in: [0.6, 1.2], color: light}
     fruit: {color: [brown, red], size_in: 0.6, ratio: 1.3}
     bark: {color: gray-brown, inner: red-brown, twig: orange, relief: fine}
     account:

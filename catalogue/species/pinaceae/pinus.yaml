@@ -596,9 +596,9 @@ species:
     states: AZ CA CO ID MT ND NE NM NV OK OR SD TX UT WA WY
     frequency: common
     caution:
-      poison: The needles, green or fallen, are poisonous to cattle and make cows lose their calves.
+      animals: The needles, green or fallen, are poisonous to cattle and make cows lose their calves.
     plant: {form: oval, height_ft: [50, 230], spread: 0.34, bare_trunk: 0.38}
-    leaf: {bundle: [3, 2], length_in: [4, 10], color: yellow-green, details: clustered}
+    leaf: {bundle: [3, 2], length_in: [4, 10], color: green, details: clustered}
     fruit: {color: [red-brown, brown], size_in: 4, ratio: 1.4, scales: prickle}
     bark: {type: plated, color: orange, inner: dark-brown, twig: orange, relief: coarse}
     account:
@@ -740,7 +740,7 @@ species:
     states: CT DC DE GA KY MA MD ME NC NH NJ NY OH PA RI SC TN VA VT WV
     frequency: common
     plant: {habit: [tree, shrub], form: irregular, height_ft: [20, 100], spread: 0.6, bare_trunk: 0.33, details: crooked}
-    leaf: {bundle: 3, length_in: [2.5, 6], color: yellow-green, details: twisted}
+    leaf: {bundle: 3, length_in: [2.5, 6], color: green, details: twisted}
     fruit: {color: [brown, gray], size_in: 2.4, ratio: 1.2, count: 3, scales: prickle}
     bark: {type: plated, color: dark-brown, inner: red-brown, twig: orange, relief: coarse}
     account:

@@ -108,7 +108,7 @@ species:
     states: AZ CO ID KS MT NE NM NV OK OR SD TX UT WY
     frequency: common
     caution:
-      poison: The leaves can release cyanide and sometimes poison cattle and sheep.
+      animals: The leaves can release cyanide and sometimes poison cattle and sheep.
     plant: {habit: [shrub, tree], form: upright, height_ft: [3, 15], spread: 0.95}
     leaf: {persistence: [deciduous, evergreen], length_in: [0.4, 2], outline: [obovate, ovate, wedge], ratio: 1.5, margin: [toothed, coarse, scalloped], tip: round, color: gray-green, underside: [hairy, white-felt, pale], autumn: yellow}
     flower: {color: [cream, yellow-green, pink]}

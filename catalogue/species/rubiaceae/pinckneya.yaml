@@ -8,7 +8,7 @@ species:
     frequency: scarce
     plant: {habit: [tree, shrub], form: irregular, height_ft: [10, 25], spread: 0.7, stems: 2, density: sparse}
     leaf: {type: simple, arrangement: opposite, persistence: deciduous, length_in: [3, 8], outline: [elliptic, ovate], ratio: 2.1, margin: entire, tip: [acute, taper], base: wedge, stalk: 0.15, color: green, underside: hairy}
-    flower: {color: [pink, cream, yellow-green], type: bract, size_in: 3, cluster: flat, count: 3}
+    flower: {color: [pink, cream, yellow-green], type: null, size_in: 3, cluster: flat, count: 3}
     fruit: {type: capsule, color: [brown, green], size_in: 0.75, cluster: flat, count: 5, parts: 2}
     bark: {type: scaly, color: gray-brown, twig: tan, relief: fine}
     account:

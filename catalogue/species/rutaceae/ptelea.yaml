@@ -10,7 +10,7 @@ species:
     states: CA
     frequency: occasional
     caution:
-      touch: Oil from the foliage gives some people a rash, especially in sunlight.
+      irritant: Oil from the foliage gives some people a rash, especially in sunlight.
     plant: {habit: [shrub, tree], form: bushy, height_ft: [6, 16], spread: 0.95}
     leaf: {length_in: [2, 5], leaflet_in: 1.9, outline: [elliptic, lance, obovate], ratio: 2.4, margin: [scalloped, entire, fine], tip: [acute, round], color: green, underside: [green, hairy]}
     flower: {color: [white, cream], size_in: 0.4}
@@ -37,7 +37,7 @@ species:
     states: AL AR AZ CO DC DE FL GA IA IL IN KS KY LA MD MI MO MS NC NE NJ NM NY OH OK PA SC TN TX UT VA WI WV
     frequency: occasional
     caution:
-      touch: The leaf oil can cause a rash on sensitive skin that is then exposed to sun.
+      irritant: The leaf oil can cause a rash on sensitive skin that is then exposed to sun.
     plant: {habit: [shrub, tree], form: round, height_ft: [6, 25], spread: 0.95, stems: 2, details: crooked}
     leaf: {length_in: [2, 8], leaflet_in: 3, outline: [elliptic, ovate, lance], ratio: 2, margin: [entire, fine, wavy], tip: [taper, acute], color: dark, underside: [pale, green, hairy]}
     flower: {color: [yellow-green, white, cream], size_in: 0.45}

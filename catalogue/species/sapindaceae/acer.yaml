@@ -139,7 +139,7 @@ species:
     fruit: {color: [tan, brown, green], size_in: 1.6, wing_angle: 65, cluster: raceme, count: 6, details: hairy}
     bark: {type: furrowed, color: gray-brown, twig: green}
     caution:
-      touch: The stiff hairs on the seeds can lodge in skin and irritate it.
+      irritant: The stiff hairs on the seeds can lodge in skin and irritate it.
     account:
       look_for: Deeply five-lobed leaves the size of dinner plates, the largest of any maple.
       description: The one big maple of the Pacific coast, with a short trunk and a wide crown of heavy limbs. In the rain forests of Washington and Oregon those limbs carry thick mats of moss and licorice fern. Cut or burned stumps send up rings of very fast-growing sprouts.
@@ -166,7 +166,7 @@ species:
     fruit: {color: [tan, brown, green], size_in: 1.3, wing_angle: 45, cluster: raceme, count: 8}
     bark: {type: interlacing, color: gray-brown, twig: green}
     caution:
-      poison: The seeds and seedlings are poisonous to horses.
+      animals: The seeds and seedlings are poisonous to horses.
     account:
       look_for: Opposite leaves of 3 to 7 jagged leaflets on green or waxy purple twigs, with chains of paired maple seeds.
       description: A maple that looks like an ash, and the widest-ranging one in North America. It grows fast and breaks easily, so most trees lean, fork low and bristle with sprouts. Seedlings with three leaflets are often taken for poison ivy. Red and black boxelder bugs gather on the female trees.
@@ -243,7 +243,7 @@ species:
     fruit: {color: [red, tan, brown], size_in: 0.8, wing_angle: 55, cluster: umbel, count: 5, stalk_color: red, details: stalked}
     bark: {type: scaly, color: gray, twig: red}
     caution:
-      poison: Wilted or dried leaves are poisonous to horses.
+      animals: Wilted or dried leaves are poisonous to horses.
     account:
       look_for: Saw-toothed leaves with three main lobes, sharp shallow notches and whitish undersides, paired on red stalks.
       description: The most abundant tree in the eastern United States, at home from the Everglades to the north woods. It shows something red in every season, whether buds, flowers, seeds, leafstalks or fall foliage. Trees in swamps are the first to turn, sometimes by late August.
@@ -266,7 +266,7 @@ species:
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NE NH NJ NY OH OK PA RI SC SD TN TX VA VT WI WV
     frequency: common
     caution:
-      poison: Leaves that wilt on fallen limbs may poison horses.
+      animals: Leaves that wilt on fallen limbs may poison horses.
     plant: {habit: tree, form: vase, height_ft: [50, 115], spread: 0.8, bare_trunk: 0.18, details: [drooping, massive]}
     leaf: {length_in: [2.5, 7], ratio: 1.05, margin: [coarse, double, toothed], base: flat, stalk: 0.75, lobes: [5, 5], sinus: 0.72, color: light, underside: [pale, white-felt], autumn: yellow}
     flower: {color: [red, yellow-green, yellow], type: brush, size_in: 0.5, cluster: axil, details: bare-twig}
@@ -292,12 +292,12 @@ species:
     states: AL AR CT DC DE GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NH NJ NY OH OK PA RI SC SD TN VA VT WI WV
     frequency: common
     caution:
-      poison: Horses have been poisoned by the wilted leaves.
+      animals: Horses have been poisoned by the wilted leaves.
     plant: {habit: tree, form: oval, height_ft: [60, 115], spread: 0.7, density: dense}
     leaf: {length_in: [3, 6], ratio: 0.97, margin: [coarse, entire], stalk: 0.7, lobes: [3, 5], sinus: 0.45, color: green, underside: [green, pale], autumn: orange}
     flower: {color: [yellow-green, yellow, green]}
     fruit: {color: [brown, green], size_in: 1.1, wing_angle: 40, cluster: umbel, count: 4, details: stalked}
-    bark: {type: plated, color: gray, twig: brown}
+    bark: {type: furrowed, color: gray, twig: brown}
     account:
       look_for: Five-lobed leaves with U-shaped notches and just a few large points, smooth-edged in between.
       description: The tree behind the blaze of a New England fall, and a mainstay of northern hardwood forests along with beech and yellow birch. Its seedlings carpet the ground in deep shade, and old trees may pass 300 years. The planted Norway maple is much like it, but has milky sap in its leafstalks.

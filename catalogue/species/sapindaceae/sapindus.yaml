@@ -14,7 +14,7 @@ species:
     fruit: {type: berry, color: [yellow, orange, black], size_in: 0.5, ratio: 1, cluster: panicle, count: 14, seed_color: black}
     bark: {type: scaly, color: gray-brown, inner: red-brown, twig: gray}
     caution:
-      touch: The soapy pulp of the fruit gives some people a rash.
+      irritant: The soapy pulp of the fruit gives some people a rash.
       poison: The fruit and seeds are poisonous.
     account:
       look_for: Clusters of see-through amber berries, each with one black seed, among leaves of many narrow, curved leaflets.
@@ -42,7 +42,7 @@ species:
     fruit: {type: berry, color: [yellow, brown, orange], size_in: 0.7, ratio: 1, cluster: panicle, count: 9, seed_color: black}
     bark: {type: scaly, color: light-gray, twig: gray-brown, relief: fine}
     caution:
-      touch: Juice from the fruit can irritate skin and eyes.
+      irritant: Juice from the fruit can irritate skin and eyes.
       poison: The berries and their seeds are poisonous.
     account:
       look_for: Smooth-edged leaflets on a stalk that is often edged with green wings, and shiny, marble-sized, yellow-brown fruit.

@@ -6,7 +6,7 @@ species:
     states: AZ CA CO ID MT ND NE NM NV OR SD TX UT WA WY
     frequency: common
     caution:
-      poison: The leaves hold oxalate salts that are poisonous and have killed sheep and cattle.
+      animals: The leaves hold oxalate salts that are poisonous and have killed sheep and cattle.
     plant: {habit: shrub, form: bushy, height_ft: [3, 10], spread: 1.2, thorns: always}
     leaf: {type: [simple, heath], arrangement: [alternate, opposite], persistence: deciduous, length_in: [0.5, 1.5], outline: linear, ratio: 11, margin: entire, tip: [round, acute], base: wedge, veins: faint, stalk: 0, color: light, underside: green, autumn: yellow, details: fleshy}
     flower: {color: [yellow-green, green, pink], type: catkin, size_in: 0.8, posture: erect}

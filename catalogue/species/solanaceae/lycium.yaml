@@ -35,7 +35,7 @@ species:
     frequency: occasional
     plant: {form: open, height_ft: [2, 8], spread: 1.2, density: sparse, thorns: sometimes}
     leaf: {length_in: [0.35, 1], outline: [linear, oblanceolate], ratio: 6, tip: [round, acute], color: green, details: clustered}
-    flower: {color: [white, lavender, cream], type: bell, size_in: 0.28, petals: 5, cluster: axil, details: long-stamens}
+    flower: {color: [white, lavender, cream], type: bell, size_in: 0.28, petals: 5, cluster: axil, details: long-stamens, posture: erect}
     fruit: {size_in: 0.18, ratio: 1}
     bark: {color: dark-gray, twig: light-gray}
     account:

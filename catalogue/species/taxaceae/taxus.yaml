@@ -36,7 +36,7 @@ species:
     frequency: occasional
     caution:
       poison: The needles, twigs and seeds contain a heart poison that can be fatal if swallowed.
-    plant: {habit: shrub, form: thicket, height_ft: [1, 6], spread: 2.4}
+    plant: {habit: shrub, form: mound, height_ft: [1, 6], spread: 2.4}
     leaf: {arrangement: [alternate, opposite], length_in: [0.4, 1], ratio: 9}
     fruit: {size_in: 0.35}
     account:

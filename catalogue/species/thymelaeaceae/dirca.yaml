@@ -9,7 +9,7 @@ species:
     frequency: scarce
     rare: true
     caution:
-      touch: The bark and sap may irritate the skin.
+      irritant: The bark and sap may irritate the skin.
       poison: The fruit and bark are poisonous.
     plant: {habit: shrub, form: upright, height_ft: [3, 9], spread: 0.8, density: sparse}
     leaf: {length_in: [1, 3], outline: [obovate, elliptic], ratio: 1.55, base: round, underside: [pale, hairy]}
@@ -36,7 +36,7 @@ species:
     states: AL AR CT DC DE FL GA IA IL IN KS KY LA MA MD ME MI MN MO MS NC ND NH NJ NY OH OK PA RI SC TN VA VT WI WV
     frequency: scarce
     caution:
-      touch: The fresh bark can redden and blister sensitive skin.
+      irritant: The fresh bark can redden and blister sensitive skin.
       poison: The bark and fruit are poisonous and cause violent vomiting.
     plant: {habit: shrub, form: bushy, height_ft: [3, 8], spread: 1, bare_trunk: 0.2, stems: 1}
     leaf: {length_in: [2, 4], outline: [obovate, elliptic, ovate], ratio: 1.6, base: wedge, underside: [pale, green]}

@@ -11,7 +11,7 @@ species:
     states: AZ NM TX
     frequency: common
     caution:
-      poison: The foliage is poisonous to horses, mules and burros.
+      animals: The foliage is poisonous to horses, mules and burros.
     plant: {habit: shrub, form: thicket, height_ft: [3, 15], spread: 1, density: sparse, thorns: sometimes}
     leaf: {persistence: [deciduous, evergreen], length_in: [0.25, 1], outline: [oblong, elliptic, lance], ratio: 3, margin: [entire, toothed], tip: [round, acute], base: wedge, veins: faint, stalk: 0.06, color: green, underside: [pale, hairy], scent: faint, details: clustered}
     flower: {color: [white, lavender]}

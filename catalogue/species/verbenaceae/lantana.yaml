@@ -37,7 +37,7 @@ species:
     states: AZ LA NM TX
     frequency: common
     caution:
-      touch: The bristly leaves give some people an itchy rash.
+      irritant: The bristly leaves give some people an itchy rash.
       poison: The berries and foliage are poisonous to people, pets and livestock.
     plant: {habit: shrub, form: mound, height_ft: [2, 6], spread: 1.5, thorns: sometimes}
     leaf: {persistence: [deciduous, evergreen], length_in: [1, 3], outline: [ovate, triangle, round], ratio: 1.25, margin: [coarse, toothed], tip: [acute, round], base: flat, color: green}

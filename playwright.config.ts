@@ -12,6 +12,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,
+    actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     timezoneId: 'America/New_York',
     launchOptions: { executablePath: chromiumPath() },

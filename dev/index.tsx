@@ -1,6 +1,7 @@
 import '../global.css';
 import './page.css';
 import { registerRootComponent } from 'expo';
+import { Asset } from 'expo-asset';
 import { App } from '~/App';
 import type { Services } from '~/services/services';
 import { ControlPanel } from './ControlPanel';
@@ -28,6 +29,7 @@ Object.assign(window, { wingseed: { setControls: useControls.setState, addSample
 
 registerRootComponent(() => (
   <>
+    <link rel="icon" href={Asset.fromModule(require('../assets/brand/favicon.png')).uri} />
     <App services={services} />
     <ControlPanel />
   </>

@@ -8,6 +8,11 @@ textarea {
   field-sizing: content;
 }
 
+/* Prefixing turns Tailwind's gray placeholder into a gray field, caret and all. */
+body :is(input, textarea):placeholder-shown {
+  color: var(--color-ink);
+}
+
 #controls {
   display: none;
 }

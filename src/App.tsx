@@ -2,12 +2,12 @@ import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppTheme } from '~/components/layout/AppTheme';
-import { SheetHost } from '~/components/sheets/SheetHost';
 import { ErrorState } from '~/components/ui/EmptyState';
 import { t } from '~/i18n';
 import { RootStack } from '~/navigation/RootStack';
@@ -30,6 +30,10 @@ function Start({ services }: { services: Services }) {
   return isPending ? null : <RootStack />;
 }
 
+function Crashed({ error, resetErrorBoundary }: FallbackProps) {
+  return <ErrorState title={t('failed.screen')} error={error} onRetry={resetErrorBoundary} />;
+}
+
 export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView>
@@ -38,9 +42,10 @@ export function App({ services }: { services: Services }) {
           <QueryClientProvider client={queryClient}>
             <AppTheme>
               <View role="main" className="flex-1 bg-page">
-                <Start services={services} />
+                <ErrorBoundary FallbackComponent={Crashed}>
+                  <Start services={services} />
+                </ErrorBoundary>
               </View>
-              <SheetHost />
             </AppTheme>
             <StatusBar />
           </QueryClientProvider>

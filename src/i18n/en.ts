@@ -31,6 +31,7 @@ export const en = {
   },
   failed: {
     start: 'Wingseed could not start',
+    screen: 'This screen could not be shown',
     read: 'This could not be read',
     openLog: 'Your records could not be opened',
     save: 'Not saved.',
@@ -165,7 +166,7 @@ export const en = {
     removed_other: '{{count}} removed from Compare',
     cleared: 'Compare cleared',
     clear: 'Clear all',
-    descriptions: 'Descriptions',
+    descriptions: 'Show text',
     remove: 'Remove from Compare',
     noPhoto: 'no photo',
     typicalOutline: 'Typical outline only',

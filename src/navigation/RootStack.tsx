@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SheetHost } from '~/components/sheets/SheetHost';
 import { EditorScreen } from '~/screens/editor/EditorScreen';
 import { PlacePinScreen } from '~/screens/editor/PlacePinScreen';
 import { ListsScreen } from '~/screens/lists/ListsScreen';
@@ -43,6 +44,7 @@ export function RootStack() {
         <Stack.Screen name="Glossary" component={GlossaryScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
       </Stack.Navigator>
+      <SheetHost />
     </NavigationContainer>
   );
 }

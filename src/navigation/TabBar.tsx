@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { ChoiceGroup } from '~/components/ui/ChoiceGroup';
 import { Icon } from '~/components/ui/Icon';
 import { Tappable } from '~/components/ui/Tappable';
 import { Text } from '~/components/ui/Text';
@@ -19,7 +20,7 @@ const ICONS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View className="items-center bg-card" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="w-full max-w-2xl flex-row">
+      <ChoiceGroup role="tablist" className="w-full max-w-2xl flex-row">
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
           const selected = index === state.index;
@@ -43,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Tappable>
           );
         })}
-      </View>
+      </ChoiceGroup>
     </View>
   );
 }

@@ -26,7 +26,7 @@ const DEFAULTS: Settings = {
 export const useSettings = create(() => DEFAULTS);
 
 /** Whatever is missing, unreadable or not a known value takes its default. */
-export async function loadSettings(stateCodes: string[]): Promise<void> {
+export async function loadSettings(stateCodes: string[] = []): Promise<void> {
   const stored = new Map(await AsyncStorage.multiGet(Object.keys(DEFAULTS)).catch(() => []));
   const read = <Name extends keyof Settings>(name: Name, known: readonly Settings[Name][]) =>
     known.find((value) => value === stored.get(name)) ?? DEFAULTS[name];

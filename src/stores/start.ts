@@ -6,6 +6,8 @@ import { loadSettings } from './settings';
 
 /** The log is not touched here, so neither its size nor its state can hold up the guide. */
 export async function startApp(services: Services): Promise<void> {
+  // The text size is needed even to show a failure; the state, only once the states are known.
+  await loadSettings();
   const catalogueDb = await services.openCatalogue();
   const catalogue = await loadCatalogue(catalogueDb).catch(async (error: unknown) => {
     await catalogueDb.closeAsync();

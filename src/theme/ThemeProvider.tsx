@@ -1,6 +1,6 @@
 import { vars } from 'nativewind';
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { Platform, useColorScheme, useWindowDimensions, View } from 'react-native';
 import { PALETTES } from './colors';
 import { TEXT_SIZES } from './typography';
 
@@ -14,6 +14,9 @@ const ThemeContext = createContext({
 
 export const useTheme = () => useContext(ThemeContext);
 
+// CSS needs the unit, but on phones NativeWind would read "22.5px" as 22.
+const points = (size: number) => (Platform.OS === 'web' ? `${size}px` : size);
+
 export function ThemeProvider({ textScale, children }: { textScale: number; children: ReactNode }) {
   const colors = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const window = useWindowDimensions();
@@ -23,8 +26,8 @@ export function ThemeProvider({ textScale, children }: { textScale: number; chil
   const variables = Object.fromEntries([
     ...Object.entries(colors).map(([name, color]) => [`--color-${name}`, color]),
     ...Object.entries(TEXT_SIZES).flatMap(([name, { size, leading }]) => [
-      [`--size-${name}`, `${size * textScale}px`],
-      [`--leading-${name}`, `${Math.round(leading * textScale)}px`],
+      [`--size-${name}`, points(size * textScale)],
+      [`--leading-${name}`, points(Math.round(leading * textScale))],
     ]),
   ]);
   const em = TEXT_SIZES.body.size * textScale * window.fontScale;

@@ -7,6 +7,7 @@ import { widestWord } from '~/lib/word-width';
 import { useTheme } from '~/theme/ThemeProvider';
 import { GRID_GAP, gridOf, useColumn } from '../layout/measures';
 import { Picture } from '../species/Picture';
+import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { wordingOf } from './wording';
@@ -37,12 +38,7 @@ export function AnswerGrid({ question, choices, chosen, onChoose }: Props) {
   const icon = Math.min(LARGEST_ICON, cellWidth - TRIM);
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={ask}
-      className="flex-row flex-wrap"
-      style={{ gap: GRID_GAP }}
-    >
+    <ChoiceGroup aria-label={ask} className="flex-row flex-wrap" style={{ gap: GRID_GAP }}>
       {choices.map(({ value, count }) => (
         <Tappable
           key={value}
@@ -67,6 +63,6 @@ export function AnswerGrid({ question, choices, chosen, onChoose }: Props) {
           </Text>
         </Tappable>
       ))}
-    </View>
+    </ChoiceGroup>
   );
 }

@@ -5,6 +5,7 @@ import { openQuestions } from '~/lib/key/narrowing';
 import type { FurtherQuestion } from '~/lib/key/questions';
 import { answerQuestion, skipQuestion, useKey, useKeyMatches } from '~/stores/key';
 import { useNameOf } from '../species/Names';
+import { Announced } from '../ui/Announced';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { RowCard } from '../ui/Card';
@@ -39,10 +40,10 @@ export function FurtherQuestions({ onPickQuestion }: { onPickQuestion: () => voi
     <View className="gap-3">
       {current ? (
         <View testID="question" className="gap-2.5">
-          <View aria-live="polite">
+          <Announced message={wordingOf(current.question).ask}>
             <Heading>{wordingOf(current.question).ask}</Heading>
             <Text tone="muted">{wordingOf(current.question).hint}</Text>
-          </View>
+          </Announced>
           <AnswerGrid
             question={current.question}
             choices={current.choices}

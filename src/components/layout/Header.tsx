@@ -12,7 +12,8 @@ const BUTTON_ROOM = 52;
 
 interface Props {
   title?: string;
-  titleFace?: Face;
+  /** For a species' name, which the page below has already given. */
+  nameFace?: Face;
   /** How a stacked screen is left. A tab has none, and a larger title. */
   exit?: 'back' | 'close';
   withinSettings?: boolean;
@@ -20,13 +21,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Header({
-  title,
-  titleFace = 'book-strong',
-  exit,
-  withinSettings,
-  children,
-}: Props) {
+export function Header({ title, nameFace, exit, withinSettings, children }: Props) {
   const navigation = useNavigation();
   const { width } = useTheme();
   const buttons = exit && !withinSettings ? 2 : 1;
@@ -43,7 +38,8 @@ export function Header({
         {title && (
           <FittedHeading
             size={exit ? 'heading' : 'title'}
-            face={titleFace}
+            face={nameFace ?? 'book-strong'}
+            optional={nameFace !== undefined}
             room={width - 2 * GUTTER - buttons * BUTTON_ROOM}
           >
             {title}

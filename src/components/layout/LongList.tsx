@@ -1,5 +1,6 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import { useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { Platform, View } from 'react-native';
 import { useColumn } from './measures';
 
@@ -23,11 +24,21 @@ const KEYBOARD_MANNERS = Platform.select({
   native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
 });
 
+/** A hidden list would measure its new rows as zero high, so it waits until it is shown. */
+function useHeldWhileHidden<T>(value: T): T {
+  const shown = useIsFocused();
+  const [held, setHeld] = useState(value);
+  if (shown && held !== value) setHeld(value);
+  return shown ? value : held;
+}
+
 /** A virtualized list. Legend List lands a far jump among rows of uneven height; FlashList does not. */
-export function LongList<Row>({ listRef, subject, margin, testID, ...rest }: LongListProps<Row>) {
+export function LongList<Row>(props: LongListProps<Row>) {
+  const { listRef, subject, margin, testID, ...rest } = useHeldWhileHidden(props);
   const ownRef = useRef<LegendListRef>(null);
   const list = listRef ?? ownRef;
   const column = useColumn();
+  const side = margin ?? column.margin;
   useLayoutEffect(() => {
     if (list.current?.getState().scroll)
       void list.current.scrollToOffset({ offset: 0, animated: false });
@@ -38,12 +49,13 @@ export function LongList<Row>({ listRef, subject, margin, testID, ...rest }: Lon
       <LegendList
         ref={list}
         recycleItems
+        tabIndex={0}
         keyExtractor={byIndex}
         // A row is otherwise drawn again only when its own item changes.
         extraData={rest.renderItem}
         {...KEYBOARD_MANNERS}
         style={{ flex: 1 }}
-        contentContainerStyle={{ paddingHorizontal: margin ?? column.margin, paddingBottom: 8 }}
+        contentContainerStyle={{ paddingLeft: side, paddingRight: side, paddingBottom: 8 }}
         {...rest}
       />
     </View>

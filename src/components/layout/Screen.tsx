@@ -17,10 +17,15 @@ export function Screen({ header, dock, children }: Props) {
   const insets = useSafeAreaInsets();
   const { margin } = useColumn();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const homeBar = aboveTabs ? 0 : insets.bottom;
 
   return (
     <View className="flex-1 bg-page">
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-homeBar}
+        style={{ flex: 1, paddingTop: insets.top }}
+      >
         {header}
         <View className="flex-1">
           {children}
@@ -28,7 +33,7 @@ export function Screen({ header, dock, children }: Props) {
         </View>
         <View
           className={dock || aboveTabs ? 'border-t border-line bg-card' : 'bg-page'}
-          style={{ paddingBottom: aboveTabs ? 0 : insets.bottom, paddingHorizontal: margin }}
+          style={{ paddingBottom: homeBar, paddingHorizontal: margin }}
         >
           {dock && <View className={`gap-2 pt-2.5 ${aboveTabs ? 'pb-1' : 'pb-2.5'}`}>{dock}</View>}
         </View>

@@ -88,7 +88,7 @@ export function MapPanel({ top, extraButton, bottom, ...map }: Props) {
         {/* The margin keeps Google's logo in sight, as its terms ask. */}
         <View
           pointerEvents="box-none"
-          className="mb-6 w-full max-w-xl items-center gap-2 self-center"
+          className="mb-6 w-full max-w-xl shrink items-center gap-2 self-center"
         >
           {bottom}
         </View>

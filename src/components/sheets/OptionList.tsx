@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { closeSheet } from '~/stores/sheet';
 import { RowCard } from '../ui/Card';
+import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { OptionRow } from '../ui/Row';
 
 interface Props<Value> {
@@ -16,7 +16,7 @@ export function OptionList<Value extends string | null>({
   onChoose,
 }: Props<Value>) {
   return (
-    <View role="radiogroup">
+    <ChoiceGroup>
       <RowCard>
         {options.map(({ value, label, detail }) => (
           <OptionRow
@@ -31,6 +31,6 @@ export function OptionList<Value extends string | null>({
           />
         ))}
       </RowCard>
-    </View>
+    </ChoiceGroup>
   );
 }

@@ -26,7 +26,11 @@ export function SheetHost() {
     >
       <AppTheme>
         <View className="absolute inset-0 bg-scrim" />
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end' }}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={{ flex: 1, justifyContent: 'flex-end' }}
+        >
           <Pressable
             aria-hidden
             tabIndex={-1}

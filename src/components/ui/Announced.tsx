@@ -9,5 +9,6 @@ export function Announced({ message, ...rest }: ViewProps & { message: string })
     if (Platform.OS !== 'ios' || screen?.isFocused() === false) return;
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }, [message, screen]);
-  return <View aria-live="polite" {...rest} />;
+  // Android would otherwise flatten this view away, and its live region with it.
+  return <View aria-live="polite" collapsable={false} {...rest} />;
 }

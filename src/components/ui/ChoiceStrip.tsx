@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTheme } from '~/theme/ThemeProvider';
 import { Chip } from './Button';
+import { ChoiceGroup } from './ChoiceGroup';
 import type { ChoiceProps } from './Segmented';
 
 type StripProps<Value extends string> = Pick<ChoiceProps<Value>, 'label' | 'values' | 'chosen'> & {
@@ -27,7 +28,8 @@ export function ChoiceStrip<Value extends string>({
     (widths[chosen ?? ''] ?? 0) / 2,
   );
   useEffect(() => {
-    strip.current?.scrollTo({ x: Math.max(0, middle - width / 2) });
+    // Not animated: a strip in motion would swallow the next tap.
+    strip.current?.scrollTo({ x: Math.max(0, middle - width / 2), animated: false });
   }, [middle, width]);
 
   return (
@@ -38,7 +40,7 @@ export function ChoiceStrip<Value extends string>({
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View role="radiogroup" aria-label={label} className="flex-row px-3">
+        <ChoiceGroup aria-label={label} className="flex-row px-3">
           {values.map((value) => (
             <View
               key={value}
@@ -50,7 +52,7 @@ export function ChoiceStrip<Value extends string>({
               {renderChoice(value)}
             </View>
           ))}
-        </View>
+        </ChoiceGroup>
       </ScrollView>
     </View>
   );

@@ -20,7 +20,9 @@ export function EmptyMessage({ icon, title, hint, children }: Props) {
       <View className="mb-1 h-24 w-24 items-center justify-center rounded-full bg-tint">
         <Icon name={icon} tone="accent" size={46} />
       </View>
-      <Heading className="text-center">{title}</Heading>
+      <Heading aria-level={1} className="text-center">
+        {title}
+      </Heading>
       {hint && (
         <Text tone="muted" className="max-w-full text-center">
           {hint}

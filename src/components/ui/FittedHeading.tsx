@@ -8,18 +8,16 @@ interface Props extends TextProps {
   size: TextSize;
   /** The width that it has. */
   room: number;
+  /** Leaves it out if even the smallest size is too wide. */
+  optional?: boolean;
 }
 
-/** A heading that takes a smaller size rather than break a word. */
-export function FittedHeading({ size, room, ...rest }: Props) {
-  const scale = useTheme().em / TEXT_SIZES.body.size;
-  const fits = (candidate: TextSize) =>
-    widestWord(rest.children) * TEXT_SIZES[candidate].size * scale <= room;
-  return (
-    <Heading
-      size={([size, 'heading'] as const).find(fits) ?? 'body'}
-      className="max-w-full"
-      {...rest}
-    />
+/** A screen's title, which takes a smaller size rather than break a word. */
+export function FittedHeading({ size, room, optional, ...rest }: Props) {
+  const wordWidth = (widestWord(rest.children) * useTheme().em) / TEXT_SIZES.body.size;
+  const fitting = ([size, 'heading', 'body'] as const).find(
+    (candidate) => wordWidth * TEXT_SIZES[candidate].size <= room,
   );
+  if (!fitting && optional) return null;
+  return <Heading aria-level={1} size={fitting ?? 'body'} className="max-w-full" {...rest} />;
 }

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { formatCount } from '~/i18n';
+import { ChoiceGroup } from './ChoiceGroup';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -21,11 +21,7 @@ export function Segmented<Value extends string>({
   onChoose,
 }: ChoiceProps<Value> & { countOf?: (value: Value) => number }) {
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className="flex-row flex-wrap rounded-[26px] bg-line p-0.5"
-    >
+    <ChoiceGroup aria-label={label} className="flex-row flex-wrap rounded-[26px] bg-line p-0.5">
       {values.map((value) => (
         <Tappable
           key={value}
@@ -44,6 +40,6 @@ export function Segmented<Value extends string>({
           )}
         </Tappable>
       ))}
-    </View>
+    </ChoiceGroup>
   );
 }

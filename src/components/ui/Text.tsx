@@ -33,6 +33,7 @@ const TONE_CLASSES = {
 export type Tone = keyof typeof TONE_CLASSES;
 
 export interface TextProps extends NativeTextProps {
+  'aria-level'?: number;
   face?: Face;
   size?: TextSize;
   tone?: Tone;
@@ -54,12 +55,19 @@ export function Text({
 }
 
 export function Heading(props: TextProps) {
-  return <Text role="heading" face="book-strong" size="heading" {...props} />;
+  return <Text role="heading" aria-level={2} face="book-strong" size="heading" {...props} />;
 }
 
 /** The quiet heading over a group of rows or controls. */
 export function GroupLabel({ className = '', ...rest }: TextProps) {
   return (
-    <Text role="heading" face="strong" tone="muted" className={`px-1 ${className}`} {...rest} />
+    <Text
+      role="heading"
+      aria-level={2}
+      face="strong"
+      tone="muted"
+      className={`px-1 ${className}`}
+      {...rest}
+    />
   );
 }

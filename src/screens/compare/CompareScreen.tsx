@@ -50,7 +50,7 @@ function Comparison({ speciesIds }: { speciesIds: number[] }) {
             label={t('compare.descriptions')}
             onPress={() => setWithLines(!withLines)}
           />
-          <Chip icon="trash-outline" label={t('compare.clear')} onPress={clearCompare} />
+          <Chip label={t('compare.clear')} onPress={clearCompare} />
         </View>
         <SlotGrid slots={withLines ? slots : slots.map((slot) => ({ ...slot, lines: '' }))} />
         <Text tone="muted" className="pt-2 text-center">

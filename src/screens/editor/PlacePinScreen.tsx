@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Header } from '~/components/layout/Header';
 import { Measured } from '~/components/layout/Measured';
@@ -8,7 +8,7 @@ import { Button, Chip } from '~/components/ui/Button';
 import { IconButton } from '~/components/ui/IconButton';
 import { t } from '~/i18n';
 import { cameraFitting, type Camera, type Point } from '~/lib/map/camera';
-import { pinnedAt } from '~/lib/sightings/sighting';
+import { pinnedAt, type Position } from '~/lib/sightings/sighting';
 import type { ScreenProps } from '~/navigation/routes';
 import { locate, setPosition } from '~/stores/editor/position';
 import { useEditor } from '~/stores/editor/state';
@@ -25,20 +25,28 @@ export function PlacePinScreen({ navigation }: ScreenProps<'PlacePin'>) {
   const shown = pin ? pinnedAt(pin) : stored;
   const gpsTrouble = !pin && gps !== 'idle' && gps !== 'searching';
 
+  // Leaving other than through Done also takes back a fix that was asked for here.
+  const beforeGps = useRef<{ position: Position | null }>(null);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (beforeGps.current) setPosition(beforeGps.current.position);
+      }),
+    [navigation],
+  );
+
   const goTo = (point?: Point) => {
     setPin(point);
     setMoved(undefined);
   };
   const askGps = () => {
+    beforeGps.current ??= { position: stored };
     goTo(undefined);
     void locate('asked');
   };
-  const finish = () => {
-    if (pin) setPosition(pinnedAt(pin));
-    navigation.goBack();
-  };
-  const remove = () => {
-    setPosition(null);
+  const finish = (chosen?: Position | null) => {
+    beforeGps.current = null;
+    if (chosen !== undefined) setPosition(chosen);
     navigation.goBack();
   };
 
@@ -52,7 +60,11 @@ export function PlacePinScreen({ navigation }: ScreenProps<'PlacePin'>) {
               <PositionStatus position={shown} />
             </View>
             {shown && (
-              <IconButton icon="trash-outline" label={t('position.remove')} onPress={remove} />
+              <IconButton
+                icon="trash-outline"
+                label={t('position.remove')}
+                onPress={() => finish(null)}
+              />
             )}
           </View>
           <View className="flex-row flex-wrap gap-2">
@@ -66,7 +78,11 @@ export function PlacePinScreen({ navigation }: ScreenProps<'PlacePin'>) {
               className="grow"
               onPress={askGps}
             />
-            <Button label={t('common.done')} className="grow basis-24" onPress={finish} />
+            <Button
+              label={t('common.done')}
+              className="grow basis-24"
+              onPress={() => finish(pin && pinnedAt(pin))}
+            />
           </View>
         </>
       }

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { askToDiscard } from '~/components/sheets/ask-action';
 import { t } from '~/i18n';
@@ -9,6 +9,7 @@ import { useEditor } from '~/stores/editor/state';
 /** Keeps the screen and the draft in step: neither closes without the other, or unasked. */
 export function useLeaving({ fields, untouched }: Draft): void {
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const { open, restored } = useEditor();
   const atRisk = open && (restored || Object.keys(changedFields(fields, untouched)).length > 0);
 
@@ -20,6 +21,6 @@ export function useLeaving({ fields, untouched }: Draft): void {
   );
 
   useEffect(() => {
-    if (!open && navigation.isFocused()) navigation.goBack();
-  }, [open, navigation]);
+    if (!open && focused) navigation.goBack();
+  }, [open, focused, navigation]);
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Header } from '~/components/layout/Header';
 import { useColumn } from '~/components/layout/measures';
 import { Screen } from '~/components/layout/Screen';
@@ -16,6 +17,8 @@ export function GuideScreen() {
   const { rows, count } = useGuideRows();
   const state = useChosenState();
   const { margin } = useColumn();
+  // Above a keyboard, the matches need the room more than the view switch does.
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
 
   return (
     <Screen
@@ -26,7 +29,7 @@ export function GuideScreen() {
       }
       dock={<SearchField query={query} onChange={setGuideQuery} count={count} />}
     >
-      <View className="pb-2.5" style={{ paddingHorizontal: margin }}>
+      <View className={typing ? 'hidden' : 'pb-2.5'} style={{ paddingHorizontal: margin }}>
         <Segmented
           label={t('guide.view')}
           values={GUIDE_VIEWS}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { FurtherAnswers } from '~/components/key/FurtherAnswers';
 import { FurtherQuestions } from '~/components/key/FurtherQuestions';
 import { MatchCounter } from '~/components/key/MatchCounter';
 import { Header } from '~/components/layout/Header';
@@ -14,8 +15,8 @@ import { Tappable } from '~/components/ui/Tappable';
 import { Text } from '~/components/ui/Text';
 import { t } from '~/i18n';
 import { startOver, useKeyMatches } from '~/stores/key';
+import { LastFew } from './LastFew';
 import { ThreeSteps } from './ThreeSteps';
-import { FurtherAnswers } from '~/components/key/FurtherAnswers';
 
 export function IdentifyScreen() {
   const navigation = useNavigation();
@@ -69,6 +70,7 @@ export function IdentifyScreen() {
             </Text>
             <Icon name={narrowing ? 'chevron-up' : 'chevron-down'} tone="muted" />
           </Tappable>
+          {narrowing && <LastFew matches={matches} />}
           {narrowing ? <FurtherQuestions onPickQuestion={showQuestion} /> : <FurtherAnswers />}
         </View>
       </ScrollBody>

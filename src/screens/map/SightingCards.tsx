@@ -1,3 +1,4 @@
+import { ScrollView } from 'react-native';
 import { LongList } from '~/components/layout/LongList';
 import { SightingSummary } from '~/components/sightings/SightingSummary';
 import { Card, CardSlice } from '~/components/ui/Card';
@@ -13,10 +14,12 @@ export function PinCard({ id, onOpen }: { id: string; onOpen: OnOpen }) {
   const sighting = useSightingsById([id]).data?.[0];
   if (!sighting) return null;
   return (
-    <Card className="self-stretch">
-      <Tappable testID="pin-card" onPress={() => onOpen(sighting.id)}>
-        <SightingSummary sighting={sighting} />
-      </Tappable>
+    <Card className="shrink self-stretch">
+      <ScrollView>
+        <Tappable testID="pin-card" onPress={() => onOpen(sighting.id)}>
+          <SightingSummary sighting={sighting} />
+        </Tappable>
+      </ScrollView>
     </Card>
   );
 }

@@ -12,7 +12,6 @@ export function GlossaryScreen() {
   return (
     <Screen header={<Header title={t('settings.glossary')} exit="back" withinSettings />}>
       <LongList
-        tabIndex={0}
         data={glossary}
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === glossary.length - 1}>

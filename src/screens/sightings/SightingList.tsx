@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { LongList } from '~/components/layout/LongList';
 import { useOpenEditor } from '~/components/sightings/use-open-editor';
+import { Announced } from '~/components/ui/Announced';
 import { Button } from '~/components/ui/Button';
 import { CardSlice } from '~/components/ui/Card';
 import { EmptyState, ErrorState } from '~/components/ui/EmptyState';
@@ -48,6 +49,7 @@ export function SightingList() {
   if (total === 0)
     return <NoSightings filtered={filter.listId !== null || filter.speciesId !== null} />;
 
+  const count = t('sightings.count', { count: total });
   return (
     <LongList
       testID="sighting-list"
@@ -58,9 +60,9 @@ export function SightingList() {
         sightings.length < total && setReach({ subject, rows: sightings.length * 2 })
       }
       ListHeaderComponent={
-        <GroupLabel aria-live="polite" className="pb-2">
-          {t('sightings.count', { count: total })}
-        </GroupLabel>
+        <Announced message={count}>
+          <GroupLabel className="pb-2">{count}</GroupLabel>
+        </Announced>
       }
       renderItem={({ item, index }) => (
         <CardSlice first={index === 0} last={index === total - 1}>

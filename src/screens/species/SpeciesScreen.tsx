@@ -51,7 +51,7 @@ export function SpeciesScreen({ route }: ScreenProps<'Species'>) {
 
   return (
     <Screen
-      header={<Header exit="back" title={scrolled ? name : undefined} titleFace={titleFace} />}
+      header={<Header exit="back" title={scrolled ? name : undefined} nameFace={titleFace} />}
       dock={species && <SpeciesActions speciesId={id} />}
     >
       {!species ? (

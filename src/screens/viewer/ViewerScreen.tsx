@@ -4,9 +4,10 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { Header } from '~/components/layout/Header';
 import { Measured } from '~/components/layout/Measured';
 import { Screen } from '~/components/layout/Screen';
-import { SpeciesNames } from '~/components/species/Names';
+import { SpeciesNames, useNameOf } from '~/components/species/Names';
 import { Picture } from '~/components/species/Picture';
 import { PictureCaption } from '~/components/species/PictureCaption';
+import { Announced } from '~/components/ui/Announced';
 import { IconButton } from '~/components/ui/IconButton';
 import { Text } from '~/components/ui/Text';
 import { t } from '~/i18n';
@@ -46,6 +47,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
   const { slides, start, comparing } = route.params;
   const gallery = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(start);
+  const nameOf = useNameOf();
   const slide = slides[index];
   if (!slide) return null;
   const page = slide.picture?.page;
@@ -60,10 +62,14 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
       header={<Header exit="close" title={titleOf(slide)} />}
       dock={
         <>
-          <View testID="slide-caption" aria-live="polite" className="min-h-[100px]">
+          <Announced
+            testID="slide-caption"
+            message={nameOf(slide.speciesId)}
+            className="min-h-[100px]"
+          >
             <SpeciesNames speciesId={slide.speciesId} />
             {slide.picture && <PictureCaption picture={slide.picture} />}
-          </View>
+          </Announced>
           <View className="flex-row flex-wrap items-center gap-2">
             <IconButton
               icon="chevron-back"

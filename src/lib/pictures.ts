@@ -28,8 +28,5 @@ export const SECTION_ON: Record<PlantPart, AccountSection> = {
   leaf: 'leaves',
 };
 
-export const drawingFile = (speciesId: number, part: PlantPart): string =>
-  `drawings/${speciesId}/${part}.svg`;
-
 export const keyIconFile = (question: string, answer: string): string =>
   `key/${question}/${answer}.svg`;

@@ -30,7 +30,10 @@ export interface Species extends Named {
   synonyms: string[];
   spellings: Spellings;
   key: SpeciesKey;
+  /** Paths under assets/, for tiles and rows. */
   habitPhoto: string | null;
+  habitDrawing: string;
+  leafDrawing: string;
 }
 
 export interface Family extends Named {
@@ -80,4 +83,4 @@ export const growsIn = (species: Species, state: string | null): boolean =>
   state === null || species.states.includes(state);
 
 export const nativeTo = (species: Species[], state: string | null): Species[] =>
-  species.filter((one) => growsIn(one, state));
+  state === null ? species : species.filter((one) => growsIn(one, state));

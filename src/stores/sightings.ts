@@ -53,6 +53,7 @@ export function useSightings(limit: number, live: boolean) {
     async (db) => ({
       sightings: await readSightings(db, filter, orderFor(sort, byName), limit),
       total: await countSightings(db, filter),
+      sort,
     }),
     live,
   );

@@ -2,7 +2,6 @@ import { existsSync, readFileSync } from 'node:fs';
 import { parse } from 'yaml';
 import { readDetail } from '~/db/catalogue/read-detail';
 import { TRAIT_ANSWERS } from '~/lib/key/questions';
-import { drawingFile } from '~/lib/pictures';
 import { WIDEST_NAME, widestWord } from '~/lib/word-width';
 import { realCatalogue, withCatalogueDb } from '../support/real-catalogue';
 
@@ -93,7 +92,7 @@ test('poison ivy carries its warning, and an unknown id has no account', async (
 
 test('every species has its leaf, habit and fruit drawn', () => {
   const files = all.flatMap(({ id }) =>
-    ['leaf', 'habit', 'fruit'].map((part) => drawingFile(id, part)),
+    ['leaf', 'habit', 'fruit'].map((part) => `drawings/${id}/${part}.svg`),
   );
   expect(files.filter((file) => !existsSync(`assets/${file}`))).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node
 import path from 'node:path';
 import { difference, pick } from 'es-toolkit';
 import { globSync } from 'tinyglobby';
-import { drawingFile, type PlantPart } from '~/lib/pictures';
+import { type PlantPart } from '~/lib/pictures';
 import { DRAWERS } from '../drawings';
 import type { Subject } from '../drawings/canvas';
 import { drawKeyIcons } from '../drawings/key';
@@ -35,7 +35,8 @@ function drawAll(subjects: Subject[]) {
       const drawing = draw(subject);
       if (!drawing) continue;
       const type = part as PlantPart;
-      const file = drawingFile(subject.id, type);
+      // A folder to each species: Metro rereads an asset's whole folder for every file in it.
+const file = `drawings/${subject.id}/${type}.svg`;
       svgs.set(file, drawing.svg);
       rows.push({ species_id: subject.id, type, file, caption: drawing.caption });
     }

@@ -1,10 +1,11 @@
-import { lowerFirst } from 'es-toolkit';
+import { lowerFirst, memoize } from 'es-toolkit';
 import { t } from '~/i18n';
 import type { QuestionWording } from '~/i18n/en-key';
 import type { Answer, Question } from '~/lib/key/questions';
 
-export const wordingOf = (question: Question): QuestionWording =>
-  t(`key.questions.${question}`, { returnObjects: true });
+export const wordingOf = memoize((question: Question): QuestionWording =>
+  t(`key.questions.${question}`, { returnObjects: true }),
+);
 
 /** An answer in words that make sense away from its question. */
 export function chipLabel({ question, value }: Answer): string {

@@ -17,8 +17,7 @@ export interface LongListProps<Row> extends Omit<
   margin?: number;
 }
 
-// By index, so that new data changes the rows on screen in place.
-const byIndex = (_: unknown, index: number) => String(index);
+const DRAW_AHEAD = 250;
 
 const KEYBOARD_MANNERS = Platform.select({
   native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
@@ -37,6 +36,8 @@ export function LongList<Row>(props: LongListProps<Row>) {
   const { listRef, subject, margin, testID, ...rest } = useHeldWhileHidden(props);
   const ownRef = useRef<LegendListRef>(null);
   const list = listRef ?? ownRef;
+  // Rows beyond the screen wait for the first scroll: the next keystroke would only replace them.
+  const [scrolledSubject, setScrolledSubject] = useState<string | undefined | null>(null);
   const column = useColumn();
   const side = margin ?? column.margin;
   useLayoutEffect(() => {
@@ -49,8 +50,11 @@ export function LongList<Row>(props: LongListProps<Row>) {
       <LegendList
         ref={list}
         recycleItems
+        drawDistance={scrolledSubject === subject ? DRAW_AHEAD : 0}
+        onScroll={() => setScrolledSubject(subject)}
         tabIndex={0}
-        keyExtractor={byIndex}
+        // By place and kind, so that new data changes the rows on screen without rebuilding them.
+        keyExtractor={(row, index) => `${index} ${rest.getItemType?.(row, index)}`}
         // A row is otherwise drawn again only when its own item changes.
         extraData={rest.renderItem}
         {...KEYBOARD_MANNERS}

@@ -75,6 +75,9 @@ function Row({ row, onChoose, onShowAllStates }: Actions & { row: SpeciesRow }) 
   }
 }
 
+const ROW_HEIGHT = 82;
+const TILE_ROW_HEIGHT = 280;
+
 const kindOf = (row: SpeciesRow) => row.kind;
 
 export function SpeciesList({
@@ -86,6 +89,9 @@ export function SpeciesList({
     <LongList
       testID="species-list"
       getItemType={kindOf}
+      estimatedItemSize={
+        list.data.slice(0, 2).some(({ kind }) => kind === 'tiles') ? TILE_ROW_HEIGHT : ROW_HEIGHT
+      }
       renderItem={({ item }) => (
         <Row row={item} onChoose={onChoose} onShowAllStates={onShowAllStates} />
       )}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '~/i18n';
-import { drawingFile } from '~/lib/pictures';
 import { widestWord } from '~/lib/word-width';
 import { useCatalogue } from '~/stores/app';
 import { useTheme } from '~/theme/ThemeProvider';
@@ -49,7 +48,7 @@ export function SpeciesSummary({ speciesId, beside = 0, children }: Props) {
           style={{ width: THUMBNAIL, height: THUMBNAIL }}
         >
           {species ? (
-            <Picture file={drawingFile(speciesId, 'leaf')} />
+            <Picture file={species.leafDrawing} />
           ) : (
             <Icon name="help" tone="on-paper" size={30} />
           )}

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { t } from '~/i18n';
-import { drawingFile } from '~/lib/pictures';
 import type { Species } from '~/lib/species';
 import { WIDEST_NAME } from '~/lib/word-width';
 import { useTheme } from '~/theme/ThemeProvider';
@@ -36,14 +35,14 @@ export function SpeciesTile({ species, width, onPress }: Props) {
     <Tappable testID="species" className={CARD} style={{ width }} onPress={() => onPress(species)}>
       <View className="bg-paper" style={{ height }}>
         <Picture
-          file={species.habitPhoto ?? drawingFile(species.id, 'habit')}
+          file={species.habitPhoto ?? species.habitDrawing}
           fit={species.habitPhoto ? 'cover' : 'contain'}
         />
         <View
           className="absolute bottom-1.5 right-1.5 overflow-hidden rounded-full border-2 border-card bg-paper p-1"
           style={{ width: inset, height: inset }}
         >
-          <Picture file={drawingFile(species.id, 'leaf')} style={{ flex: 1 }} />
+          <Picture file={species.leafDrawing} style={{ flex: 1 }} />
         </View>
         {species.rare && (
           <Badge tone="warning" label={t('species.rare')} className="absolute left-1.5 top-1.5" />

@@ -14,7 +14,9 @@ const SPECIES = `
     frequency, rare, range_states AS states, other_names AS otherNames, synonyms, key_json AS key,
     json_extract(caution_json, '$.touch') IS NOT NULL AS harmsOnTouch,
     (SELECT file FROM photo WHERE species_id = species.id AND type = 'habit' ORDER BY sort)
-      AS habitPhoto
+      AS habitPhoto,
+    (SELECT file FROM drawing WHERE species_id = species.id AND type = 'habit') AS habitDrawing,
+    (SELECT file FROM drawing WHERE species_id = species.id AND type = 'leaf') AS leafDrawing
   FROM species`;
 
 function toSpecies(row: SpeciesRow): Species {

@@ -11,6 +11,8 @@ export interface Log {
   write<T>(task: LogTask<T>): Promise<T>;
 }
 
+const PAGE_CACHE_KB = 32_000;
+
 async function rollBack(db: Database): Promise<void> {
   if (await db.isInTransactionAsync()) await db.execAsync('ROLLBACK');
 }
@@ -32,6 +34,8 @@ async function transact<T>(db: Database, task: LogTask<T>): Promise<T> {
 // Not quick_check, which passes a damaged index that would hide sightings from a list.
 async function isSound(db: Database): Promise<boolean> {
   try {
+    // Room for years of records: the check visits pages out of order.
+    await db.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KB}`);
     const [row] = await db.getAllAsync<{ integrity_check: string }>('PRAGMA integrity_check', []);
     return row?.integrity_check === 'ok';
   } catch (error) {

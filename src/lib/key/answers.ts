@@ -15,8 +15,19 @@ function fits(species: Species, { question, value }: Answer): boolean {
   return values.length === 0 || values.includes(value);
 }
 
+// Every answer on screen shows its count, so the same few lists are asked for again and again.
+const narrowed = new WeakMap<Species[], Record<string, Species[]>>();
+
+function narrow(species: Species[], answer: Answer): Species[] {
+  const known = narrowed.get(species) ?? {};
+  narrowed.set(species, known);
+  return (known[`${answer.question} ${answer.value}`] ??= species.filter((one) =>
+    fits(one, answer),
+  ));
+}
+
 export const matching = (species: Species[], answers: Answer[]): Species[] =>
-  species.filter((one) => answers.every((answer) => fits(one, answer)));
+  answers.reduce(narrow, species);
 
 /** The leaf shapes that step 3 shows after the answer to step 2. */
 export const shapesOffered = (group: string | undefined): readonly string[] =>

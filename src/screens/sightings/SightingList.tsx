@@ -60,7 +60,7 @@ export function SightingList() {
         sightings.length < total && setReach({ subject, rows: sightings.length * 2 })
       }
       ListHeaderComponent={
-        <Announced message={count}>
+        <Announced testID={`sorted-by-${data.sort}`} message={count}>
           <GroupLabel className="pb-2">{count}</GroupLabel>
         </Announced>
       }

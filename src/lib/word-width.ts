@@ -1,5 +1,6 @@
 // React Native breaks a word that is wider than its box, and cannot measure text before it lays it
 // out. Layouts use this estimate, which errs on the wide side, to make room instead.
+import { memoize, sumBy } from 'es-toolkit';
 
 const LETTER_WIDTHS: [RegExp, number][] = [
   [/[ijl.,;:'’()]/, 0.32],
@@ -10,12 +11,11 @@ const LETTER_WIDTHS: [RegExp, number][] = [
 ];
 const ORDINARY_LETTER = 0.555;
 
-const widthOf = (word: string): number =>
-  [...word].reduce(
-    (sum, letter) =>
-      sum + (LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? ORDINARY_LETTER),
-    0,
-  );
+const letterWidth = memoize(
+  (letter: string) => LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? ORDINARY_LETTER,
+);
+
+const widthOf = (word: string): number => sumBy([...word], letterWidth);
 
 /** The width in ems of the widest word in the texts. A line may end at a hyphen. */
 export const widestWord = (...texts: string[]): number =>

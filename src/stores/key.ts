@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import { create } from 'zustand';
 import { matching, withAnswer } from '~/lib/key/answers';
 import type { Answer, Question } from '~/lib/key/questions';
@@ -20,7 +21,7 @@ export const liftState = (stateLifted: boolean): void => useKey.setState({ state
 export const answerQuestion = (question: Question, value?: string): void =>
   useKey.setState(({ answers, skipped }) => ({
     answers: withAnswer(answers, question, value),
-    skipped: skipped.filter((other) => other !== question),
+    skipped: skipped.includes(question) ? without(skipped, question) : skipped,
   }));
 
 export function skipQuestion(question: Question): void {

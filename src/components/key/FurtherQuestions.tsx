@@ -17,7 +17,8 @@ import { wordingOf } from './wording';
 
 /** The best next question laid open, the answers so far, and the other questions to take in any order. */
 export function FurtherQuestions({ onPickQuestion }: { onPickQuestion: () => void }) {
-  const { matches, answers } = useKeyMatches();
+  // Deferred, so that the counter answers a tap before the questions are weighed.
+  const { matches, answers } = useDeferredValue(useKeyMatches());
   const skipped = useKey((key) => key.skipped);
   const nameOf = useNameOf();
   const [picked, setPicked] = useState<FurtherQuestion>();

@@ -1,4 +1,5 @@
 import { Image, type ImageStyle } from 'expo-image';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '~/stores/app';
 
@@ -12,6 +13,8 @@ interface Props {
 /** Every photo, drawing and key icon. It fills its parent, whose text names it. */
 export function Picture({ file, fit = 'contain', style }: Props) {
   const { pictureSource } = useServices();
+  // A new picture takes a moment to decode in any case, so the text around it need not wait.
+  if (!useDeferredValue(true, false)) return null;
   return (
     <Image
       accessibilityLabel=""

@@ -20,10 +20,12 @@ export interface SearchResult {
 }
 
 function matchNames(all: Species[], query: Spelling) {
+  const letters = query.tails[0] ?? '';
   const byName: Species[] = [];
   const byOtherName: NameMatch[] = [];
   for (const species of all) {
-    const { main, other } = species.spellings;
+    const { main, other, allLetters } = species.spellings;
+    if (!allLetters.includes(letters)) continue;
     if (main.some((name) => holds(name, query))) {
       byName.push(species);
     } else {

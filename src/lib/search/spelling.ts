@@ -40,9 +40,13 @@ export function holds(name: Spelling, query: Spelling): boolean {
 export interface Spellings {
   main: Spelling[];
   other: { name: string; spelling: Spelling }[];
+  /** Every name run together: one test of this rules out most species. */
+  allLetters: string;
 }
 
-export const spellNames = ({ english, latin }: Named, others: string[]): Spellings => ({
-  main: [spell(english), spell(latin)],
-  other: others.map((name) => ({ name, spelling: spell(name) })),
-});
+export function spellNames({ english, latin }: Named, others: string[]): Spellings {
+  const main = [spell(english), spell(latin)];
+  const other = others.map((name) => ({ name, spelling: spell(name) }));
+  const every = [...main, ...other.map(({ spelling }) => spelling)];
+  return { main, other, allLetters: every.map(({ tails }) => tails[0]).join(' ') };
+}

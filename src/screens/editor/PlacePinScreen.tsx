@@ -40,7 +40,7 @@ export function PlacePinScreen({ navigation }: ScreenProps<'PlacePin'>) {
     setMoved(undefined);
   };
   const askGps = () => {
-    beforeGps.current ??= { position: stored };
+    if (!beforeGps.current) beforeGps.current = { position: stored };
     goTo(undefined);
     void locate('asked');
   };

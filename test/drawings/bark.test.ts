@@ -1,11 +1,10 @@
 import { mean, median } from 'd3-array';
 import sharp from 'sharp';
-import { readSpecies } from '../../tools/catalogue/read-species';
 import { traitSchemas } from '../../tools/catalogue/traits';
 import { drawBark } from '../../tools/drawings/bark';
 import { expectPhoneSafe } from './phone-safe';
+import { species } from './plates';
 
-const species = readSpecies('catalogue');
 const trees = species.filter(({ plant }) => plant.habit[0] === 'tree');
 const TYPES = traitSchemas.bark.shape.type.unwrap().options;
 const barkOf = (bark) =>
@@ -29,8 +28,9 @@ test('a plant that is usually a shrub has none, nor has bark of no recorded type
 
 test('each type has its own picture, which is the same every time', () => {
   const draw = () => TYPES.map((type) => barkOf({ type }));
-  expect(new Set(draw()).size).toBe(TYPES.length);
-  expect(draw()).toEqual(draw());
+  const pictures = draw();
+  expect(new Set(pictures).size).toBe(TYPES.length);
+  expect(draw()).toEqual(pictures);
 });
 
 test('every type shows any detail, and stays small in its busiest relief', () => {

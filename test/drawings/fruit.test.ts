@@ -61,6 +61,8 @@ test('a maple’s wings spread as their recorded angle grows', () => {
 
 test.each([
   ['Quercus rubra', 'details', [[], ['warty'], ['fringed'], ['hairy'], ['spiny'], ['stalked']]],
+  ['Pinus serotina', 'details', [[], ['closed'], ['closed', 'lopsided']]],
+  ['Simmondsia chinensis', 'details', [[], ['closed']]],
   ['Pinus strobus', 'scales', ['thin', 'papery', 'thick', 'prickle', 'hooked']],
   ['Prunus serotina', 'cluster', ['axil', 'head', 'umbel', 'flat', 'raceme', 'spike', 'panicle']],
 ])('%s looks different for each value of %s', (latin, field, values) => {
@@ -72,6 +74,8 @@ test.each([
 
 test.each([
   ['Quercus alba', 'Green acorns are unripe. The foliage is not to scale.'],
+  ['Carya ovata', 'The green husk is unripe.'],
+  ['Rhizophora mangle', 'A long seedling grows from each fruit.'],
   ['Aesculus glabra', 'A seed lies beside it.'],
   ['Rhus typhina', 'Only part of the cluster is shown. One fruit is enlarged.'],
   ['Carnegiea gigantea', 'The stem is not to scale.'],

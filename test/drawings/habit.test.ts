@@ -1,15 +1,14 @@
 import { median } from 'd3-array';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
-import { readSpecies } from '../../tools/catalogue/read-species';
 import { traitSchemas } from '../../tools/catalogue/traits';
 import { ACCENT } from '../../tools/drawings/canvas';
 import { drawHabit } from '../../tools/drawings/habit';
 import { FIGURE_COLORS } from '../../tools/drawings/habit/stage';
 import { expectPhoneSafe } from './phone-safe';
+import { named, species } from './plates';
 
-const species = readSpecies('catalogue');
-const oak = species.find(({ latin }) => latin === 'Quercus alba');
+const oak = named('Quercus alba');
 const grownAs = (plant, flower = {}) =>
   drawHabit({
     ...oak,

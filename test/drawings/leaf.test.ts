@@ -1,6 +1,5 @@
 import { median } from 'd3-array';
 import * as fc from 'fast-check';
-import { readSpecies } from '../../tools/catalogue/read-species';
 import { traitSchemas } from '../../tools/catalogue/traits';
 import {
   boundsOf,
@@ -12,12 +11,10 @@ import {
   WOOD,
 } from '../../tools/drawings/canvas';
 import { drawLeaf, foliagePart } from '../../tools/drawings/leaf';
+import { leafletCutter } from '../../tools/drawings/leaf/blade/leaflet';
 import { pinnateLobed } from '../../tools/drawings/leaf/blade/pinnate-lobed';
 import { expectPhoneSafe } from './phone-safe';
-
-const species = readSpecies('catalogue');
-const named = (latin) => species.find((record) => record.latin === latin);
-const withLeaf = (latin, leaf) => ({ ...named(latin), leaf: { ...named(latin).leaf, ...leaf } });
+import { altered, named, species } from './plates';
 
 test('every species has a small leaf drawing that phones can decode', () => {
   const drawings = species.map(drawLeaf);
@@ -66,6 +63,7 @@ test('any mix of the vocabulary can be drawn, with any optional field left out',
 test.each([
   ['Acer saccharum', 'The small leaf shows fall color. The bar is'],
   ['Magnolia grandiflora', 'The small leaf shows the underside.'],
+  ['Toxicodendron radicans', 'Leaflets vary, and may have no lobes.'],
   ['Pinus strobus', 'A bundle of five needles'],
   ['Pinus resinosa', 'A bundle of two needles'],
 ])('the caption for %s says what is shown', (latin, words) => {
@@ -85,10 +83,23 @@ test('the scale bar is as long as its caption says', () => {
 
 test('an oak has as many lobes as its record gives', () => {
   for (const lobes of [5, 7, 11]) {
-    const { leaf } = withLeaf('Quercus rubra', { lobes: [lobes, lobes] });
+    const { leaf } = altered('Quercus rubra', 'leaf', { lobes: [lobes, lobes] });
     const half = pinnateLobed({ leaf, random: seededRandom(1), side: 1, prominence: 1 });
     expect(half.ribs.length * 2 + 1).toBe(lobes);
   }
+});
+
+test.each([
+  ['Toxicodendron radicans', 'end', [true, true]],
+  ['Toxicodendron radicans', 'right', [false, true]],
+  ['Toxicodendron diversilobum', 'right', [true, true]],
+  ['Toxicodendron vernix', 'end', [false, false]],
+])('on %s, the halves of the %s leaflet are lobed: %j', (latin, which, halves) => {
+  const { leaf } = named(latin);
+  const cutter = leafletCutter(leaf, which === 'end' ? 0 : 1);
+  const isLobed = (side) =>
+    cutter({ leaf, random: seededRandom(1), side, prominence: 1 }).lobed === true;
+  expect([-1, 1].map(isLobed)).toEqual(halves);
 });
 
 test('a sprig has wood in the recorded color, and a compound leaf has none', () => {

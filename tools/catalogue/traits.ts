@@ -86,7 +86,7 @@ const leaf = z.strictObject({
   details: anyOf(
     oneOf(
       'glossy fleshy rolled clustered graded winged-stalk red-stalk spiny-stalk',
-      'combed twisted drooping banded threads arched',
+      'combed twisted drooping banded threads arched lobed thumbed',
     ),
   ),
 });
@@ -106,7 +106,7 @@ const flower = z.strictObject({
   count: count.optional(),
   eye: color.optional(),
   posture: posture.optional(),
-  details: anyOf(oneOf('bare-twig long-stamens loose')),
+  details: anyOf(oneOf('bare-twig long-stamens loose lacecap')),
 });
 
 const fruit = z.strictObject({
@@ -133,7 +133,7 @@ const fruit = z.strictObject({
   details: anyOf(
     oneOf(
       'stalked warty fringed spiny hairy bloom crown calyx cupped beaked horned notched ribbed',
-      'bracts curved twisted coiled beaded plump pear lopsided',
+      'bracts curved twisted coiled beaded plump pear lopsided closed sprouting smoky',
     ),
   ),
 });

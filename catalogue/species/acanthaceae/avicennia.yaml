@@ -8,7 +8,7 @@ species:
     plant: {habit: [tree, shrub], form: round, height_ft: [4, 60], spread: 0.9, density: dense}
     leaf: {type: simple, arrangement: opposite, persistence: evergreen, length_in: [2, 5], outline: [elliptic, oblong, lance, obovate], ratio: 2.8, margin: entire, tip: [acute, round], base: wedge, stalk: 0.15, color: dark, underside: [pale, white-felt, hairy]}
     flower: {color: [white, cream], type: open, size_in: 0.45, cluster: spike, petals: 4, eye: yellow}
-    fruit: {type: capsule, also: [pod, fleshy], color: [green, yellow-green], size_in: 1.25, ratio: 1.5, parts: 2, details: [lopsided, beaked]}
+    fruit: {type: capsule, also: [pod, fleshy], color: [green, yellow-green], size_in: 1.25, ratio: 1.5, parts: 2, details: [lopsided, beaked, closed]}
     bark: {type: scaly, color: dark-brown, inner: orange, twig: gray}
     account:
       look_for: Hundreds of pencil-like roots poking up from tidal mud below paired, salt-crusted leaves.

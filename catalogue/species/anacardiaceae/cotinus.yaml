@@ -9,7 +9,7 @@ species:
     plant: {habit: [tree, shrub], form: round, height_ft: [12, 35], spread: 0.85, stems: 2, details: crooked}
     leaf: {type: simple, arrangement: alternate, persistence: deciduous, length_in: [2, 6], outline: [obovate, elliptic], ratio: 1.6, margin: [entire, wavy], tip: [round, notched], base: wedge, veins: straight, stalk: 0.3, color: blue-green, underside: [pale, hairy], autumn: orange, scent: faint}
     flower: {color: [yellow-green, pink]}
-    fruit: {type: plume, color: [pink, tan, purple], size_in: 0.17, cluster: panicle, details: hairy}
+    fruit: {type: plume, color: [pink, tan, purple], size_in: 0.17, cluster: panicle, details: smoky}
     bark: {type: scaly, color: gray-brown, twig: orange}
     account:
       look_for: Blunt, paddle-shaped blue-green leaves and hazy pinkish plumes on a small tree of limestone ledges.

@@ -10,7 +10,7 @@ species:
     states: AL AR CT DC FL GA IA IL IN KS KY LA MA MD MI MN MO MS NC NE NH NJ NY OH OK PA SC SD TN TX VA VT WI WV
     frequency: occasional
     plant: {habit: shrub, form: mound, height_ft: [2, 8], spread: 1.6}
-    leaf: {type: trifoliate, length_in: [2, 5], leaflets: [3, 3], leaflet_in: 2, outline: [ovate, diamond, obovate], ratio: 1.5, margin: [scalloped, coarse], tip: [acute, round], base: wedge, color: green, underside: [hairy, green], autumn: red, scent: strong}
+    leaf: {type: trifoliate, length_in: [2, 5], leaflets: [3, 3], leaflet_in: 2, outline: [ovate, diamond, obovate], ratio: 1.5, margin: [scalloped, coarse], tip: [acute, round], base: wedge, color: green, underside: [hairy, green], autumn: red, scent: strong, details: thumbed}
     flower: {color: [yellow, yellow-green], type: cup, size_in: 0.12, cluster: head, petals: 5, details: bare-twig}
     fruit: {size_in: 0.25, cluster: head, count: 9}
     bark: {color: gray-brown, twig: brown}
@@ -184,7 +184,7 @@ species:
     states: AR AZ CA CO IA ID KS MT ND NE NM NV OK OR SD TX UT WA WY
     frequency: common
     plant: {habit: shrub, form: mound, height_ft: [2, 8], spread: 1.4, density: dense}
-    leaf: {type: [trifoliate, palmate-lobed], length_in: [0.75, 3], leaflets: [3, 3], leaflet_in: 0.9, lobes: [3, 3], lobe_tip: round, sinus: 0.7, outline: [wedge, obovate, diamond], ratio: 1.25, margin: [scalloped, coarse], tip: round, base: wedge, color: green, underside: [green, pale, hairy], autumn: orange, scent: strong}
+    leaf: {type: [trifoliate, palmate-lobed], length_in: [0.75, 3], leaflets: [3, 3], leaflet_in: 0.9, lobes: [3, 3], lobe_tip: round, sinus: 0.45, outline: [wedge, obovate, diamond], ratio: 1.25, margin: [scalloped, coarse], tip: round, base: wedge, color: green, underside: [green, pale, hairy], autumn: orange, scent: strong, details: lobed}
     flower: {color: [yellow, cream, white], type: cup, size_in: 0.1, cluster: head, petals: 5, details: bare-twig}
     fruit: {color: [red, orange], size_in: 0.25, cluster: head, count: 6}
     bark: {color: gray, twig: red-brown}

@@ -14,7 +14,7 @@ species:
       touch: Oil in every part, bare winter stems included, causes a blistering rash. Wash skin, clothes and pets promptly after contact, and never burn it.
       poison: The berries and leaves are poisonous, and the smoke injures the lungs.
     plant: {habit: shrub, form: thicket, height_ft: [2, 13], spread: 1.3}
-    leaf: {type: [trifoliate, pinnate, pinnate-lobed], length_in: [2, 7], leaflets: [3, 5], leaflet_in: 2.2, outline: [ovate, obovate, round], ratio: 1.35, margin: [scalloped, wavy, entire, coarse], tip: [round, acute], base: round, lobes: [3, 7], lobe_tip: round, sinus: 0.25, color: green, underside: [green, hairy], autumn: red, details: glossy}
+    leaf: {type: [trifoliate, pinnate, pinnate-lobed], length_in: [2, 7], leaflets: [3, 5], leaflet_in: 2.2, outline: [ovate, obovate, round], ratio: 1.35, margin: [scalloped, wavy, entire, coarse], tip: [round, acute], base: round, lobes: [3, 7], lobe_tip: round, sinus: 0.25, color: green, underside: [green, hairy], autumn: red, details: [glossy, lobed]}
     fruit: {size_in: 0.22, posture: hanging, details: ribbed}
     bark: {color: gray-brown, twig: red-brown}
     account:
@@ -42,7 +42,7 @@ species:
       touch: Brushing any part in any season can raise an itching, blistering rash. Wash with soap and water as soon as possible.
       poison: All parts are poisonous to people, as is the smoke from burning plants.
     plant: {habit: shrub, form: upright, height_ft: [1, 4], spread: 0.9, stems: 4, density: sparse}
-    leaf: {type: [trifoliate, pinnate, pinnate-lobed], length_in: [4, 10], leaflets: [3, 3], leaflet_in: 2.8, outline: [ovate, diamond, elliptic, obovate], ratio: 1.4, margin: [scalloped, coarse, wavy], tip: [round, acute], base: wedge, lobes: [3, 7], lobe_tip: round, sinus: 0.25, color: green, underside: hairy, autumn: orange}
+    leaf: {type: [trifoliate, pinnate, pinnate-lobed], length_in: [4, 10], leaflets: [3, 3], leaflet_in: 2.8, outline: [ovate, diamond, elliptic, obovate], ratio: 1.4, margin: [scalloped, coarse, wavy], tip: [round, acute], base: wedge, lobes: [3, 7], lobe_tip: round, sinus: 0.32, color: green, underside: hairy, autumn: orange, details: lobed}
     fruit: {color: [cream, tan, white, green], size_in: 0.22, details: hairy}
     bark: {color: gray-brown, twig: tan}
     account:
@@ -69,7 +69,7 @@ species:
       touch: Leaves, stems, roots and even dead vines cause a blistering rash. The oil lingers on clothes, tools and fur, so wash promptly with soap and water.
       poison: The berries and foliage are poisonous to people, and the smoke is dangerous to breathe.
     plant: {habit: shrub, form: thicket, height_ft: [1, 10], spread: 1.5}
-    leaf: {type: [trifoliate, pinnate], length_in: [4, 14], leaflets: [3, 3], leaflet_in: 3.5, outline: [ovate, elliptic], ratio: 1.6, margin: [coarse, entire, wavy, toothed], tip: [taper, acute], base: round, color: green, underside: [green, hairy], autumn: red, details: [glossy, red-stalk]}
+    leaf: {type: [trifoliate, pinnate], length_in: [4, 14], leaflets: [3, 3], leaflet_in: 3.5, outline: [ovate, elliptic], ratio: 1.6, margin: [coarse, entire, wavy, toothed], tip: [taper, acute], base: round, color: green, underside: [green, hairy], autumn: red, details: [glossy, red-stalk, thumbed]}
     fruit: {size_in: 0.18, posture: hanging}
     bark: {color: gray-brown, twig: gray-brown}
     account:
@@ -97,7 +97,7 @@ species:
       touch: The sap of leaves and leafless stalks alike causes a blistering rash. Wash skin and boots soon after walking through it.
       poison: Berries and leaves are poisonous, and burning the plant makes harmful smoke.
     plant: {habit: shrub, form: thicket, height_ft: [0.5, 10], spread: 1.8, density: sparse}
-    leaf: {type: [trifoliate, pinnate], length_in: [5, 14], leaflets: [3, 3], leaflet_in: 3.5, outline: [ovate, round, diamond], ratio: 1.3, margin: [coarse, entire, wavy, toothed], tip: [acute, taper], base: round, color: green, underside: green, autumn: orange, details: [glossy, drooping]}
+    leaf: {type: [trifoliate, pinnate], length_in: [5, 14], leaflets: [3, 3], leaflet_in: 3.5, outline: [ovate, round, diamond], ratio: 1.3, margin: [coarse, entire, wavy, toothed], tip: [acute, taper], base: round, color: green, underside: green, autumn: orange, details: [glossy, drooping, thumbed]}
     fruit: {color: [cream, white, yellow, green], size_in: 0.25, posture: erect, details: ribbed}
     bark: {color: gray, twig: tan}
     account:

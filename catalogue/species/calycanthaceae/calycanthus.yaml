@@ -13,7 +13,7 @@ species:
     plant: {habit: shrub, form: thicket, height_ft: [3, 10], spread: 1.2}
     leaf: {length_in: [2, 6], outline: [elliptic, ovate, oblong], ratio: 2, tip: [acute, taper], base: wedge, color: dark, underside: [pale, hairy, green], details: glossy}
     flower: {color: [wine, red-brown, red], type: star, size_in: 1.6, petals: 18}
-    fruit: {type: capsule, also: pod, color: [brown, green], size_in: 2.4, ratio: 1.8, posture: hanging, details: pear}
+    fruit: {type: capsule, also: pod, color: [brown, green], size_in: 2.4, ratio: 1.8, posture: hanging, details: [pear, closed, ribbed, crown]}
     bark: {type: lenticelled, color: gray-brown, twig: red-brown}
     account:
       look_for: Maroon flowers of many narrow straps, set between paired, smooth-edged, spicy leaves.
@@ -39,7 +39,7 @@ species:
     plant: {habit: shrub, form: bushy, height_ft: [4, 13], spread: 1.1, density: dense}
     leaf: {length_in: [2, 8], outline: [ovate, lance, oblong], ratio: 2.3, tip: acute, base: round, color: green, underside: [green, hairy]}
     flower: {color: [wine, red], type: star, size_in: 2, petals: 20}
-    fruit: {type: capsule, also: pod, color: [brown, green], size_in: 1.4, ratio: 1.5, posture: erect}
+    fruit: {type: capsule, also: pod, color: [brown, green], size_in: 1.4, ratio: 1.5, posture: erect, details: [closed, ribbed, crown]}
     bark: {type: smooth, color: brown, twig: brown}
     account:
       look_for: Wine-red flowers like small water lilies on a big-leaved, aromatic streamside bush.

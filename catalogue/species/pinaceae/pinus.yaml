@@ -82,7 +82,7 @@ species:
     frequency: occasional
     plant: {form: irregular, height_ft: [20, 80], spread: 0.45, density: sparse}
     leaf: {bundle: 3, length_in: [3, 7], color: yellow-green}
-    fruit: {color: [tan, gray], size_in: 4.75, ratio: 2.3, count: 3, posture: hanging, scales: prickle, details: [lopsided, curved]}
+    fruit: {color: [tan, gray], size_in: 4.75, ratio: 2.3, count: 3, posture: hanging, scales: prickle, details: [lopsided, curved, closed]}
     bark: {type: scaly, color: gray-brown, twig: red-brown}
     account:
       look_for: Rings of closed, knobby, down-pointing cones clamped to the trunk and main limbs.
@@ -128,7 +128,7 @@ species:
     frequency: common
     plant: {form: irregular, height_ft: [20, 85], spread: 0.5, density: sparse, details: crooked}
     leaf: {bundle: 2, length_in: [0.75, 2], color: yellow-green, details: twisted}
-    fruit: {color: [tan, brown, gray], size_in: 1.7, ratio: 2.1, count: 2, posture: erect, scales: thick, details: [curved, lopsided]}
+    fruit: {color: [tan, brown, gray], size_in: 1.7, ratio: 2.1, count: 2, posture: erect, scales: thick, details: [curved, lopsided, closed]}
     bark: {type: scaly, color: dark-gray, inner: red-brown, twig: red-brown}
     account:
       look_for: Very short paired needles spread in a V, and curved, closed cones that point toward the branch tip.
@@ -174,7 +174,7 @@ species:
     frequency: common
     plant: {form: irregular, height_ft: [20, 70], spread: 0.6, bare_trunk: 0.25, details: crooked}
     leaf: {bundle: 2, length_in: [2, 3.5], color: green, details: twisted}
-    fruit: {color: [brown, gray], size_in: 2.5, ratio: 1.9, count: 3, scales: prickle}
+    fruit: {color: [brown, gray], size_in: 2.5, ratio: 1.9, count: 3, scales: prickle, details: closed}
     bark: {type: scaly, color: gray-brown, inner: red-brown, twig: gray}
     account:
       look_for: A leaning, twiggy pine on white sand, with short paired needles and many old gray cones.
@@ -549,7 +549,7 @@ species:
     frequency: occasional
     plant: {form: round, height_ft: [30, 90], spread: 0.7, bare_trunk: 0.3, density: dense}
     leaf: {bundle: 2, length_in: [3, 6], color: dark, details: twisted}
-    fruit: {color: [brown, gray], size_in: 2.75, ratio: 1.4, count: 4, scales: prickle, details: lopsided}
+    fruit: {color: [brown, gray], size_in: 2.75, ratio: 1.4, count: 4, scales: prickle, details: [lopsided, closed]}
     bark: {type: furrowed, color: dark-gray, inner: dark-brown, twig: brown, relief: coarse}
     account:
       look_for: A dark coastal pine with paired needles and whorls of spiny, tightly closed cones along its limbs.
@@ -671,7 +671,7 @@ species:
     rare: true
     plant: {form: round, height_ft: [50, 120], spread: 0.6, bare_trunk: 0.4, density: dense}
     leaf: {bundle: [3, 2], length_in: [3, 6], color: dark, details: glossy}
-    fruit: {color: [brown, gray], size_in: 4.5, ratio: 1.45, count: 3, posture: hanging, scales: thick, details: lopsided}
+    fruit: {color: [brown, gray], size_in: 4.5, ratio: 1.45, count: 3, posture: hanging, scales: thick, details: [lopsided, closed]}
     bark: {type: furrowed, color: dark-gray, inner: red-brown, twig: red-brown, relief: coarse}
     account:
       look_for: A dense, rich green seaside pine with lopsided cones swollen into smooth knobs on one side.
@@ -789,7 +789,7 @@ species:
     frequency: common
     plant: {form: irregular, height_ft: [30, 80], spread: 0.48, bare_trunk: 0.42, details: crooked}
     leaf: {bundle: [3, 4], length_in: [4, 8], color: yellow-green}
-    fruit: {color: [tan, gray], size_in: 2.4, ratio: 1.1, count: 2, scales: prickle}
+    fruit: {color: [tan, gray], size_in: 2.4, ratio: 1.1, count: 2, scales: prickle, details: closed}
     bark: {type: plated, color: dark-brown, inner: red-brown, twig: tan}
     account:
       look_for: A tangled, tufty-trunked pine of wet ground, dotted with closed cones shaped like toy tops.

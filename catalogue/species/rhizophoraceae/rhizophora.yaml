@@ -8,7 +8,7 @@ species:
     plant: {habit: [tree, shrub], form: round, height_ft: [5, 70], spread: 1.2, density: dense, details: stilt-roots}
     leaf: {type: simple, arrangement: opposite, persistence: evergreen, length_in: [2.5, 6], outline: [elliptic, obovate], ratio: 2.3, margin: entire, tip: [acute, round], base: wedge, veins: faint, stalk: 0.17, color: dark, underside: [green, pale], details: [glossy, clustered]}
     flower: {color: [yellow, cream, white], type: star, size_in: 0.8, cluster: axil, petals: 4, count: 3}
-    fruit: {type: berry, also: [pod, dry], color: [brown, green], size_in: 1.2, ratio: 1.9, posture: hanging, details: [calyx, beaked]}
+    fruit: {type: berry, also: [pod, dry], color: [brown, green], size_in: 1.2, ratio: 1.9, posture: hanging, details: [calyx, sprouting]}
     bark: {type: smooth, color: gray, inner: red, twig: brown}
     account:
       look_for: A tangle of arching, reddish prop roots holding a glossy evergreen crown above salt water.

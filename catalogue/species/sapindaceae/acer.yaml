@@ -161,7 +161,7 @@ species:
     states: AL AR AZ CA CO CT DC DE FL GA IA ID IL IN KS KY LA MA MD MI MN MO MS MT NC ND NE NH NJ NM NV NY OH OK PA RI SC SD TN TX UT VA VT WI WV WY
     frequency: common
     plant: {habit: tree, form: irregular, height_ft: [25, 70], spread: 0.9, stems: 2, bare_trunk: 0.2, details: crooked}
-    leaf: {type: [pinnate, trifoliate], length_in: [5, 12], outline: [ovate, elliptic, lance], ratio: 1.8, margin: [coarse, toothed], tip: [taper, acute], base: round, veins: looping, lobe_tip: null, leaflets: [3, 9], leaflet_in: 3, color: light, underside: [green, hairy], autumn: yellow}
+    leaf: {type: [pinnate, trifoliate], length_in: [5, 12], outline: [ovate, elliptic, lance], ratio: 1.8, margin: [coarse, toothed], tip: [taper, acute], base: round, veins: looping, lobe_tip: null, leaflets: [3, 9], leaflet_in: 3, color: light, underside: [green, hairy], autumn: yellow, details: thumbed}
     flower: {color: [yellow-green, green, pink]}
     fruit: {color: [tan, brown, green], size_in: 1.3, wing_angle: 45, cluster: raceme, count: 8}
     bark: {type: interlacing, color: gray-brown, twig: green}

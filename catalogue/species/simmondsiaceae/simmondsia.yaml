@@ -11,7 +11,7 @@ species:
     plant: {habit: shrub, form: bushy, height_ft: [3, 16], spread: 1.3, density: dense}
     leaf: {type: simple, arrangement: opposite, persistence: evergreen, length_in: [0.75, 2], outline: [elliptic, oblong], ratio: 2.4, margin: entire, tip: [round, acute], base: wedge, veins: faint, stalk: 0.02, color: gray-green, underside: [green, pale]}
     flower: {color: [yellow-green, yellow, green]}
-    fruit: {type: capsule, also: [nut, acorn], color: [brown, green, tan], size_in: 0.9, ratio: 1.5, parts: 3, posture: hanging, details: calyx}
+    fruit: {type: capsule, also: [nut, acorn], color: [brown, green, tan], size_in: 0.9, ratio: 1.5, parts: 3, posture: hanging, details: [calyx, closed]}
     bark: {type: smooth, color: gray, twig: green}
     account:
       look_for: Thick gray-green leaves standing upright in pairs like rabbit ears, with acornlike fruit on female bushes.

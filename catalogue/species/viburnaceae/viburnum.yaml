@@ -134,7 +134,7 @@ species:
     frequency: common
     plant: {habit: shrub, form: arching, height_ft: [3, 12], spread: 1.4, density: sparse, details: layered}
     leaf: {length_in: [4, 8], outline: [heart, round, ovate], ratio: 1.1, margin: [fine, toothed], tip: [acute, taper], base: heart, veins: straight, stalk: 0.22, color: green, underside: [rusty, hairy], autumn: wine}
-    flower: {color: [white, cream, pink], size_in: 0.8, count: 12}
+    flower: {color: [white, cream, pink], size_in: 0.8, count: 12, details: lacecap}
     fruit: {color: [red, black, purple], size_in: 0.35, ratio: 1.3, count: 14, posture: erect}
     bark: {color: gray-brown, twig: cinnamon}
     account:
@@ -301,7 +301,7 @@ species:
     frequency: occasional
     plant: {habit: shrub, form: arching, height_ft: [6, 15], spread: 0.95, stems: 7}
     leaf: {type: palmate-lobed, length_in: [2, 5], outline: [ovate, round], ratio: 1.05, margin: [coarse, toothed, entire], base: round, veins: palmate, stalk: 0.27, lobes: [3, 3], lobe_tip: pointed, sinus: 0.45, color: green, underside: [green, hairy], autumn: red}
-    flower: {size_in: 0.7, count: 14}
+    flower: {size_in: 0.7, count: 14, details: lacecap}
     fruit: {color: [red, orange], size_in: 0.4, ratio: 1.05, count: 16, posture: hanging}
     bark: {color: gray, twig: tan}
     account:

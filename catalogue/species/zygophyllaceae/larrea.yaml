@@ -9,7 +9,7 @@ species:
     plant: {habit: shrub, form: open, height_ft: [3, 12], spread: 1.2, stems: 12, density: sparse}
     leaf: {type: [pinnate, simple], arrangement: opposite, persistence: evergreen, length_in: [0.2, 0.7], outline: [lance, ovate, elliptic], ratio: 2.3, margin: entire, tip: acute, base: oblique, veins: faint, stalk: 0.1, leaflets: [2, 2], leaflet_in: 0.35, color: yellow-green, underside: green, scent: strong, details: glossy}
     flower: {color: yellow, type: open, size_in: 0.85, petals: 5}
-    fruit: {type: capsule, color: [white, gray], size_in: 0.28, ratio: 1, parts: 5, details: hairy}
+    fruit: {type: capsule, color: [white, gray], size_in: 0.28, ratio: 1, parts: 5, details: [hairy, closed]}
     bark: {type: smooth, color: gray, twig: gray-brown}
     account:
       look_for: An airy olive-green shrub with dark-ringed stems and tiny varnished leaves that smell like desert rain.

@@ -7,6 +7,7 @@ import { catkin } from './catkin';
 import { cup } from './cup';
 import { bract, daisy, open, ribbonPetals, saucer, star } from './flat-faced';
 import { has, SEPAL, type FlowerMaker } from './flower';
+import { lacecap } from './lacecap';
 import { bell, funnel, tube, urn } from './tubular';
 import { lipped, pea } from './two-sided';
 
@@ -43,7 +44,9 @@ export function drawFlower(subject: Subject): Drawing | undefined {
   const random = seededRandom(subject.id);
   const petal = ACCENT[flower.color[0] ?? 'cream'];
   const center = eye ? ACCENT[eye] : mix(petal, WOOD.yellow, 0.7);
-  const unit = TYPES[type]({ ...flower, subject, random, petal, center, size_in });
+  const painted = { ...flower, subject, random, petal, center, size_in };
+  const one = TYPES[type](painted);
+  const unit = has(flower, 'lacecap') ? lacecap(painted, one) : one;
   const { part, notes } = arrange(subject, {
     unit,
     cluster,

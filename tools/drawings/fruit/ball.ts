@@ -9,6 +9,7 @@ import {
   placing,
   point,
   series,
+  sideOf,
   solid,
   spike,
   step,
@@ -16,24 +17,69 @@ import {
   WEIGHT,
 } from '../canvas';
 import { outlineOf, shadowOn } from '../canvas/body';
-import { dots } from '../cluster/layout';
+import { dots, DOWN } from '../cluster/layout';
+import { paintStalks, paintUnits } from '../cluster/paint-cluster';
 import { bySize } from '../cluster/unit';
 import { bloomed } from './berry';
-import { bodyOf, has, skin, stalkOf, type FruitMaker } from './fruit';
+import {
+  bodyOf,
+  has,
+  skin,
+  stalkOf,
+  GREEN_STALK,
+  type Fruit,
+  type FruitMaker,
+  type FruitUnit,
+} from './fruit';
 import { studs, trimmings } from './trimmings';
 
 /** Beads are laid in this many rings from the rim inward, so that nearer ones hide farther ones. */
 const RINGS = 4;
+const MOST_BALLS = 6;
+/** In widths of one ball. */
+const STRING_GAP = 1.3;
+
+/** Balls one below another on a dangling, zigzag stalk: in a raceme, on short stalks of their own. */
+function strung({ count = 3, cluster }: Fruit, unit: FruitUnit): FruitUnit {
+  const nodes = series(Math.min(count, MOST_BALLS), (_, index) =>
+    point(sideOf(index) * 0.13, 1.2 + index * STRING_GAP),
+  );
+  const seats = nodes.map((node, index) => {
+    const heading = sideOf(index) * 55;
+    return { at: step(node, heading, cluster === 'raceme' ? 0.3 : -0.35), heading, depth: 1, node };
+  });
+  const string = {
+    axes: [[ORIGIN, ...nodes]],
+    stalks: seats.map(({ node, at }) => [node, at]),
+    seats,
+  };
+  const length = 1 + nodes.length * STRING_GAP;
+  const hung: FruitUnit = {
+    ...unit,
+    draw: (pose) => unit.draw({ ...pose, heading: pose.heading + DOWN }),
+  };
+  return {
+    width: 2,
+    length,
+    stalk: 0.1,
+    grouped: true,
+    plain: true,
+    draw: () => [
+      ...paintStalks(string, unit, GREEN_STALK, 1 / length),
+      ...paintUnits(string, hung, 1 / length),
+    ],
+  };
+}
 
 /** A dry ball of many small fruits. */
 export const ball: FruitMaker = (fruit) => {
   const body = bodyOf(fruit);
   const { ripe, count = 1 } = fruit;
   const spiny = has(fruit, 'spiny');
-  return {
+  const unit: FruitUnit = {
     width: spiny ? 1.25 : 1,
     stalk: has(fruit, 'stalked') ? 1 : 0.3,
-    most: 6,
+    most: MOST_BALLS,
     draw(pose) {
       const places = studs(
         body,
@@ -54,6 +100,8 @@ export const ball: FruitMaker = (fruit) => {
       ];
     },
   };
+  const inLine = fruit.cluster === 'spike' || fruit.cluster === 'raceme';
+  return inLine && fruit.posture === 'hanging' ? strung(fruit, unit) : unit;
 };
 
 /** A fleshy fruit made of many beads. */

@@ -1,13 +1,18 @@
 import {
   ACCENT,
+  bowKnots,
+  curve,
   darker,
   ellipse,
+  FOLIAGE,
+  lerp,
   lighter,
   mix,
   ORIGIN,
   place,
   placing,
   point,
+  ribbon,
   solid,
   step,
   wash,
@@ -35,6 +40,8 @@ import { seedAt, trimmings } from './trimmings';
 const WAX = '#b4c4de';
 /** One fruit in this many is drawn unripe. */
 const UNRIPE_EVERY = 5;
+/** In lengths of the fruit. */
+const SEEDLING_LENGTH = 7;
 
 /** A color as it looks under any waxy bloom. */
 export const bloomed = (fruit: Fruit, color: string): string =>
@@ -84,6 +91,27 @@ function chains(link: FruitUnit): FruitUnit {
   };
 }
 
+/** A fruit that sprouts on the branch into a long spear, thickest near its root end. */
+function sprouting(fruit: Fruit, unit: FruitUnit): FruitUnit {
+  const [neck, tip] = [point(0, 0.85), point(0, SEEDLING_LENGTH)];
+  const spear = ribbon(curve(bowKnots(neck, tip, 0.03), 12), (share) =>
+    Math.min(lerp(0.24, 0.62, share ** 2), lerp(3, 0.03, share)),
+  );
+  const colors = [FOLIAGE.light, FOLIAGE.green, FOLIAGE.green, FOLIAGE.green, fruit.ripe];
+  return {
+    ...unit,
+    length: SEEDLING_LENGTH,
+    stalk: 0.7,
+    most: 2,
+    paired: true,
+    note: 'A long seedling grows from each fruit.',
+    draw: (pose) => [
+      solid([spear], FOLIAGE.green, { rounded: true, fill: { colors, axis: [neck, tip] } }),
+      ...unit.draw(pose),
+    ],
+  };
+}
+
 export const berry: FruitMaker = (fruit) => {
   if (has(fruit, 'cupped') && fruit.seed_color) return aril(fruit, ACCENT[fruit.seed_color]);
   const body = bodyOf(fruit, { fullness: fruit.size_in > 1.5 ? 2.25 : 2 });
@@ -102,6 +130,7 @@ export const berry: FruitMaker = (fruit) => {
       ]);
     },
   };
+  if (has(fruit, 'sprouting')) return sprouting(fruit, unit);
   return has(fruit, 'beaded') ? chains(unit) : unit;
 };
 

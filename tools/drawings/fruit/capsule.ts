@@ -40,15 +40,17 @@ export function gape(fruit: Fruit, body: Body, pose: Pose): Part {
   ];
 }
 
-/** A dry case that splits into valves. */
+/** A dry case that splits into valves. A closed one shows only the grooves between many lobes. */
 export const capsule: FruitMaker = (fruit) => {
   const { parts = 2, ratio = 1, ripe: color } = fruit;
   const body = bodyOf(
     fruit,
     ratio > 1.15 ? { widestAt: 0.4, pointed: 0.35, fullness: 2.3 } : { fullness: 2.2 },
   );
-  const turns =
+  const closed = has(fruit, 'closed');
+  const valves =
     parts <= 2 ? [0] : parts === 3 ? [-58, 0, 58] : parts <= 5 ? [-40, 0, 40] : fanned(5, 112);
+  const turns = closed && parts <= 3 ? [] : valves;
   return {
     width: body.width,
     stalk: stalkOf(fruit),
@@ -62,7 +64,7 @@ export const capsule: FruitMaker = (fruit) => {
           darker(color, 0.55),
           { rounded: true, weight: bySize(pose, WEIGHT.fine, WEIGHT.fine, WEIGHT.outline) },
         ),
-        ...(isSpeck(pose) ? [] : gape(fruit, body, pose)),
+        ...(closed || isSpeck(pose) ? [] : gape(fruit, body, pose)),
         ...trimmings({ fruit, body, color, pose }),
       ]),
   };

@@ -13,6 +13,7 @@ import {
 } from '../canvas';
 import { outlineOf, shadowOn } from '../canvas/body';
 import { fanned } from '../cluster/layout';
+import { closedCone } from './closed-cone';
 import { bodyOf, has, misshapen, type Fruit, type FruitMaker, type FruitUnit } from './fruit';
 import { shingles } from './shingles';
 
@@ -88,11 +89,23 @@ export const cone: FruitMaker = (fruit) => {
   const common = { stalk: coneStalk(fruit), woody: true, most: 1 };
   if ((fruit.parts ?? Infinity) <= FEW_SCALES)
     return { ...common, width: 0.6, draw: () => billed(fruit) };
+  const squat = (fruit.ratio ?? 1.5) < 1.15;
+  if (has(fruit, 'closed')) {
+    const body = bodyOf(
+      fruit,
+      squat ? { widestAt: 0.45 } : { ratio: 2, widestAt: 0.32, pointed: 0.42 },
+    );
+    return {
+      ...common,
+      width: body.width,
+      note: 'The cone often stays closed for years.',
+      draw: (pose) => misshapen(fruit, closedCone(fruit, body, pose)),
+    };
+  }
   if (!isWoody(fruit)) {
     const { width, draw } = thinScaled(fruit);
     return { ...common, width, draw: (pose) => misshapen(fruit, draw(pose)) };
   }
-  const squat = (fruit.ratio ?? 1.5) < 1.15;
   const body = bodyOf(fruit, {
     ratio: 1.5,
     widestAt: squat ? 0.42 : 0.33,

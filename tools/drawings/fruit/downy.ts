@@ -22,6 +22,7 @@ import {
 import { fanned } from '../cluster/layout';
 import { bySize } from '../cluster/unit';
 import { has, type FruitMaker } from './fruit';
+import { smoke } from './smoke';
 
 export const DOWN_SHADOW = '#948a73';
 
@@ -61,6 +62,7 @@ export const tuft: FruitMaker = ({ ripe, random }) => {
 
 /** A seed with a long, feathery tail. */
 export const plume: FruitMaker = (fruit) => {
+  if (has(fruit, 'smoky')) return smoke(fruit);
   const { ripe, random, count = 1 } = fruit;
   const curl = has(fruit, 'twisted') ? 300 : 85;
   return {

@@ -1,5 +1,15 @@
 import type { Color, FruitTraits } from '../../catalogue/traits';
-import { ACCENT, clamp, point, warp, type Part, type Random, type Subject } from '../canvas';
+import {
+  ACCENT,
+  clamp,
+  mix,
+  point,
+  warp,
+  WOOD,
+  type Part,
+  type Random,
+  type Subject,
+} from '../canvas';
 import { paintBody, roundBody, type Body, type Proportions } from '../canvas/body';
 import { bySize, type Pose, type Unit } from '../cluster/unit';
 
@@ -16,13 +26,16 @@ export interface FruitUnit extends Unit {
   stands?: boolean;
   /** Its stalk is as woody as the twig. */
   woody?: boolean;
-
+  /** Two are shown where the record gives no count. */
+  paired?: boolean;
   /** Something to lay beside the twig at the same scale, such as a seed. */
   aside?: Part;
   note?: string;
 }
 
 export type FruitMaker = (fruit: Fruit) => FruitUnit;
+
+export const GREEN_STALK = mix(WOOD.green, WOOD.tan, 0.55);
 
 export const has = (fruit: FruitTraits, detail: FruitTraits['details'][number]): boolean =>
   fruit.details.includes(detail);

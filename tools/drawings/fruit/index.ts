@@ -23,7 +23,7 @@ import { cone } from './cone';
 import { conelet, seedCone, spindle } from './conelet';
 import { plume, tuft } from './downy';
 import { fluffyCatkin } from './fluffy-catkin';
-import type { Fruit, FruitMaker, FruitUnit } from './fruit';
+import { GREEN_STALK, type Fruit, type FruitMaker, type FruitUnit } from './fruit';
 import { globeCone } from './globe-cone';
 import { leafyHusk } from './leafy-husk';
 import { bur, husk } from './nut';
@@ -65,23 +65,24 @@ const TYPES: Record<FruitTraits['type'], FruitMaker> = {
 /** Clusters that the weight of fruit pulls down, where the record gives no posture. */
 const LIMP: Cluster[] = ['single', 'umbel', 'raceme'];
 
-const GREEN_STALK = mix(WOOD.green, WOOD.tan, 0.55);
-
 function postureOf({ posture, cluster, size_in }: Fruit, unit: FruitUnit): Fruit['posture'] {
-  if (unit.grouped) return 'hanging';
+  if (unit.grouped) return unit.stands ? 'erect' : 'hanging';
   const heavy = cluster === 'head' && size_in >= 1;
   return posture ?? (!unit.stands && (heavy || LIMP.includes(cluster)) ? 'hanging' : undefined);
 }
 
 /**
  * A panicle of samaras is shown by one bunch, so that their shape is clear. Crowds of small cones
- * are spread along the twig, and lone pods are shown as a pair.
+ * are spread along the twig, and some lone fruits are shown as a pair.
  */
-function grouping({ cluster, count, type, size_in }: Fruit): { cluster: Cluster; count?: number } {
+function grouping(
+  { cluster, count, type, size_in }: Fruit,
+  { paired }: FruitUnit,
+): { cluster: Cluster; count?: number } {
   if (type === 'samara' && cluster === 'panicle') return { cluster: 'umbel', count: Infinity };
   if (cluster !== 'single') return { cluster, count };
   if (type === 'cone' && count && size_in <= 1) return { cluster: 'axil', count: 1 };
-  return { cluster, count: count ?? (type === 'pod' ? 2 : undefined) };
+  return { cluster, count: count ?? (type === 'pod' || paired ? 2 : undefined) };
 }
 
 function stalkColorOf({ stalk_color, subject, ripe }: Fruit, unit: FruitUnit): string {
@@ -102,7 +103,7 @@ export function drawFruit(subject: Subject): Drawing {
   const fruit = { ...subject.fruit, subject, random, ripe: ripeColor(subject.fruit) };
   const unit = TYPES[fruit.type](fruit);
   const { part, notes } = arrange(subject, {
-    ...grouping(fruit),
+    ...grouping(fruit, unit),
     unit,
     inches: fruit.size_in,
     posture: postureOf(fruit, unit),

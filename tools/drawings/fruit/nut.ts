@@ -27,7 +27,9 @@ const NEEDLED_FROM = 1;
 /** A nut in a leathery husk, with seams where it splits. */
 export const husk: FruitMaker = (fruit) => {
   const body = bodyOf(fruit, { fullness: 2.1, pointed: (fruit.ratio ?? 1) > 1.2 ? 0.25 : 0 });
-  const unripe = (fruit.count ?? 1) > 1 ? unripeColor(fruit) : undefined;
+  // A splitting husk is shown green as well, unless a loose seed takes that place.
+  const { count = fruit.parts && !fruit.seed_color ? 2 : 1 } = fruit;
+  const unripe = count > 1 ? unripeColor(fruit) : undefined;
   const seams = fruit.parts
     ? [-28, 360 / fruit.parts - 38].map((turn) => seam(body, turn, 14))
     : [];
@@ -37,6 +39,7 @@ export const husk: FruitMaker = (fruit) => {
     stalk: 0.16,
     woody: true,
     most: 2,
+    paired: unripe !== undefined,
     note: unripe && 'The green husk is unripe.',
     ...looseSeed(fruit, 0.58),
     draw(pose) {

@@ -74,10 +74,12 @@ export function edgeOf(outline: Path, count: number): Station[] {
 }
 
 function hairy({ fruit, body, color, pose }: Ground): Part {
-  const length = bySize(pose, 0.14, 0.09, fruit.size_in < 0.5 ? 0.08 : 0.04);
-  const edge = edgeOf(outlineOf(body, 16), bySize(pose, 7, 16, 60));
+  // A dry case is white only by its long wool.
+  const woolly = fruit.type === 'capsule' && fruit.color[0] === 'white';
+  const length = woolly ? 0.24 : bySize(pose, 0.14, 0.09, fruit.size_in < 0.5 ? 0.08 : 0.04);
+  const edge = edgeOf(outlineOf(body, 16), bySize(pose, 7, woolly ? 48 : 16, 60));
   return [
-    hairsAt(edge, length, darker(color, 0.2), fruit.random),
+    hairsAt(edge, length, darker(color, woolly ? 0.4 : 0.2), fruit.random),
     hairsAt(studs(body, bySize(pose, 0, 9, 50)), length, lighter(color, 0.42), fruit.random),
   ];
 }

@@ -1,5 +1,14 @@
 import { sort } from 'd3-array';
-import { distance, headingOf, ORIGIN, point, step, type Part, type Point } from '../../canvas';
+import {
+  clamp,
+  distance,
+  headingOf,
+  ORIGIN,
+  point,
+  step,
+  type Part,
+  type Point,
+} from '../../canvas';
 import { bears, byDensity, isConifer, isLeafless, isShrub, type Sitter } from '../sitter';
 import { paintWood, type Limb } from '../wood/paint-wood';
 import { isHidden, REAR, type Clump } from './clump';
@@ -17,6 +26,8 @@ export interface Portrait {
 /** Leaves of this true length or more are drawn one by one. */
 const VISIBLE_LEAF = 32;
 const RIM_LEAVES = 50;
+/** As a heading, so that no sprig points into the ground. */
+const LOWEST_SPRIG = 75;
 const BEHIND_LEAVES: Coats = {
   rear: [{ size: 0.92, shift: 0, light: -0.42 }],
   front: [{ size: 0.8, shift: 0, light: -0.28 }],
@@ -45,7 +56,7 @@ function paintSprigs(sitter: Sitter, clumps: Clump[], count: number): Part {
   const bearers = sort(clumps, ({ at }) => -distance(point(0, 0.35 * height), at));
   const leaves = sprigs(sitter, count, (_, index) => {
     const { at = ORIGIN, radius = 0 } = bearers[index % bearers.length] ?? {};
-    const outward = 0.8 * headingOf(heart, at);
+    const outward = clamp(0.8 * headingOf(heart, at), -LOWEST_SPRIG, LOWEST_SPRIG);
     return {
       at: step(at, outward + random.jitter(120), radius * random.between(0.1, 0.75)),
       heading: outward + random.jitter(45),
@@ -58,7 +69,7 @@ function paintCrown(sitter: Sitter, clumps: Clump[], wood: Part): Part {
   if (showsLeaves(sitter))
     return [
       ...paintDepths(sitter, clumps, wood),
-      ...paintSprigs(sitter, clumps, byDensity(sitter, 265, 280, 285)),
+      ...paintSprigs(sitter, clumps, byDensity(sitter, 255, 268, 272)),
     ];
   const texture = textureOf(sitter);
   if (bears(sitter, 'bundle')) {

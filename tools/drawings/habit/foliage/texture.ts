@@ -70,6 +70,15 @@ const FLAMING: Texture = {
   scatter: 18,
   leafy: true,
 };
+/** The pointed, upswept sprays of a juniper or cypress. */
+const PLUMED: Texture = {
+  aspect: 0.62,
+  tilt: 42,
+  toothLength: 44,
+  toothGap: 10,
+  lift: 2.4,
+  scatter: 9,
+};
 const TWIGGY: Texture = {
   aspect: 1.2,
   tilt: 20,
@@ -83,6 +92,8 @@ const FINE: Texture = { ...BROAD, aspect: 1.1, tilt: 30, toothGap: 24, lift: 0.5
 export function textureOf(sitter: Sitter): Texture {
   const longest = sitter.leaf.length_in?.[1] ?? 0;
   if (sitter.form === 'weeping') return WEEPING;
+  if (bears(sitter, 'bundle') && sitter.form === 'round')
+    return { ...BRISTLY, aspect: 1.8, tilt: -24 };
   if (bears(sitter, 'bundle'))
     return {
       ...BRISTLY,
@@ -95,7 +106,9 @@ export function textureOf(sitter: Sitter): Texture {
       ? { ...BRISTLY, toothLength: 46, lift: 1.3 }
       : { ...FINE, aspect: 1.6, toothLength: 40 };
   }
-  if (bears(sitter, 'scale', 'spray', 'heath')) return FLAMING;
+  if (bears(sitter, 'scale'))
+    return sitter.form === 'flat-topped' ? { ...PLUMED, aspect: 2.5, tilt: 4 } : PLUMED;
+  if (bears(sitter, 'spray', 'heath')) return FLAMING;
   if (isLeafless(sitter)) return TWIGGY;
   if (grows(sitter, 'drooping')) return { ...DROOPING, leafy: !hasSingleNeedles(sitter) };
   if (hasSingleNeedles(sitter)) return isShrub(sitter) ? BRISTLY : FEATHERY;

@@ -23,6 +23,8 @@ interface Cane {
 }
 
 const STOUTEST = 27;
+/** Low shoots that clothe the foot of a thicket. */
+const SUCKERS = 9;
 
 function growCane(sitter: Sitter, { root, tip, bare }: Cane, shoots: number, radius: number) {
   const { random, height } = sitter;
@@ -67,7 +69,7 @@ function clotheCanes(
   const area = sitter.width * sitter.height * cover * fullness * byDensity(sitter, 0.7, 1, 1.15);
   const radius = Math.sqrt(area / clumps / Math.PI);
   const grown = canes.map((cane) =>
-    growCane(sitter, cane, (clumps - undergrowth.length / 2) / canes.length, radius),
+    growCane(sitter, cane, (clumps - undergrowth.length * 0.45) / canes.length, radius),
   );
   return clothe(
     sitter,
@@ -103,19 +105,30 @@ export function thicket(sitter: Sitter): Portrait {
     const across = 2 * share - 1 + random.jitter(0.05);
     const age = index % 2 ? random.between(0.88, 1) : random.between(0.5, 0.78);
     return {
-      root: point(0.37 * width * across, random.jitter(12)),
+      root: point(width * (0.3 * across + random.jitter(0.03)), random.jitter(12)),
       tip: point(
         width * (0.43 * across + random.jitter(0.05)),
         height * age * (0.98 - 0.36 * Math.abs(across) ** 3),
       ),
-      bare: random.between(0.22, 0.5),
+      bare: random.between(0.14, 0.36),
     };
   });
   const radius = Math.sqrt(width * height) * byDensity(sitter, 0.07, 0.095, 0.11);
   const fartherStems = series(8, (share, index) => ({
-    at: point(width * lerp(-0.33, 0.33, share), height * (index % 2 ? 0.52 : 0.27)),
+    at: point(width * lerp(-0.33, 0.33, share), height * (index % 2 ? 0.62 : 0.42)),
     radius,
     layer: REAR,
   }));
-  return clotheCanes(sitter, canes, 1.35, fartherStems);
+  const suckers = series(SUCKERS, (share, index) => {
+    const size = radius * random.between(0.8, 1.15);
+    return {
+      at: point(
+        width * (lerp(-0.39, 0.39, share) + random.jitter(0.02)),
+        size * (index % 2 ? 2.1 : 1.15) * random.between(0.9, 1.2),
+      ),
+      radius: size,
+      layer: index % 4 === 2 ? REAR : anyFrontLayer(random),
+    };
+  });
+  return clotheCanes(sitter, canes, 1.35, [...fartherStems, ...suckers]);
 }

@@ -1,7 +1,17 @@
-import { along, lerp, lines, series, sideOf, step, WEIGHT } from '../../canvas';
+import {
+  along,
+  lerp,
+  lines,
+  series,
+  sideOf,
+  step,
+  WEIGHT,
+  type Part,
+  type Station,
+} from '../../canvas';
 import type { Portrait } from '../foliage';
 import { tipsOf } from '../foliage/clump';
-import { paintLeaves, sprigs } from '../foliage/sprigs';
+import { bladeLength, paintLeaves, sprigs } from '../foliage/sprigs';
 import { lit } from '../foliage/tones';
 import { byDensity, isLeafless, type Sitter } from '../sitter';
 import { paintWood } from '../wood/paint-wood';
@@ -9,6 +19,34 @@ import { groundStems } from '../wood/trunks';
 import { fillEnvelope } from './envelope';
 
 const TWIGS = 34;
+/** Leaves of less than this true length are stippled, since any shape would overstate them. */
+const TINY_LEAF = 17;
+const STIPPLE_LIGHTS = [-0.34, -0.1, 0.16];
+
+function stipple({ green, leaf, random }: Sitter, sites: Station[]): Part {
+  const slender = leaf.type[0] === 'heath' || (leaf.ratio ?? 2) >= 4;
+  const [length, weight] = slender ? [42, 13] : [15, 22];
+  return STIPPLE_LIGHTS.map((light) =>
+    lines(
+      sites.flatMap(({ at, heading }) =>
+        series(3, () => {
+          const node = step(at, heading + random.jitter(32), random.between(-25, 85));
+          return [node, step(node, heading + random.jitter(60), length)];
+        }),
+      ),
+      lit(green, light),
+      { weight },
+    ),
+  );
+}
+
+function leavesAt(sitter: Sitter, sites: Station[]): Part {
+  if (bladeLength(sitter) < TINY_LEAF) return stipple(sitter, sites);
+  return paintLeaves(
+    sitter,
+    sprigs(sitter, byDensity(sitter, 380, 410, 440), (_, index) => sites[index % sites.length]),
+  );
+}
 
 /** A fan of bare stems with leaves only along the outer twigs, and sky between them. */
 export function open(sitter: Sitter): Portrait {
@@ -50,9 +88,6 @@ export function open(sitter: Sitter): Portrait {
           { weight: WEIGHT.bold },
         ),
       )
-    : paintLeaves(
-        sitter,
-        sprigs(sitter, byDensity(sitter, 380, 410, 440), (_, index) => sites[index % sites.length]),
-      );
+    : leavesAt(sitter, sites);
   return { part: [...paintWood(limbs, sitter.wood), ...greenery], flowerSites: tips };
 }

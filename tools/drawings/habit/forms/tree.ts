@@ -29,10 +29,23 @@ const CROWNS: Partial<Record<Form, Crown>> = {
   weeping: { profile: [0.95, 1, 1, 0.96, 0.86, 0.68, 0.3], bareTrunk: 0.12, unevenness: 0.04 },
 };
 
+/** Even a round conifer is widest low down, and draws in to a blunt peak. */
+const HAYSTACK: Crown = {
+  profile: [0.92, 1, 0.97, 0.86, 0.7, 0.48, 0.18],
+  bareTrunk: 0.08,
+  unevenness: 0.1,
+};
+
+const isSquatConifer = (sitter: Sitter) => isConifer(sitter) && sitter.form === 'round';
+
 function keepsLeader(sitter: Sitter): boolean {
   const { form, width, height } = sitter;
   if (form === 'vase') return false;
-  return form === 'pyramidal' || width / height < (isConifer(sitter) ? 0.76 : 0.58);
+  return (
+    form === 'pyramidal' ||
+    isSquatConifer(sitter) ||
+    width / height < (isConifer(sitter) ? 0.76 : 0.58)
+  );
 }
 
 function woodFor(sitter: Sitter, tips: Point[], foot: number): Limb[] {
@@ -52,19 +65,20 @@ function woodFor(sitter: Sitter, tips: Point[], foot: number): Limb[] {
 
 /** Any tree whose crown is a cloud of clumps: the broadleaves, pines and junipers. */
 export function tree(sitter: Sitter): Portrait {
-  const { profile, bareTrunk, unevenness } = CROWNS[sitter.form] ?? ROUND;
+  const squat = isSquatConifer(sitter);
+  const { profile, bareTrunk, unevenness } = squat ? HAYSTACK : (CROWNS[sitter.form] ?? ROUND);
   const leastBare = grows(sitter, 'stilt-roots') ? 0.3 : 0.03;
   const foot =
     sitter.height * Math.min(0.85, Math.max(leastBare, sitter.plant.bare_trunk ?? bareTrunk));
   const isNeedled = bears(sitter, 'bundle');
-  const airiness = isNeedled || isLeafless(sitter) ? 0.58 : 1;
+  const airiness = (isNeedled && !squat) || isLeafless(sitter) ? 0.58 : 1;
   const clumps = fillEnvelope(sitter, {
     profile,
     foot,
     unevenness: isNeedled ? Math.max(0.14, unevenness) : unevenness,
     clumps: isConifer(sitter) && sitter.width > 0.55 * sitter.height ? 60 : 45,
     cover: byDensity(sitter, 0.85, 1.35, 1.8) * airiness,
-    window: byDensity(sitter, 0.6, 0.46, 0.22),
+    window: byDensity(sitter, 0.6, 0.46, 0.22) * (squat ? 0.6 : 1),
   });
   return clothe(sitter, clumps, woodFor(sitter, tipsOf(clumps), foot));
 }

@@ -21,5 +21,7 @@ export interface Cut {
   prominence: number;
 }
 
+export type Cutter = (cut: Cut) => HalfBlade;
+
 /** The least prominence at which each kind of detail can still be seen. */
 export const SHOWS = { midrib: 0.07, teeth: 0.12, veins: 0.17, relief: 0.3, veinlets: 0.6 };

@@ -1,16 +1,16 @@
 import type { LeafType } from '../../../catalogue/traits';
 import { warp, type Part } from '../../canvas';
 import type { Sitter } from '../specimen';
-import type { Cut, HalfBlade } from './half-blade';
+import type { Cutter } from './half-blade';
+import { leafletCutter } from './leaflet';
 import { thumbed } from './mitten';
 import { paintBlade } from './paint-blade';
 import { palmateLobed } from './palmate-lobed';
 import { pinnateLobed } from './pinnate-lobed';
 import { tipLobed } from './tip-lobed';
 import { tulip } from './tulip';
-import { unlobed } from './unlobed';
 
-export type Cutter = (cut: Cut) => HalfBlade;
+export type { Cutter };
 
 const CUTTERS: Partial<Record<LeafType, Cutter>> = {
   'pinnate-lobed': pinnateLobed,
@@ -27,7 +27,7 @@ const SWAY = 0.06;
 export function blade(
   sitter: Sitter,
   prominence: number,
-  cutter = CUTTERS[sitter.leaf.type[0]] ?? unlobed,
+  cutter = CUTTERS[sitter.leaf.type[0]] ?? leafletCutter(sitter.leaf),
 ): Part {
   const { leaf, random } = sitter;
   const half = (side: number) => cutter({ leaf, random, side, prominence });

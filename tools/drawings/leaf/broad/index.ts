@@ -118,7 +118,12 @@ function threeShapes(sitter: Sitter): Specimen {
 }
 
 const broadleaf = (makeLeaf: LeafMaker, alone: typeof withSmallLeaf): FoliageType => ({
-  specimen: (sitter) => (suitsSprig(sitter) ? onTwig : alone)(sitter, makeLeaf),
+  specimen(sitter) {
+    const { part, notes } = (suitsSprig(sitter) ? onTwig : alone)(sitter, makeLeaf);
+    // Nobody should rule out poison ivy for want of a lobe.
+    const varies = has(sitter.leaf, 'lobed') || has(sitter.leaf, 'thumbed');
+    return { part, notes: varies ? ['Leaflets vary, and may have no lobes.', ...notes] : notes };
+  },
   sample: (sitter) =>
     makeLeaf === singleLeaf && usualLength(sitter.leaf) < TINY
       ? sprig(sitter, makeLeaf, { leaves: 7, prominence: 0.26 })

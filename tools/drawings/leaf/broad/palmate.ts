@@ -1,5 +1,6 @@
 import { bow, clamp, lerp, ORIGIN, place, point, series, step, type Part } from '../../canvas';
 import { blade } from '../blade';
+import { leafletCutter } from '../blade/leaflet';
 import { ratioOf } from '../blade/outline';
 import { leafletCount, usualLength, type Sitter } from '../specimen';
 import { stalks } from './stalk';
@@ -33,6 +34,7 @@ export function palmateLeaf(sitter: Sitter, prominence: number): Part {
           out === 0 && endStalked ? END_LEAFLET_STALK / ratioOf(leaf) : LEAFLET_STALK,
         ),
         heading,
+        cutter: leafletCutter(leaf, Math.sign(out)),
         scale: 1 - 0.42 * (heading / WIDEST_FAN) ** 2,
       };
     });
@@ -44,8 +46,8 @@ export function palmateLeaf(sitter: Sitter, prominence: number): Part {
       0.018,
     ),
     stalks(sitter, [bow(ORIGIN, hub, random.jitter(0.05))], 0.032, 0.024),
-    ...leaflets.flatMap((placement) =>
-      place(blade(sitter, prominence * (count > 5 ? 0.4 : 0.55)), placement),
+    ...leaflets.flatMap(({ cutter, ...placement }) =>
+      place(blade(sitter, prominence * (count > 5 ? 0.4 : 0.55), cutter), placement),
     ),
   ];
   return place(part, { scale: length });

@@ -17,6 +17,7 @@ import {
 } from '../../canvas';
 import { blade } from '../blade';
 import { SHOWS } from '../blade/half-blade';
+import { leafletCutter } from '../blade/leaflet';
 import { ratioOf } from '../blade/outline';
 import { has, leafletCount, usualLength, type Sitter } from '../specimen';
 import { stalks } from './stalk';
@@ -64,14 +65,17 @@ export function pinnateLeaf(sitter: Sitter, prominence: number): Part {
       squeeze: side,
     }));
   });
-  if (hasEndLeaflet) placements.push({ ...stationAt(1), scale: size * scaleAt(1) * 1.06 });
 
   const leafletProminence = Math.min(
     (2.2 * prominence) / pairs,
     (1.3 * prominence * size) / (reach + size),
   );
-  const leaflet = blade(sitter, leafletProminence);
+  const leaflet = blade(sitter, leafletProminence, leafletCutter(leaf, 1));
   const leaflets = placements.map((placement) => place(leaflet, placement));
+  if (hasEndLeaflet) {
+    const end = has(leaf, 'thumbed') ? blade(sitter, leafletProminence) : leaflet;
+    leaflets.push(place(end, { ...stationAt(1), scale: size * scaleAt(1) * 1.06 }));
+  }
   const wings = has(leaf, 'winged-stalk')
     ? nodes.slice(1).map(({ at }, index) => lens(nodes[index]?.at ?? at, at, breadth * 0.3, 0.65))
     : [];

@@ -17,6 +17,8 @@ module.exports = {
       // Rules, SQL and the maintainers' tools.
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
+      // Drawing is mostly arithmetic, and Jest's sandbox is slow to look up globals.
+      sandboxInjectedGlobals: ['Math'],
       moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
       transform: { '\\.m?[jt]s$': '@swc/jest' },
       transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],

@@ -16,7 +16,8 @@ export function legibilityFaults(smallestText) {
     for (let outer = element; outer; outer = outer.parentElement) {
       const mode = getComputedStyle(outer)[overflow];
       const pages =
-        overflow === 'overflowY' || outer.querySelector(':scope > * > [role=radiogroup]');
+        overflow === 'overflowY' ||
+        outer.querySelector(':scope > * > :is([role=radiogroup], [role=toolbar])');
       if (/auto|scroll/.test(mode) && pages) return false;
       const edge = outer.getBoundingClientRect();
       const clips = mode !== 'visible' || outer === root;

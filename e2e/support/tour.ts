@@ -83,6 +83,10 @@ async function compare(app, look) {
   await app.button(/^Compare with/).dispatchEvent('click');
   await expect(app.all('slot')).toHaveCount(2);
   await look('Compare');
+  await app.tap('Add species');
+  await app.search(WIDEST);
+  await look('Species picker');
+  await app.tap('Done');
   await app.all('slot').first().dispatchEvent('click');
   await look('Full screen');
   await app.tap('Close');

@@ -19,14 +19,14 @@ export const questions: { group: QuestionWording<Group> } & {
   },
   leaf_shape: {
     ask: 'Leaf shape',
-    hint: 'Palmate, pinnate and bipinnate leaves are made of leaflets. A whole leaf has a bud at its base; a leaflet has none.',
+    hint: 'Leaflets are wholly separate: three or more from one point (palmate), in rows (pinnate) or in rows of rows (bipinnate). A maple leaf is lobed.',
     answers: {
       simple_entire: 'Smooth',
       simple_toothed: 'Toothed',
       lobed: 'Lobed',
-      palmate: 'Palmate, or in threes',
-      pinnate: 'Pinnate',
-      bipinnate: 'Bipinnate',
+      palmate: 'Palmate leaflets',
+      pinnate: 'Pinnate leaflets',
+      bipinnate: 'Bipinnate leaflets',
       needle: 'Needles',
       scale: 'Scales or tiny awls',
       other: 'Palm, cactus or other',

@@ -14,6 +14,7 @@ interface Settings {
   /** Null stands for "All states". */
   default_state: string | null;
   swipe_hint: 'due' | 'shown';
+  compare_text: 'shown' | 'hidden';
 }
 
 const DEFAULTS: Settings = {
@@ -21,6 +22,7 @@ const DEFAULTS: Settings = {
   text_size: 'large',
   default_state: null,
   swipe_hint: 'due',
+  compare_text: 'shown',
 };
 
 export const useSettings = create(() => DEFAULTS);
@@ -35,6 +37,7 @@ export async function loadSettings(stateCodes: string[] = []): Promise<void> {
     text_size: read('text_size', TEXT_SIZE_CHOICES),
     default_state: read('default_state', stateCodes),
     swipe_hint: read('swipe_hint', ['due', 'shown']),
+    compare_text: read('compare_text', ['shown', 'hidden']),
   });
 }
 

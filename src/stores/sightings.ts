@@ -6,6 +6,7 @@ import {
   readPlacedSightings,
   readSightings,
   readSightingsById,
+  readUnplacedIds,
   type SightingOrder,
 } from '~/db/log/read-sightings';
 import { deleteSighting, restoreSighting, type DeletedSighting } from '~/db/log/write-sightings';
@@ -63,10 +64,10 @@ export function usePlacedSightings(live: boolean) {
   const filter = useSightingView((view) => view.filter);
   return useLogQuery(
     ['placed', filter],
-    async (db) => {
-      const placed = await readPlacedSightings(db, filter);
-      return { placed, unplaced: (await countSightings(db, filter)) - placed.length };
-    },
+    async (db) => ({
+      placed: await readPlacedSightings(db, filter),
+      unplacedIds: await readUnplacedIds(db, filter),
+    }),
     live,
   );
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { answerTo, matching, shapesOffered, withAnswer } from '~/lib/key/answers';
 import { openQuestions } from '~/lib/key/narrowing';
 import { ASKING } from '~/lib/key/questions';
@@ -95,7 +95,7 @@ test.each([
   [
     'Shagbark hickory',
     'OH',
-    'leaf_shape=pinnate arrangement=alternate leaflets=four_to_seven height=tall edge=fine',
+    'leaf_shape=pinnate arrangement=alternate leaflets=four_to_seven height=tall edge=fine fruit=nut',
   ],
   [
     'Eastern poison ivy',

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { COMPARE_LIMIT, withAdded } from '~/lib/compare';
 import { termMarker } from '~/lib/glossary';
 import { sortByName } from '~/lib/ordering';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { searchSpecies } from '~/lib/search/search';
 import { realCatalogue } from '../support/real-catalogue';
 
@@ -67,7 +67,7 @@ test('one character does not filter, and two do', () => {
   expect(found('qu')).not.toContain('Red maple');
 });
 
-test.each(['%%', '.*.*', "' OR 1=1 --", '🌳🌳', 'oak '.repeat(50_000)])(
+test.each(['%%', '.*.*', "' OR 1=1 --", '🌳🌳', 'zqx '.repeat(50_000)])(
   'odd text %# finds nothing',
   (text) => {
     expect(search(text)).toMatchObject({ matches: [], byOtherName: [], nearMisses: [] });
@@ -91,6 +91,12 @@ test.each([
   ['sicamore', 'American sycamore'],
   ['rododendron', 'Pacific rhododendron'],
   ['shagbark hikory', 'Shagbark hickory'],
+  ['oak, white', 'White oak'],
+  ['Q. alba', 'White oak'],
+  ['oaks', 'White oak'],
+  ['fagaceae', 'American beech'],
+  ['maple tree', 'Sugar maple'],
+  ['norway maple', 'Sugar maple'],
 ])('"%s" offers %s', (typed, meant) => {
   expect(search(typed).nearMisses.map(({ species }) => species.english)).toContain(meant);
 });

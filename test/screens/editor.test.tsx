@@ -89,6 +89,19 @@ test('a sighting begun in the list needs a species, and no filter hides it once 
   expect(sees('Choose a species first.')).toBe(true);
   await tap('Choose a species');
   await type('Search species', 'Tsuga canadensis');
-  await tap('Eastern hemlock', 'Save');
+  await tap('Eastern hemlock', 'List', 'General', 'Save');
   expect(firstLines('sighting')).toEqual(['Eastern hemlock', 'White oak', 'White oak']);
+});
+
+test('a sighting begun in a list goes to that list', async () => {
+  await launch({ one: { listName: 'Oaks' }, later: { listName: 'General' } });
+  await tap('Sightings', 'List: All lists', 'Oaks', 'New sighting');
+  expect(sees('General')).toBe(false);
+  expect(sees('Oaks')).toBe(true);
+});
+
+test('a date in the future is pointed out', async () => {
+  await launch({ mistyped: { observedAt: '2262-10-12T10:00:00-04:00' } });
+  await tap('Sightings', 'White oak');
+  expect(sees('This date is in the future.')).toBe(true);
 });

@@ -141,3 +141,13 @@ test('Use GPS, then Close, leaves an old sighting where it was', async () => {
   await tap('Save');
   expect(await storedSightings()).toMatchObject([PINNED]);
 });
+
+test('closing Set on map asks before it drops a placed pin', async () => {
+  await launch({ old: { position: null } });
+  await tap('Map', '1 sighting has no position', 'White oak', 'Set on map');
+  await tapMap(PIN);
+  await tap('Close', 'Keep editing');
+  expect(sees('Placed by you')).toBe(true);
+  await tap('Close', 'Discard', 'Save');
+  expect(await storedSightings()).toMatchObject([{ position_source: 'none' }]);
+});

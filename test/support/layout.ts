@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Measured } from '~/components/layout/Measured';
 
 export const FRAME = { x: 0, y: 0, width: 390, height: 500 };
-const ROW_HEIGHT = 160;
+const ROW_HEIGHT = 110;
 
 View.prototype.measure.mockImplementation(function (report) {
   report(0, 0, FRAME.width, this instanceof ScrollView ? FRAME.height : ROW_HEIGHT, 0, 0);

@@ -36,7 +36,7 @@ function drawAll(subjects: Subject[]) {
       if (!drawing) continue;
       const type = part as PlantPart;
       // A folder to each species: Metro rereads an asset's whole folder for every file in it.
-const file = `drawings/${subject.id}/${type}.svg`;
+      const file = `drawings/${subject.id}/${type}.svg`;
       svgs.set(file, drawing.svg);
       rows.push({ species_id: subject.id, type, file, caption: drawing.caption });
     }

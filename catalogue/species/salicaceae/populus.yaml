@@ -160,7 +160,7 @@ species:
     states: AZ CA CO CT DE IA ID IL IN KY MA MD ME MI MN MO MT NC ND NE NH NJ NM NV NY OH OR PA RI SD TX UT VA VT WA WI WV WY
     frequency: common
     plant: {habit: tree, form: columnar, height_ft: [20, 115], spread: 0.38, bare_trunk: 0.45}
-    leaf: {length_in: [1, 3], outline: [round, ovate, heart], ratio: 1.05, margin: [fine, scalloped], tip: [acute, taper], base: round, stalk: 0.9, color: green, underside: [pale, green]}
+    leaf: {length_in: [1, 3], outline: [round, ovate, heart], ratio: 1.05, margin: [fine, scalloped, entire], tip: [acute, taper], base: round, stalk: 0.9, color: green, underside: [pale, green]}
     flower: {color: [gray, red, yellow-green], size_in: 2}
     fruit: {size_in: 3.5}
     bark: {type: smooth, color: white, inner: dark-gray, twig: red-brown, details: scars}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { t } from '~/i18n';
 import { openQuestions } from '~/lib/key/narrowing';

@@ -8,7 +8,8 @@ export function useOpenEditor() {
   const show = (opening: Promise<void>) =>
     void opening.then(() => navigation.navigate('Editor'), reportFailure(t('failed.openEditor')));
   return {
-    addSighting: (speciesId: number | null) => show(beginSighting(speciesId)),
+    addSighting: (speciesId: number | null, listName?: string) =>
+      show(beginSighting(speciesId, listName)),
     editSighting: (id: string) => show(beginEditing(id)),
   };
 }

@@ -9,16 +9,17 @@ import { Chip } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { CardSlice } from '../ui/Card';
 import { EmptyMessage } from '../ui/EmptyState';
-import { Tappable } from '../ui/Tappable';
-import { GroupLabel, Text } from '../ui/Text';
+import { GroupLabel } from '../ui/Text';
 import { FamilyHeader } from './FamilyHeader';
-import { SpeciesSummary, TouchWarning } from './SpeciesSummary';
+import { SpeciesChoice } from './SpeciesChoice';
 import { SpeciesTile, useGalleryGrid } from './SpeciesTile';
 import { useStateName } from './StateChip';
 
 interface Actions {
   onChoose: (species: Species) => void;
   onShowAllStates?: () => void;
+  /** Makes the rows check boxes, with these species checked. */
+  checkedIds?: number[];
 }
 
 function TileRow({ species, onChoose }: Actions & { species: Species[] }) {
@@ -42,19 +43,19 @@ function HiddenByState({ count, onShow }: { count: number; onShow?: () => void }
   );
 }
 
-function Row({ row, onChoose, onShowAllStates }: Actions & { row: SpeciesRow }) {
+function Row({ row, onChoose, onShowAllStates, checkedIds }: Actions & { row: SpeciesRow }) {
   switch (row.kind) {
     case 'tiles':
       return <TileRow species={row.species} onChoose={onChoose} />;
     case 'species':
       return (
         <CardSlice first={row.first} last={row.last}>
-          <Tappable testID="species" onPress={() => onChoose(row.species)}>
-            <SpeciesSummary speciesId={row.species.id}>
-              {row.via && <Text tone="accent">{t('search.alsoCalled', { name: row.via })}</Text>}
-              {row.species.harmsOnTouch && <TouchWarning />}
-            </SpeciesSummary>
-          </Tappable>
+          <SpeciesChoice
+            species={row.species}
+            via={row.via}
+            checked={checkedIds?.includes(row.species.id)}
+            onPress={onChoose}
+          />
         </CardSlice>
       );
     case 'family':
@@ -83,6 +84,7 @@ const kindOf = (row: SpeciesRow) => row.kind;
 export function SpeciesList({
   onChoose,
   onShowAllStates,
+  checkedIds,
   ...list
 }: Actions & Omit<LongListProps<SpeciesRow>, 'renderItem'>) {
   return (
@@ -93,7 +95,12 @@ export function SpeciesList({
         list.data.slice(0, 2).some(({ kind }) => kind === 'tiles') ? TILE_ROW_HEIGHT : ROW_HEIGHT
       }
       renderItem={({ item }) => (
-        <Row row={item} onChoose={onChoose} onShowAllStates={onShowAllStates} />
+        <Row
+          row={item}
+          checkedIds={checkedIds}
+          onChoose={onChoose}
+          onShowAllStates={onShowAllStates}
+        />
       )}
       {...list}
     />

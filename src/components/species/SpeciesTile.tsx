@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { t } from '~/i18n';
 import type { Species } from '~/lib/species';
-import { WIDEST_NAME } from '~/lib/word-width';
+import { WIDEST_NAME, widestWord } from '~/lib/word-width';
 import { useTheme } from '~/theme/ThemeProvider';
 import { gridOf, GUTTER } from '../layout/measures';
 import { Badge } from '../ui/Badge';
@@ -13,13 +13,21 @@ import { TouchWarning } from './SpeciesSummary';
 
 /** A tile's border, and the padding before its names. */
 const TRIM = 12;
+/** Given up for the few names that need it. */
+const END_PADDING = 8;
 const TALLEST_PICTURE = 220;
 const INSET_SHARE = 0.38;
 const MOST_COLUMNS = 6;
 
 export function useGalleryGrid() {
   const { width, em } = useTheme();
-  return gridOf(width - 2 * GUTTER, WIDEST_NAME * em + TRIM, 1, MOST_COLUMNS);
+  const within = (margin: number) => ({
+    margin,
+    ...gridOf(width - 2 * margin, WIDEST_NAME * em + TRIM, 1, MOST_COLUMNS),
+  });
+  // On a small phone, thinner margins are worth a second column.
+  const [usual, thin] = [within(GUTTER), within(GUTTER / 2)];
+  return usual.columns === 1 && thin.columns > 1 ? thin : usual;
 }
 
 interface Props {
@@ -29,6 +37,8 @@ interface Props {
 }
 
 export function SpeciesTile({ species, width, onPress }: Props) {
+  const snug =
+    widestWord(species.english, species.latin) * useTheme().em > width - TRIM - END_PADDING;
   const height = Math.min(width, TALLEST_PICTURE);
   const inset = Math.round(Math.min(width * INSET_SHARE, height / 2));
   return (
@@ -44,13 +54,15 @@ export function SpeciesTile({ species, width, onPress }: Props) {
         >
           <Picture file={species.leafDrawing} style={{ flex: 1 }} />
         </View>
-        {species.rare && (
-          <Badge tone="warning" label={t('species.rare')} className="absolute left-1.5 top-1.5" />
+        {(species.harmsOnTouch || species.rare) && (
+          <View className="absolute inset-x-1.5 top-1.5 items-start">
+            {species.harmsOnTouch && <TouchWarning />}
+            {species.rare && <Badge tone="warning" label={t('species.rare')} />}
+          </View>
         )}
       </View>
-      <View className="py-2 pl-2.5">
+      <View className={`py-2 pl-2.5 ${snug ? '' : 'pr-2'}`}>
         <Names of={species} />
-        {species.harmsOnTouch && <TouchWarning />}
       </View>
     </Tappable>
   );

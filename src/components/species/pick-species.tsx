@@ -1,46 +1,50 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import { searchSpecies } from '~/lib/search/search';
 import { plainRows, searchExtraRows } from '~/lib/species-rows';
 import { useChosenState, useSortedSpecies } from '~/stores/settings';
 import { closeSheet, openSheet } from '~/stores/sheet';
-import { useColumn } from '../layout/measures';
+import { SheetDock } from '../sheets/SheetDock';
 import { SearchField } from './SearchField';
 import { SpeciesList } from './SpeciesList';
 
 interface Props {
   /** Offers only these species, in place of those of the chosen state. */
   among?: Set<number>;
+  /** Lets several be picked: these are checked, and the sheet stays open. */
+  checkedIds?: number[];
   onPick: (speciesId: number) => void;
+  /** Controls below the search field. */
+  children?: ReactNode;
 }
 
-export function SpeciesPicker({ among, onPick }: Props) {
+export function SpeciesPicker({ among, checkedIds, onPick, children }: Props) {
   const [query, setQuery] = useState('');
   const chosenState = useChosenState();
   const [state, setState] = useState(among ? null : chosenState);
   const all = useSortedSpecies();
   const result = searchSpecies(among ? all.filter(({ id }) => among.has(id)) : all, query, state);
-  const { margin } = useColumn();
 
   return (
     <>
       <SpeciesList
         data={[...plainRows(result.matches), ...searchExtraRows(result)]}
         subject={query}
+        checkedIds={checkedIds}
         onShowAllStates={() => setState(null)}
         onChoose={({ id }) => {
-          closeSheet();
+          if (!checkedIds) closeSheet();
           onPick(id);
         }}
       />
-      <View className="border-t border-line bg-card py-2.5" style={{ paddingHorizontal: margin }}>
+      <SheetDock>
         <SearchField
           query={query}
           onChange={setQuery}
           count={result.matches.length}
           autoFocus={!among}
         />
-      </View>
+        {children}
+      </SheetDock>
     </>
   );
 }

@@ -41,5 +41,5 @@ export function Button({ className = '', ...rest }: Props) {
 
 /** A smaller pill, for filters and side actions. */
 export function Chip({ className = '', ...rest }: Props) {
-  return <Pill className={`px-3.5 py-1.5 ${className}`} {...rest} />;
+  return <Pill className={`px-3 py-1.5 ${className}`} {...rest} />;
 }

@@ -101,3 +101,12 @@ export function readPlacedSightings(
     params,
   );
 }
+
+export async function readUnplacedIds(db: Database, filter: SightingFilter): Promise<string[]> {
+  const { where, params } = matching(filter);
+  const rows = await db.getAllAsync<{ id: string }>(
+    `SELECT id FROM sighting ${where} AND lat IS NULL`,
+    params,
+  );
+  return rows.map(({ id }) => id);
+}

@@ -1,8 +1,11 @@
+import { difference, uniq } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 import type { Species } from '../species';
 import type { Spelling } from './spelling';
 
 const SHORTEST_QUERY = 4;
+/** People add these to any name: "maple tree". */
+const IDLE_WORDS = ['tree', 'trees', 'bush', 'shrub', 'the'];
 const LETTERS_FOR_TWO_SLIPS = 6;
 
 export interface NameMatch {
@@ -25,7 +28,7 @@ function slipsFrom(typed: string, name: Spelling): number {
 }
 
 /** The species whose names come closest to a misspelled query. */
-export function nearMisses(all: Species[], query: Spelling): NameMatch[] {
+function bySpelling(all: Species[], query: Spelling): NameMatch[] {
   const typed = query.tails[0] ?? '';
   if (typed.length < SHORTEST_QUERY) return [];
 
@@ -41,4 +44,25 @@ export function nearMisses(all: Species[], query: Spelling): NameMatch[] {
     for (const { spelling, name } of species.spellings.other) consider(species, spelling, name);
   }
   return closest;
+}
+
+/** The species that share the most words with the query: "oak white", "Q. alba", "Fagaceae". */
+function byWords(all: Species[], query: Spelling): NameMatch[] {
+  const words = difference(uniq(query.spaced.split(' ')), IDLE_WORDS);
+  const scored = all.map((species) => {
+    const starts = [
+      ...species.spellings.main.flatMap(({ tails }) => tails),
+      species.family.toLowerCase(),
+    ];
+    const shared = words.filter((word) => starts.some((start) => start.startsWith(word)));
+    // An initial counts only beside a real word.
+    return { species, score: shared.some((word) => word.length > 2) ? shared.length : 0 };
+  });
+  const best = scored.reduce((most, { score }) => Math.max(most, score), 1);
+  return scored.filter(({ score }) => score === best).map(({ species }) => ({ species }));
+}
+
+export function nearMisses(all: Species[], query: Spelling): NameMatch[] {
+  const misspelled = bySpelling(all, query);
+  return misspelled.length > 0 ? misspelled : byWords(all, query);
 }

@@ -34,3 +34,5 @@ export const formatDay = (timestamp: string): string => formatClock(timestamp, '
 
 export const formatDayAndTime = (timestamp: string): string =>
   formatClock(timestamp, 'MMM d, yyyy, h:mm\u00a0a');
+
+export const isInFuture = (timestamp: string): boolean => Date.parse(timestamp) > Date.now();

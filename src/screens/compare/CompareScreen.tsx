@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Header } from '~/components/layout/Header';
 import { Screen } from '~/components/layout/Screen';
-import { pickSpecies } from '~/components/species/pick-species';
 import { Announced } from '~/components/ui/Announced';
 import { Badge } from '~/components/ui/Badge';
 import { Button, Chip } from '~/components/ui/Button';
@@ -14,14 +13,16 @@ import { Text } from '~/components/ui/Text';
 import { t } from '~/i18n';
 import { COMPARE_LIMIT } from '~/lib/compare';
 import { PLANT_PARTS, type PlantPart } from '~/lib/pictures';
-import { addToCompare, clearCompare, useCompareSet } from '~/stores/compare';
-import { notify } from '~/stores/notices';
+import { clearCompare, useCompareSet } from '~/stores/compare';
+import { changeSetting, useSettings } from '~/stores/settings';
+import { openSheet } from '~/stores/sheet';
+import { ComparePicker } from './ComparePicker';
 import { SlotGrid } from './SlotGrid';
 import { useSlots } from './use-slots';
 
 function Comparison({ speciesIds }: { speciesIds: number[] }) {
   const [part, setPart] = useState<PlantPart>('leaf');
-  const [withLines, setWithLines] = useState(true);
+  const withLines = useSettings((settings) => settings.compare_text === 'shown');
   const slots = useSlots(speciesIds, part);
 
   return (
@@ -48,7 +49,7 @@ function Comparison({ speciesIds }: { speciesIds: number[] }) {
             icon={withLines ? 'checkbox' : 'square-outline'}
             look={withLines ? 'tinted' : 'outlined'}
             label={t('compare.descriptions')}
-            onPress={() => setWithLines(!withLines)}
+            onPress={() => changeSetting('compare_text', withLines ? 'hidden' : 'shown')}
           />
           <Chip label={t('compare.clear')} onPress={clearCompare} />
         </View>
@@ -61,16 +62,12 @@ function Comparison({ speciesIds }: { speciesIds: number[] }) {
   );
 }
 
+const add = () => openSheet({ title: t('compare.add'), tall: true, content: <ComparePicker /> });
+
 export function CompareScreen() {
   const { data: speciesIds, error, refetch } = useCompareSet();
   const size = speciesIds?.length ?? 0;
   const filled = t('common.position', { position: size, total: COMPARE_LIMIT });
-
-  const add = () =>
-    pickSpecies(t('compare.add'), (id) => {
-      if (speciesIds?.includes(id)) notify(t('compare.alreadyThere'));
-      else void addToCompare([id]);
-    });
 
   return (
     <Screen

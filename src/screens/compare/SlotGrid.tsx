@@ -7,6 +7,7 @@ import { SpeciesNames } from '~/components/species/Names';
 import { TouchWarning } from '~/components/species/SpeciesSummary';
 import { Badge } from '~/components/ui/Badge';
 import { Card, RowCard } from '~/components/ui/Card';
+import { Tappable } from '~/components/ui/Tappable';
 import { Text } from '~/components/ui/Text';
 import { t } from '~/i18n';
 import { widestWord } from '~/lib/word-width';
@@ -20,10 +21,13 @@ const NARROWEST_SLOT_EMS = 9.5;
 const TRIM = 18;
 
 function Caption({ slot: { speciesId, picture, lines } }: { slot: Slot }) {
+  const navigation = useNavigation();
   const species = useCatalogue().species.get(speciesId);
   return (
     <View testID="slot-caption" className="shrink grow py-2 pl-2.5 pr-1.5">
-      <SpeciesNames speciesId={speciesId} />
+      <Tappable role="link" onPress={() => navigation.navigate('Species', { id: speciesId })}>
+        <SpeciesNames speciesId={speciesId} />
+      </Tappable>
       {species?.harmsOnTouch && <TouchWarning />}
       {picture?.kind === 'drawing' && picture.type === 'habit' && (
         <Text tone="warning">{t('compare.typicalOutline')}</Text>

@@ -2,7 +2,7 @@ import { impactAsync } from 'expo-haptics';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useNameOf } from '~/components/species/Names';
-import { Picture } from '~/components/species/Picture';
+import { WholePicture } from '~/components/species/Picture';
 import { Badge } from '~/components/ui/Badge';
 import { Icon } from '~/components/ui/Icon';
 import { Tappable } from '~/components/ui/Tappable';
@@ -46,7 +46,7 @@ export function SlotPicture({ slot: { speciesId, picture, loading }, number, onO
         >
           {picture && (
             <View className={`absolute inset-x-0 bottom-0 ${noPhoto ? 'top-7' : 'top-0'}`}>
-              <Picture file={picture.file} fit={noPhoto ? 'contain' : 'cover'} />
+              <WholePicture picture={picture} />
             </View>
           )}
           {noPhoto && !picture && <Icon name="image-outline" tone="on-paper" size={40} />}

@@ -11,7 +11,12 @@ import { TextField } from '~/components/ui/TextField';
 import { t } from '~/i18n';
 import type { DraftFields } from '~/lib/sightings/draft';
 import { TEXT_RULES } from '~/lib/sightings/limits';
-import { formatDayAndTime, wallClockOf, withWallClock } from '~/lib/sightings/timestamps';
+import {
+  formatDayAndTime,
+  isInFuture,
+  wallClockOf,
+  withWallClock,
+} from '~/lib/sightings/timestamps';
 import { useServices } from '~/stores/app';
 import { editDraft } from '~/stores/editor/state';
 import { openSheet } from '~/stores/sheet';
@@ -72,6 +77,11 @@ export function DetailsCard({
         value={formatDayAndTime(observedAt)}
         onPress={chooseTime}
       />
+      {isInFuture(observedAt) && (
+        <Text role="alert" tone="warning" className="bg-warning-tint px-3.5 py-2">
+          {t('editor.future')}
+        </Text>
+      )}
       <View className="flex-row flex-wrap items-start gap-x-3 px-3.5 py-2">
         <View className="min-h-11 flex-row items-center gap-3">
           <Icon name="trail-sign-outline" tone="accent" />

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Header } from '~/components/layout/Header';
 import { Measured } from '~/components/layout/Measured';
@@ -8,46 +8,30 @@ import { Button, Chip } from '~/components/ui/Button';
 import { IconButton } from '~/components/ui/IconButton';
 import { t } from '~/i18n';
 import { cameraFitting, type Camera, type Point } from '~/lib/map/camera';
-import { pinnedAt, type Position } from '~/lib/sightings/sighting';
-import type { ScreenProps } from '~/navigation/routes';
-import { locate, setPosition } from '~/stores/editor/position';
+import { pinnedAt } from '~/lib/sightings/sighting';
 import { useEditor } from '~/stores/editor/state';
 import { askCoordinates } from './ask-coordinates';
 import { PositionStatus } from './PositionStatus';
+import { usePinExit } from './use-pin-exit';
 
 /** A pin placed here reaches the sighting only through Done. The map's own center never does. */
-export function PlacePinScreen({ navigation }: ScreenProps<'PlacePin'>) {
+export function PlacePinScreen() {
   const stored = useEditor((editor) => editor.draft?.fields.position ?? null);
   const gps = useEditor((editor) => editor.gps);
   const [pin, setPin] = useState<Point>();
   /** Until the user moves the map, it follows the position. */
   const [moved, setMoved] = useState<Camera>();
+  const { tryGps, finish } = usePinExit(stored, pin !== undefined);
   const shown = pin ? pinnedAt(pin) : stored;
   const gpsTrouble = !pin && gps !== 'idle' && gps !== 'searching';
-
-  // Leaving other than through Done also takes back a fix that was asked for here.
-  const beforeGps = useRef<{ position: Position | null }>(null);
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        if (beforeGps.current) setPosition(beforeGps.current.position);
-      }),
-    [navigation],
-  );
 
   const goTo = (point?: Point) => {
     setPin(point);
     setMoved(undefined);
   };
   const askGps = () => {
-    if (!beforeGps.current) beforeGps.current = { position: stored };
     goTo(undefined);
-    void locate('asked');
-  };
-  const finish = (chosen?: Position | null) => {
-    beforeGps.current = null;
-    if (chosen !== undefined) setPosition(chosen);
-    navigation.goBack();
+    tryGps();
   };
 
   return (

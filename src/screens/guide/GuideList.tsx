@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GUTTER, useColumn } from '~/components/layout/measures';
 import { SpeciesList } from '~/components/species/SpeciesList';
+import { useGalleryGrid } from '~/components/species/SpeciesTile';
 import type { SpeciesRow } from '~/lib/species-rows';
 import { familyRevealed, useGuide } from '~/stores/guide';
 import { changeSetting, useChosenState, useNameOrder } from '~/stores/settings';
@@ -20,6 +21,7 @@ export function GuideList({ rows }: { rows: SpeciesRow[] }) {
   const subject = `${useChosenState()} ${useNameOrder()} ${query}`;
   const focused = useIsFocused();
   const { margin } = useColumn();
+  const gallery = useGalleryGrid();
   const list = useRef<LegendListRef>(null);
   const [topLetter, setTopLetter] = useState<string>();
   // The last letters cannot reach the top, so a tapped letter stays marked until the list moves on.
@@ -56,7 +58,7 @@ export function GuideList({ rows }: { rows: SpeciesRow[] }) {
         listRef={list}
         data={rows}
         subject={subject}
-        margin={view === 'gallery' ? GUTTER : margin}
+        margin={view === 'gallery' ? gallery.margin : margin}
         onFirstVisibleItemChanged={({ index }) =>
           setTopLetter(lettersOf(rows.slice(0, index + 1)).at(-1))
         }

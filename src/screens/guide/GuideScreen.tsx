@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Header } from '~/components/layout/Header';
-import { useColumn } from '~/components/layout/measures';
 import { Screen } from '~/components/layout/Screen';
 import { SearchField } from '~/components/species/SearchField';
 import { StateChip } from '~/components/species/StateChip';
@@ -16,7 +15,6 @@ export function GuideScreen() {
   const { view, query } = useGuide();
   const { rows, count } = useGuideRows();
   const state = useChosenState();
-  const { margin } = useColumn();
   // Above a keyboard, the matches need the room more than the view switch does.
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
 
@@ -29,7 +27,7 @@ export function GuideScreen() {
       }
       dock={<SearchField query={query} onChange={setGuideQuery} count={count} />}
     >
-      <View className={typing ? 'hidden' : 'pb-2.5'} style={{ paddingHorizontal: margin }}>
+      <View className={typing ? 'hidden' : 'px-4 pb-2.5'}>
         <Segmented
           label={t('guide.view')}
           values={GUIDE_VIEWS}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { SpeciesSummary, TouchWarning } from '~/components/species/SpeciesSummary';
+import { SpeciesChoice } from '~/components/species/SpeciesChoice';
 import { RowCard } from '~/components/ui/Card';
-import { Tappable } from '~/components/ui/Tappable';
 import type { Species } from '~/lib/species';
 
 /** With so few left, their leaves settle it sooner than another question would. */
@@ -12,10 +11,12 @@ export function LastFew({ matches }: { matches: Species[] }) {
   if (matches.length === 0 || matches.length > FEW) return null;
   return (
     <RowCard>
-      {matches.map(({ id, harmsOnTouch }) => (
-        <Tappable key={id} onPress={() => navigation.navigate('Species', { id })}>
-          <SpeciesSummary speciesId={id}>{harmsOnTouch && <TouchWarning />}</SpeciesSummary>
-        </Tappable>
+      {matches.map((species) => (
+        <SpeciesChoice
+          key={species.id}
+          species={species}
+          onPress={({ id }) => navigation.navigate('Species', { id })}
+        />
       ))}
     </RowCard>
   );

@@ -32,9 +32,7 @@ export function ThreeSteps() {
         label={groupWording.ask}
         values={[...GROUPS, SKIP]}
         labelOf={(value) => groupWording.answers[value] ?? t('key.skip')}
-        countOf={(value) =>
-          countAfter(inState, answers, 'group', value === SKIP ? undefined : value)
-        }
+        countOf={(value) => countAfter(inState, [], 'group', value === SKIP ? undefined : value)}
         chosen={group}
         onChoose={(value) =>
           value === SKIP ? skipQuestion('group') : answerQuestion('group', value)

@@ -24,8 +24,8 @@ export function PinCard({ id, onOpen }: { id: string; onOpen: OnOpen }) {
   );
 }
 
-/** Every sighting on a spot that no zoom can take apart. */
-export function StackedSightings({ ids, onOpen }: { ids: string[]; onOpen: OnOpen }) {
+/** Sightings that have no pin of their own: stacked on one spot, or with no position. */
+export function SightingsSheet({ ids, onOpen }: { ids: string[]; onOpen: OnOpen }) {
   const { data: sightings = [], error, refetch } = useSightingsById(ids);
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   return (

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { MapNote, MapPanel } from '~/components/map/MapPanel';
 import { useOpenEditor } from '~/components/sightings/use-open-editor';
 import { useNameOf } from '~/components/species/Names';
+import { Chip } from '~/components/ui/Button';
 import { IconButton } from '~/components/ui/IconButton';
 import { t } from '~/i18n';
 import { cameraFitting, type Camera, type Size } from '~/lib/map/camera';
@@ -9,16 +10,15 @@ import { clusterSightings, type PlacedSighting, type Spot } from '~/lib/map/clus
 import type { MapMarker } from '~/services/map';
 import { openSheet } from '~/stores/sheet';
 import { MapFilters } from './MapFilters';
-import { PinCard, StackedSightings } from './SightingCards';
+import { PinCard, SightingsSheet } from './SightingCards';
 
 interface Props {
   placed: PlacedSighting[];
-  /** How many sightings have no position. */
-  unplaced: number;
+  unplacedIds: string[];
   size: Size;
 }
 
-export function SightingsMap({ placed, unplaced, size }: Props) {
+export function SightingsMap({ placed, unplacedIds, size }: Props) {
   const nameOf = useNameOf();
   const { editSighting } = useOpenEditor();
   // Both take time in proportion to the log, and must not run again on a pan.
@@ -35,17 +35,19 @@ export function SightingsMap({ placed, unplaced, size }: Props) {
   const spots = clusters.spotsIn(camera, size);
   const selected = spots.find(({ id }) => id === selectedId);
 
+  const list = (title: string, ids: string[]) =>
+    openSheet({ title, tall: true, content: <SightingsSheet ids={ids} onOpen={editSighting} /> });
+
   const press = (spot: Spot) => {
-    if (spot.kind === 'sighting') return setSelectedId(spot.id);
+    const { lat, lon } = spot;
+    if (spot.kind === 'sighting') {
+      setSelectedId(spot.id);
+      // Centered, the pin stands clear of its card.
+      return moveTo({ lat, lon, zoom: camera.zoom });
+    }
     const zoom = clusters.zoomToSplit(spot.clusterId);
-    if (zoom !== undefined) return moveTo({ lat: spot.lat, lon: spot.lon, zoom });
-    openSheet({
-      title: t('map.here', { count: spot.count }),
-      tall: true,
-      content: (
-        <StackedSightings ids={clusters.sightingIdsIn(spot.clusterId)} onOpen={editSighting} />
-      ),
-    });
+    if (zoom !== undefined) return moveTo({ lat, lon, zoom });
+    list(t('map.here', { count: spot.count }), clusters.sightingIdsIn(spot.clusterId));
   };
   const toMarker = (spot: Spot): MapMarker => ({
     ...spot,
@@ -57,8 +59,17 @@ export function SightingsMap({ placed, unplaced, size }: Props) {
     onPress: () => press(spot),
   });
 
+  const unplaced = t('map.unplaced', { count: unplacedIds.length });
   const note =
-    unplaced > 0 ? t('map.unplaced', { count: unplaced }) : placed.length === 0 && t('map.empty');
+    unplacedIds.length > 0 ? (
+      <Chip
+        label={unplaced}
+        endIcon="chevron-forward"
+        onPress={() => list(unplaced, unplacedIds)}
+      />
+    ) : (
+      placed.length === 0 && <MapNote text={t('map.empty')} />
+    );
 
   return (
     <MapPanel
@@ -70,13 +81,7 @@ export function SightingsMap({ placed, unplaced, size }: Props) {
       extraButton={
         <IconButton icon="scan-outline" label={t('map.fit')} onPress={() => setMoved(undefined)} />
       }
-      bottom={
-        selected ? (
-          <PinCard id={selected.id} onOpen={editSighting} />
-        ) : (
-          note && <MapNote text={note} />
-        )
-      }
+      bottom={selected ? <PinCard id={selected.id} onOpen={editSighting} /> : note}
     />
   );
 }

@@ -1,8 +1,9 @@
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { FurtherQuestions } from '~/components/key/FurtherQuestions';
 import { MatchCounter } from '~/components/key/MatchCounter';
 import { GUTTER, useColumn } from '~/components/layout/measures';
+import { SheetDock } from '~/components/sheets/SheetDock';
 import { useKeyMatches } from '~/stores/key';
 import { closeSheet } from '~/stores/sheet';
 
@@ -18,9 +19,9 @@ export function NarrowSheet() {
       >
         <FurtherQuestions onPickQuestion={() => page.current?.scrollTo({ y: 0 })} />
       </ScrollView>
-      <View className="border-t border-line bg-card py-2.5" style={{ paddingHorizontal: margin }}>
+      <SheetDock>
         <MatchCounter count={matches.length} onShow={closeSheet} />
-      </View>
+      </SheetDock>
     </>
   );
 }

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { chipLabel } from '~/components/key/wording';
 import { Header } from '~/components/layout/Header';
-import { GUTTER } from '~/components/layout/measures';
 import { Screen } from '~/components/layout/Screen';
 import { SpeciesList } from '~/components/species/SpeciesList';
 import { useGalleryGrid } from '~/components/species/SpeciesTile';
@@ -25,7 +24,7 @@ const narrowFurther = () =>
 export function ResultsScreen({ navigation }: ScreenProps<'Results'>) {
   const { state, answers, matches } = useKeyMatches();
   const stateName = useStateName(state);
-  const { columns } = useGalleryGrid();
+  const { columns, margin } = useGalleryGrid();
 
   const filters = [
     ...(state ? [{ label: stateName, onRemove: () => liftState(true) }] : []),
@@ -52,18 +51,21 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>) {
         )
       }
     >
-      <SpeciesList
-        data={likeliestFirstRows(matches, columns)}
-        subject={filters.map(({ label }) => label).join()}
-        margin={GUTTER}
-        onChoose={({ id }) => navigation.navigate('Species', { id })}
-        ListHeaderComponent={
-          <View className="flex-row flex-wrap gap-2">
+      {/* One line, however many answers, so that the species stay in sight. */}
+      <View>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <View role="toolbar" className="flex-row gap-2 px-4 pb-1">
             {filters.map((filter) => (
               <RemovableChip key={filter.label} {...filter} />
             ))}
           </View>
-        }
+        </ScrollView>
+      </View>
+      <SpeciesList
+        data={likeliestFirstRows(matches, columns)}
+        subject={filters.map(({ label }) => label).join()}
+        margin={margin}
+        onChoose={({ id }) => navigation.navigate('Species', { id })}
         ListEmptyComponent={
           <EmptyMessage icon="leaf-outline" title={t('key.noMatch')}>
             {lastFilter && (

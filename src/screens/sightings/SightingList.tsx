@@ -1,13 +1,15 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { wordingOf } from '~/components/key/wording';
 import { LongList } from '~/components/layout/LongList';
 import { useOpenEditor } from '~/components/sightings/use-open-editor';
 import { Announced } from '~/components/ui/Announced';
 import { Button } from '~/components/ui/Button';
 import { CardSlice } from '~/components/ui/Card';
 import { EmptyState, ErrorState } from '~/components/ui/EmptyState';
-import { GroupLabel } from '~/components/ui/Text';
+import { GroupLabel, Heading } from '~/components/ui/Text';
 import { t } from '~/i18n';
+import { useCatalogue } from '~/stores/app';
 import { useSettings } from '~/stores/settings';
 import { filterSightings, NO_FILTER, useSightings, useSightingView } from '~/stores/sightings';
 import { SightingRow } from './SightingRow';
@@ -41,6 +43,7 @@ export function SightingList() {
     focused,
   );
   const nudge = useSettings((settings) => settings.swipe_hint === 'due') && focused;
+  const { species } = useCatalogue();
   const { editSighting } = useOpenEditor();
 
   if (error) return <ErrorState error={error} onRetry={refetch} />;
@@ -49,6 +52,8 @@ export function SightingList() {
   if (total === 0)
     return <NoSightings filtered={filter.listId !== null || filter.speciesId !== null} />;
 
+  const groupAt = (index: number) =>
+    data.sort === 'group' ? species.get(sightings[index]?.speciesId ?? NaN)?.group : undefined;
   const count = t('sightings.count', { count: total });
   return (
     <LongList
@@ -64,11 +69,23 @@ export function SightingList() {
           <GroupLabel className="pb-2">{count}</GroupLabel>
         </Announced>
       }
-      renderItem={({ item, index }) => (
-        <CardSlice first={index === 0} last={index === total - 1}>
-          <SightingRow sighting={item} nudge={nudge && index === 0} onOpen={editSighting} />
-        </CardSlice>
-      )}
+      renderItem={({ item, index }) => {
+        const group = groupAt(index);
+        const opensGroup = index === 0 || group !== groupAt(index - 1);
+        return (
+          <>
+            {opensGroup && group && (
+              <Heading className="px-1 pb-1.5">{wordingOf('group').answers[group]}</Heading>
+            )}
+            <CardSlice
+              first={opensGroup}
+              last={index === total - 1 || group !== groupAt(index + 1)}
+            >
+              <SightingRow sighting={item} nudge={nudge && index === 0} onOpen={editSighting} />
+            </CardSlice>
+          </>
+        );
+      }}
     />
   );
 }

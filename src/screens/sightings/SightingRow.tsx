@@ -47,6 +47,7 @@ export function SightingRow({ sighting, nudge, onOpen }: Props) {
 
   const remove = () => {
     void impactAsync();
+    setSwipedId(undefined);
     row.current?.close();
     void removeSighting(sighting.id);
   };

@@ -9,6 +9,7 @@ import { Chip } from '~/components/ui/Button';
 import { IconButton } from '~/components/ui/IconButton';
 import { t } from '~/i18n';
 import { SIGHTING_SORTS, type SightingSort } from '~/lib/sightings/sighting';
+import { useLists } from '~/stores/lists';
 import { openSheet } from '~/stores/sheet';
 import { sortSightings, useSightingView } from '~/stores/sightings';
 import { SightingList } from './SightingList';
@@ -35,6 +36,7 @@ function SortChip({ sort }: { sort: SightingSort }) {
 export function SightingsScreen() {
   const { filter, sort } = useSightingView();
   const { addSighting } = useOpenEditor();
+  const openList = useLists().data?.find(({ id }) => id === filter.listId);
   const { margin } = useColumn();
 
   return (
@@ -44,7 +46,7 @@ export function SightingsScreen() {
           <IconButton
             icon="add"
             label={t('sightings.add')}
-            onPress={() => addSighting(filter.speciesId)}
+            onPress={() => addSighting(filter.speciesId, openList?.name)}
           />
         </Header>
       }

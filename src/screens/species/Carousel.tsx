@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { GUTTER, useColumn } from '~/components/layout/measures';
-import { Picture } from '~/components/species/Picture';
+import { WholePicture } from '~/components/species/Picture';
 import { PictureCaption } from '~/components/species/PictureCaption';
 import { Badge } from '~/components/ui/Badge';
 import { PillTabs } from '~/components/ui/ChoiceStrip';
@@ -70,10 +70,11 @@ export function Carousel({
                 kind: t(`pictures.${item.kind}`),
                 type: labelOf(item.type),
               })}
+              className={item.kind === 'photo' ? 'bg-card' : 'bg-paper'}
               style={{ width, height: Math.min(width * HEIGHT_SHARE, TALLEST) }}
               onPress={() => enlarge(at)}
             >
-              <Picture file={item.file} />
+              <WholePicture picture={item} />
             </Tappable>
           )}
         />

@@ -1,9 +1,12 @@
 import { Callout } from '~/components/ui/Callout';
 import { t } from '~/i18n';
-import { CAUTIONS, type SpeciesDetail } from '~/lib/species';
+import type { Caution, SpeciesDetail } from '~/lib/species';
 
-export function Cautions({ caution }: Pick<SpeciesDetail, 'caution'>) {
-  return CAUTIONS.map((kind) => {
+export function Cautions({
+  kinds,
+  caution,
+}: { kinds: Caution[] } & Pick<SpeciesDetail, 'caution'>) {
+  return kinds.map((kind) => {
     const message = caution[kind];
     const tone = kind === 'touch' ? 'danger' : 'warning';
     return (

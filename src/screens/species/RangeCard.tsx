@@ -62,6 +62,9 @@ export function RangeCard({ species }: { species: Species }) {
           .map(({ name }) => name)
           .join(', ')}
       </Text>
+      <Text tone="muted">
+        {t('species.withinRange', { frequency: t(`species.frequency.${species.frequency}`) })}
+      </Text>
     </TitledCard>
   );
 }

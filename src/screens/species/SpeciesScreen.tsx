@@ -26,9 +26,10 @@ const TITLE_DEPTH = 48;
 function Account({ species, detail }: { species: Species; detail: SpeciesDetail }) {
   return (
     <>
-      <Cautions caution={detail.caution} />
+      <Cautions kinds={['touch', 'poison']} caution={detail.caution} />
       <Carousel species={species} pictures={detail.pictures} />
       <AccountCard section="look_for" detail={detail} />
+      <Cautions kinds={['irritant', 'animals']} caution={detail.caution} />
       <SimilarCard species={species} similar={detail.similar} />
       {ACCOUNT_SECTIONS.map((section) => (
         <AccountCard key={section} section={section} detail={detail} />

@@ -39,11 +39,7 @@ export function SpeciesTitle({ species }: { species: Species }) {
             <Badge label={inOrder(family, order).join(' · ')} />
           </Tappable>
         )}
-        <Badge
-          tone={species.rare ? 'warning' : 'muted'}
-          label={species.rare ? t('species.rare') : t(`species.frequency.${species.frequency}`)}
-          className="my-1.5"
-        />
+        {species.rare && <Badge tone="warning" label={t('species.rare')} className="my-1.5" />}
       </View>
     </View>
   );

@@ -59,7 +59,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
 
   return (
     <Screen
-      header={<Header exit="close" title={titleOf(slide)} />}
+      header={<Header exit="close" title={titleOf(slide) ?? t('tabs.Compare')} />}
       dock={
         <>
           <Announced

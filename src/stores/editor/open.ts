@@ -18,11 +18,11 @@ function show(draft: Draft, restored = false): void {
 const resumeIfMissed = async (): Promise<boolean> =>
   !useEditor.getState().checkedForDraft && resumeDraft();
 
-export async function beginSighting(speciesId: number | null): Promise<void> {
+export async function beginSighting(speciesId: number | null, listName?: string): Promise<void> {
   if (await resumeIfMissed()) return;
   const fields = {
     speciesId,
-    listName: await readLog(readLastUsedListName),
+    listName: listName ?? (await readLog(readLastUsedListName)),
     observedAt: localTimestamp(new Date()),
     placeName: '',
     position: null,

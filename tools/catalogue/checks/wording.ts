@@ -13,10 +13,10 @@ const BARRED: [RegExp, string][] = [
 ];
 
 /** Every sentence of a record that a reader sees. */
-export const proseOf = ({ account, similar, caution }: SpeciesRecord): string =>
+const proseOf = ({ account, similar, caution }: SpeciesRecord): string =>
   [account, similar, caution].flatMap(Object.values).join(' ');
 
-export const wordCount = (record: SpeciesRecord): number =>
+const wordCount = (record: SpeciesRecord): number =>
   Object.values(record.account).join(' ').split(' ').length;
 
 export function wordingFaults(record: SpeciesRecord): string[] {

@@ -1,5 +1,5 @@
 import { bisectLeft } from 'd3-array';
-import { curveCatmullRom, curveCatmullRomClosed, type CurveFactory } from 'd3-shape';
+import { curveCatmullRom, type CurveFactory } from 'd3-shape';
 import {
   between,
   clamp,
@@ -58,14 +58,6 @@ export function curve(knots: Path, samples = SAMPLES_PER_SPAN): Path {
     runStart = index;
   });
   return path;
-}
-
-/** Like `curve`, but closed. */
-export function loop(knots: Path, samples = SAMPLES_PER_SPAN): Path {
-  const start = knots.findIndex(({ sharp }) => sharp);
-  return start < 0
-    ? trace(curveCatmullRomClosed, knots, samples)
-    : curve([...knots.slice(start), ...knots.slice(0, start + 1)], samples);
 }
 
 /** Three knots from one point to another, bulging to the right by a share of their distance. */

@@ -34,6 +34,16 @@ const ROUND_LOBED: Leaf = {
   lobe_tip: 'round',
   sinus: 0.6,
 };
+const HAND_LOBED: Leaf = {
+  type: 'palmate-lobed',
+  outline: 'round',
+  ratio: 0.95,
+  base: 'heart',
+  lobes: 5,
+  lobe_tip: 'pointed',
+  sinus: 0.55,
+  stalk: 0.35,
+};
 const TWICE_DIVIDED: Leaf = {
   type: 'bipinnate',
   pinnae: 6,
@@ -55,7 +65,10 @@ const STOUT_SCALES: Build = {
 export const leafShape: Icons<'leaf_shape'> = () => ({
   simple_entire: leaning(oneLeaf({ outline: 'ovate' })),
   simple_toothed: leaning(oneLeaf({ outline: 'ovate', margin: 'coarse', veins: 'straight' })),
-  lobed: leaning(oneLeaf(ROUND_LOBED)),
+  lobed: [
+    ...leaning(oneLeaf(ROUND_LOBED), -22),
+    ...place(oneLeaf(HAND_LOBED), { at: point(0.16, -0.32), heading: 20, scale: 0.72 }),
+  ],
   palmate: [
     ...leaning(palmate(5, 2.6), -4),
     ...place(palmate(3, 1.9), { at: point(0.3, -0.2), heading: 26, scale: 0.56 }),
@@ -76,16 +89,7 @@ export const lobes: Icons<'lobes'> = () => ({
     lobe_tip: 'bristle',
     margin: ['coarse', 'entire'],
   }),
-  hand: oneLeaf({
-    type: 'palmate-lobed',
-    outline: 'round',
-    ratio: 0.95,
-    base: 'heart',
-    lobes: 5,
-    lobe_tip: 'pointed',
-    sinus: 0.55,
-    stalk: 0.35,
-  }),
+  hand: oneLeaf(HAND_LOBED),
   tip: oneLeaf({
     type: 'tip-lobed',
     outline: 'wedge',

@@ -72,7 +72,11 @@ export function drive(page) {
           // A recycled row that is not in use waits far above the screen.
           .filter(({ box }) => box.y > -100_000)
           .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
-          .map(({ text }) => text.split('\n').filter((line) => /\w/.test(line) && line !== 'Rare')),
+          .map(({ text }) =>
+            text
+              .split('\n')
+              .filter((line) => /\w/.test(line) && !/^(Rare|Do not touch)$/.test(line)),
+          ),
       ),
 
     /** Scrolls the species list to its end, and gives both names of each species that it showed. */

@@ -34,10 +34,11 @@ export const questions: { group: QuestionWording<Group> } & {
   },
   needles: {
     ask: 'How many needles to a bundle?',
-    hint: 'Look where the needles join the twig.',
+    hint: 'Look where they join the twig. An angular needle rolls between your fingers; a flat one will not.',
     topic: 'Needles',
     answers: {
-      single: 'Single',
+      flat: 'Single and flat',
+      square: 'Single and angular',
       two: 'Two',
       three: 'Three',
       four: 'Four',
@@ -92,7 +93,7 @@ export const questions: { group: QuestionWording<Group> } & {
   },
   leaf_length: {
     ask: 'How long is a typical leaf?',
-    hint: 'Measure the blade, the needle, or all the leaflets together. A phone is about 6 in long.',
+    hint: 'Judge by eye: the blade, the needle, or all the leaflets together. A phone is about 6 in long.',
     topic: 'Leaf',
     answers: {
       under_1: 'Under 1 in',
@@ -159,6 +160,18 @@ export const questions: { group: QuestionWording<Group> } & {
     hint: 'Evergreen leaves are usually stiff, and last year’s stay on the older part of the twig.',
     answers: { evergreen: 'Evergreen', deciduous: 'Drops its leaves' },
   },
+  bark: {
+    ask: 'What is the trunk’s bark like?',
+    hint: 'Go by the oldest one nearby.',
+    topic: 'Bark',
+    answers: {
+      smooth: 'Smooth',
+      rough: 'Ridged or scaly',
+      papery: 'Papery or patchy',
+      shaggy: 'Long, loose strips',
+      warty: 'Corky warts',
+    },
+  },
   height: {
     ask: 'How tall is it?',
     hint: 'Go by the tallest one nearby.',
@@ -179,7 +192,7 @@ export const questions: { group: QuestionWording<Group> } & {
     },
   },
   fruit_color: {
-    ask: 'What color is the ripe fruit?',
+    ask: 'What color is the ripe fruit or cone?',
     hint: 'Most fruit is green until it ripens. If it may be unripe, choose Not sure.',
     topic: 'Fruit',
     answers: {

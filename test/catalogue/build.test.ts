@@ -98,11 +98,14 @@ test('a refusal leaves the last good database in place', () => {
   expect(database().equals(good)).toBe(true);
 });
 
-test('the same content gives the same bytes, also as Windows saves it', () => {
+test('the same content gives the same bytes, also when pasted and saved on Windows', () => {
   build();
   const first = database();
   rmSync(at('assets'), { recursive: true });
-  writeFileSync(at(OAKS), `\ufeff${readFileSync(at(OAKS), 'utf8').replaceAll('\n', '\r\n')}`);
+  writeFileSync(
+    at(OAKS),
+    `\ufeff${readFileSync(at(OAKS), 'utf8').replaceAll('\n', '\r\n').replace('id: ', 'id:\u00a0')}`,
+  );
   build();
   expect(database().equals(first)).toBe(true);
 });

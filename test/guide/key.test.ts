@@ -91,6 +91,8 @@ test('nobody is asked to crush a leaf that could be poison ivy', () => {
 // Answers as the plant looks from the trail, not as its record has them.
 test.each([
   ['Red maple', 'ME', 'leaf_shape=lobed lobes=hand arrangement=opposite habit=tree underside=pale'],
+  ['Paper birch', 'VT', 'leaf_shape=simple_toothed height=tall bark=papery edge=double fruit=cone'],
+  ['Blue spruce', 'CO', 'group=conifer leaf_shape=needle needles=square'],
   ['Eastern white pine', 'ME', 'group=conifer leaf_shape=needle needles=five'],
   [
     'Shagbark hickory',

@@ -7,7 +7,7 @@ import type { LeafTraits, PlantTraits, Traits } from './traits';
 /** From this length over width, any blade looks narrow; below it, any looks oval. */
 const NARROW_RATIO = 3;
 /** Sizes are judged by eye, and ranges are for ordinary plants. */
-const LEEWAY = 1.25;
+const LEEWAY = 1.15;
 
 /** The bands that a range reaches into, starting with the one that holds `usual`. */
 function bandsOver<T>(bands: seenAs.Band<T>[], least: number, usual: number, most: number): T[] {
@@ -29,9 +29,12 @@ const heights = ({ height_ft: [least, most] }: PlantTraits) =>
 function needles(leaf: LeafTraits): AnswerTo<'needles'>[] {
   if (leaf.type.includes('bundle')) return leaf.bundle.flatMap((n) => seenAs.BUNDLE[n - 1] ?? []);
   // A larch's newest shoots bear their needles singly.
-  if (leaf.type.includes('tuft')) return ['tuft', 'single'];
+  if (leaf.type.includes('tuft')) return ['tuft', 'flat', 'square'];
+  if (leaf.type.includes('four-sided'))
+    return leaf.type.length > 1 ? ['square', 'flat'] : ['square'];
   if (!leafShapes(leaf).includes('needle')) return [];
-  return leaf.details.includes('clustered') ? ['tuft', 'single'] : ['single'];
+  if (!leaf.type.includes('heath')) return ['flat'];
+  return leaf.details.includes('clustered') ? ['tuft', 'flat', 'square'] : ['flat', 'square'];
 }
 
 const lobes = (leaf: LeafTraits): AnswerTo<'lobes'>[] =>
@@ -59,7 +62,7 @@ function outlines({ outline, ratio, base }: LeafTraits): AnswerTo<'outline'>[] {
 }
 
 /** Every answer that an honest observer might give for a species, the usual one first. */
-export function keyAnswers({ plant, leaf, flower, fruit }: Traits): SpeciesKey {
+export function keyAnswers({ plant, leaf, flower, fruit, bark }: Traits): SpeciesKey {
   return {
     leaf_shape: leafShapes(leaf),
     needles: needles(leaf),
@@ -76,6 +79,7 @@ export function keyAnswers({ plant, leaf, flower, fruit }: Traits): SpeciesKey {
     underside: uniq(leaf.underside.flatMap((underside) => seenAs.UNDERSIDE[underside])),
     scent: seenAs.SCENT[leaf.scent],
     persistence: leaf.persistence,
+    bark: bark.type ? seenAs.BARK[bark.type] : [],
     height: heights(plant),
     fruit: uniq([...seenAs.FRUIT[fruit.type], ...fruit.also]),
     fruit_color: uniq(fruit.color.flatMap((color) => seenAs.FRUIT_COLOR[color])),

@@ -1,6 +1,6 @@
 // How each recorded trait looks to a beginner: the key's answers for it, likeliest first.
 import type { AnswerTo, Trait } from '~/lib/key/questions';
-import type { Color, FruitTraits, LeafTraits, LeafType, PlantTraits } from './traits';
+import type { BarkTraits, Color, FruitTraits, LeafTraits, LeafType, PlantTraits } from './traits';
 
 type SeenAs<Value extends string, T extends Trait> = Record<Value, AnswerTo<T>[]>;
 
@@ -33,7 +33,7 @@ export const LEAFLETS: Band<AnswerTo<'leaflets'>>[] = [
   { answer: 'many', from: 13.5, to: Infinity },
 ];
 
-export const BUNDLE: AnswerTo<'needles'>[] = ['single', 'two', 'three', 'four', 'five'];
+export const BUNDLE: AnswerTo<'needles'>[] = ['square', 'two', 'three', 'four', 'five'];
 
 export const LOBES: Partial<SeenAs<LeafType, 'lobes'>> = {
   'palmate-lobed': ['hand'],
@@ -104,6 +104,26 @@ export const SCENT: SeenAs<LeafTraits['scent'], 'scent'> = {
   none: ['unscented'],
   faint: ['unscented', 'scented'],
   strong: ['scented'],
+};
+
+// Any young trunk is smooth, and any old one rough at its foot.
+export const BARK: SeenAs<NonNullable<BarkTraits['type']>, 'bark'> = {
+  smooth: ['smooth', 'rough', 'papery'],
+  lenticelled: ['smooth', 'rough', 'papery', 'warty'],
+  striped: ['smooth', 'rough'],
+  ringed: ['smooth', 'rough'],
+  peeling: ['papery', 'shaggy', 'smooth', 'rough'],
+  mottled: ['papery', 'smooth', 'rough'],
+  furrowed: ['rough', 'smooth'],
+  interlacing: ['rough', 'smooth'],
+  ribbed: ['rough', 'smooth'],
+  blocky: ['rough', 'warty', 'smooth'],
+  plated: ['rough', 'shaggy', 'smooth'],
+  scaly: ['rough', 'shaggy', 'papery', 'smooth'],
+  thatched: ['rough', 'shaggy', 'smooth'],
+  shaggy: ['shaggy', 'rough', 'smooth'],
+  fibrous: ['shaggy', 'papery', 'rough', 'smooth'],
+  warty: ['warty', 'rough', 'smooth'],
 };
 
 export const FRUIT: SeenAs<FruitTraits['type'], 'fruit'> = {

@@ -39,6 +39,16 @@ export function FurtherQuestions({ onPickQuestion }: { onPickQuestion: () => voi
 
   return (
     <View className="gap-3">
+      {harmful.length > 0 && (
+        <Callout
+          tone="danger"
+          icon="warning"
+          message={t('key.stillPossible', {
+            names: harmful.map(({ id }) => nameOf(id)).join(', '),
+          })}
+        />
+      )}
+
       {current ? (
         <View testID="question" className="gap-2.5">
           <Announced message={wordingOf(current.question).ask}>
@@ -60,16 +70,6 @@ export function FurtherQuestions({ onPickQuestion }: { onPickQuestion: () => voi
         others.length === 0 && (
           <Callout tone="accent" icon="checkmark-circle-outline" message={t('key.nothingToAsk')} />
         )
-      )}
-
-      {harmful.length > 0 && (
-        <Callout
-          tone="danger"
-          icon="warning"
-          message={t('key.stillPossible', {
-            names: harmful.map(({ id }) => nameOf(id)).join(', '),
-          })}
-        />
       )}
 
       <FurtherAnswers />

@@ -18,6 +18,8 @@ function canAsk(question: FurtherQuestion, remaining: Species[], answers: Answer
   // Never have someone crush a leaf that could still be poison ivy.
   if (question === 'scent') return !remaining.some((species) => species.harmsOnTouch);
   const shape = answerTo(answers, 'leaf_shape');
+  // Nobody can tell how scales are arranged without a lens.
+  if (question === 'arrangement') return shape !== 'scale';
   return ASKING[question].onlyFor?.some((suited) => suited === shape) ?? true;
 }
 

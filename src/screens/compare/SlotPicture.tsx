@@ -45,7 +45,7 @@ export function SlotPicture({ slot: { speciesId, picture, loading }, number, onO
           style={{ aspectRatio: SHAPE }}
         >
           {picture && (
-            <View className={`absolute inset-x-0 bottom-0 ${noPhoto ? 'top-7' : 'top-0'}`}>
+            <View className={`absolute inset-x-0 bottom-0 ${noPhoto ? 'top-7' : 'top-0 bg-card'}`}>
               <WholePicture picture={picture} />
             </View>
           )}

@@ -1,6 +1,7 @@
 import type { Trait } from '~/lib/key/questions';
 import { keyIconFile } from '~/lib/pictures';
 import { fit, FRAME, point, warp, WEIGHT, writeSvg, type Part, type Point } from '../canvas';
+import { bark } from './bark';
 import { CLOSE_UPS, edge, tip } from './close-ups';
 import { flowerColor, fruit, fruitColor } from './fruit';
 import { leaflets, leafShape, lobes, outline } from './leaves';
@@ -27,6 +28,7 @@ const ICONS: { [T in Trait]: Icons<T> } = {
   underside,
   scent,
   persistence,
+  bark,
   height,
   fruit,
   fruit_color: fruitColor,

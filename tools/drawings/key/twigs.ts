@@ -72,14 +72,19 @@ const tuft = (): Part =>
     WOOD.brown,
   );
 
+const singly = (outlines: Path[]): Part =>
+  place([...twig(0.065), ...greenNeedles(outlines)], { heading: 30 });
+
+const inTwoRows = () => byTurns(13, 56, [0.12, 0.96]).map((seat) => sharpNeedle(seat, 0.42, 0.055));
+
+const allAround = () =>
+  [64, 26].flatMap((angle) =>
+    byTurns(13, angle, [0.12, 0.96]).map((seat) => sharpNeedle(seat, 0.34, 0.022)),
+  );
+
 export const needles: Icons<'needles'> = () => ({
-  single: place(
-    [
-      ...greenNeedles(byTurns(13, 56, [0.12, 0.96]).map((seat) => sharpNeedle(seat, 0.42, 0.042))),
-      ...twig(0.065),
-    ],
-    { heading: 30 },
-  ),
+  flat: singly(inTwoRows()),
+  square: singly(allAround()),
   two: bundleOf(2),
   three: bundleOf(3),
   four: bundleOf(4),

@@ -3,7 +3,8 @@ const [esm, ...rest] = require('jest-expo/jest-preset').transformIgnorePatterns;
 const ES_MODULES = '@legendapp|uuid|supercluster|kdbush|d3-|internmap|p-|is-network-error';
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test also waits for React Native to be compiled.
+  testTimeout: 240_000,
   projects: [
     {
       // Whole screens and phone adapters, under React Native's runtime.

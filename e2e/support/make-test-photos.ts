@@ -18,6 +18,7 @@ async function make() {
   mkdirSync(FOLDER, { recursive: true });
   copyFileSync('assets/catalogue.db', CATALOGUE);
   const db = new Database(CATALOGUE);
+  db.run('DELETE FROM photo');
   for (const [sort, { species, type, ...size }] of PHOTOS.entries()) {
     const file = `test-photos/${sort}.avif`;
     const background = `hsl(${60 + sort * 25}, 35%, 40%)`;

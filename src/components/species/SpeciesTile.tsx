@@ -57,7 +57,9 @@ export function SpeciesTile({ species, width, onPress }: Props) {
         {(species.harmsOnTouch || species.rare) && (
           <View className="absolute inset-x-1.5 top-1.5 items-start">
             {species.harmsOnTouch && <TouchWarning />}
-            {species.rare && <Badge tone="warning" label={t('species.rare')} />}
+            {species.rare && (
+              <Badge tone="warning" label={t('species.rare')} className="self-end" />
+            )}
           </View>
         )}
       </View>

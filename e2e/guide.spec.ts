@@ -82,6 +82,29 @@ test('empty Results offer to remove the last filter, and lifting the state is no
   await expect(app.button('State: Maine')).toBeVisible();
 });
 
+test('the key warns briefly of harmful plants, and shows each new question from its top', async ({
+  app,
+}) => {
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await app.start({ text_size: 'extra_large', default_state: 'CA' });
+  await app.tab('Identify');
+  await app.choose('Palmate');
+  await app.tap('Show results');
+  await app.tap('Narrow further');
+  await expect(
+    app.text('Look without touching. Still possible: Pacific poison oak.'),
+  ).toBeInViewport();
+
+  await app.tap('Close');
+  await app.tap('Remove California');
+  await app.tap('Narrow further');
+  await expect(app.text(/Still possible: \w+ poison ivy and \d more\.$/)).toBeInViewport({
+    ratio: 1,
+  });
+  await app.tap('Not sure');
+  await expect(app.all('question').getByRole('heading')).toBeInViewport({ ratio: 1 });
+});
+
 test('a species page warns, explains its terms and opens its family', async ({ app }) => {
   await app.start();
   await app.search('eastern poison ivy');

@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit';
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { t } from '~/i18n';
@@ -16,7 +17,7 @@ import { FurtherAnswers } from './FurtherAnswers';
 import { wordingOf } from './wording';
 
 /** The best next question laid open, the answers so far, and the other questions to take in any order. */
-export function FurtherQuestions({ onPickQuestion }: { onPickQuestion: () => void }) {
+export function FurtherQuestions({ onNewQuestion }: { onNewQuestion: () => void }) {
   // Deferred, so that the counter answers a tap before the questions are weighed.
   const { matches, answers } = useDeferredValue(useKeyMatches());
   const skipped = useKey((key) => key.skipped);
@@ -30,21 +31,25 @@ export function FurtherQuestions({ onPickQuestion }: { onPickQuestion: () => voi
   const others = open.filter((other) => other !== current);
 
   const harmful = matches.filter((species) => species.harmsOnTouch);
+  // Naming them all would push the question off a small screen.
+  const widespread = maxBy(harmful, ({ states }) => states.length);
 
   const respond = (question: FurtherQuestion, value?: string) => {
     setPicked(undefined);
     if (value) answerQuestion(question, value);
     else skipQuestion(question);
+    onNewQuestion();
   };
 
   return (
     <View className="gap-3">
-      {harmful.length > 0 && (
+      {widespread && (
         <Callout
           tone="danger"
           icon="warning"
           message={t('key.stillPossible', {
-            names: harmful.map(({ id }) => nameOf(id)).join(', '),
+            name: nameOf(widespread.id),
+            count: harmful.length - 1,
           })}
         />
       )}
@@ -86,7 +91,7 @@ export function FurtherQuestions({ onPickQuestion }: { onPickQuestion: () => voi
                 value={skipped.includes(question) ? t('key.notSure') : undefined}
                 onPress={() => {
                   setPicked(question);
-                  onPickQuestion();
+                  onNewQuestion();
                 }}
               />
             ))}

@@ -71,7 +71,7 @@ export function IdentifyScreen() {
             <Icon name={narrowing ? 'chevron-up' : 'chevron-down'} tone="muted" />
           </Tappable>
           {narrowing && <LastFew matches={matches} />}
-          {narrowing ? <FurtherQuestions onPickQuestion={showQuestion} /> : <FurtherAnswers />}
+          {narrowing ? <FurtherQuestions onNewQuestion={showQuestion} /> : <FurtherAnswers />}
         </View>
       </ScrollBody>
     </Screen>

@@ -17,7 +17,7 @@ export function NarrowSheet() {
         ref={page}
         contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: GUTTER }}
       >
-        <FurtherQuestions onPickQuestion={() => page.current?.scrollTo({ y: 0 })} />
+        <FurtherQuestions onNewQuestion={() => page.current?.scrollTo({ y: 0 })} />
       </ScrollView>
       <SheetDock>
         <MatchCounter count={matches.length} onShow={closeSheet} />

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { t } from '~/i18n';
+import type { Catalogue } from '~/lib/catalogue';
 import type { NameOrder, Species } from '~/lib/species';
 import { useCatalogue } from './app';
 import { reportFailure } from './notices';
@@ -28,17 +29,23 @@ const DEFAULTS: Settings = {
 export const useSettings = create(() => DEFAULTS);
 
 /** Whatever is missing, unreadable or not a known value takes its default. */
-export async function loadSettings(stateCodes: string[] = []): Promise<void> {
+export async function loadSettings(): Promise<void> {
   const stored = new Map(await AsyncStorage.multiGet(Object.keys(DEFAULTS)).catch(() => []));
   const read = <Name extends keyof Settings>(name: Name, known: readonly Settings[Name][]) =>
     known.find((value) => value === stored.get(name)) ?? DEFAULTS[name];
   useSettings.setState({
     name_order: read('name_order', NAME_ORDERS),
     text_size: read('text_size', TEXT_SIZE_CHOICES),
-    default_state: read('default_state', stateCodes),
+    default_state: stored.get('default_state') ?? null,
     swipe_hint: read('swipe_hint', ['due', 'shown']),
     compare_text: read('compare_text', ['shown', 'hidden']),
   });
+}
+
+/** The saved state can be checked only once the catalogue has named the states. */
+export function forgetUnknownState({ states }: Catalogue): void {
+  if (!states.has(useSettings.getState().default_state ?? ''))
+    useSettings.setState({ default_state: null });
 }
 
 export function changeSetting<Name extends keyof Settings>(

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { wordingOf } from '~/components/key/wording';
 import { LongList } from '~/components/layout/LongList';
@@ -9,6 +9,7 @@ import { CardSlice } from '~/components/ui/Card';
 import { EmptyState, ErrorState } from '~/components/ui/EmptyState';
 import { GroupLabel, Heading } from '~/components/ui/Text';
 import { t } from '~/i18n';
+import { useOpenTab } from '~/navigation/use-open-tab';
 import { useCatalogue } from '~/stores/app';
 import { useSettings } from '~/stores/settings';
 import { filterSightings, NO_FILTER, useSightings, useSightingView } from '~/stores/sightings';
@@ -18,17 +19,14 @@ import { SightingRow } from './SightingRow';
 const FIRST_ROWS = 60;
 
 function NoSightings({ filtered }: { filtered: boolean }) {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   return filtered ? (
     <EmptyState icon="funnel-outline" title={t('sightings.noneMatch')}>
       <Button label={t('sightings.showAll')} onPress={() => filterSightings(NO_FILTER)} />
     </EmptyState>
   ) : (
     <EmptyState icon="journal-outline" title={t('sightings.empty')} hint={t('sightings.emptyHint')}>
-      <Button
-        label={t('common.openGuide')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Guide' })}
-      />
+      <Button label={t('common.openGuide')} onPress={() => openTab('Guide')} />
     </EmptyState>
   );
 }

@@ -7,19 +7,20 @@ import { Heading, Text } from '~/components/ui/Text';
 import { TextField } from '~/components/ui/TextField';
 import { t } from '~/i18n';
 import { TEXT_RULES } from '~/lib/sightings/limits';
+import { useOpenTab } from '~/navigation/use-open-tab';
 import { describeError } from '~/stores/describe-error';
 import { useSpeciesNote } from '~/stores/notes';
 import { filterSightings, useSightingCount } from '~/stores/sightings';
 
 function SightingsLink({ speciesId }: { speciesId: number }) {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const count = useSightingCount(speciesId).data;
   if (count === undefined) return null;
 
   const label = t('sightings.count', { count });
   const open = () => {
     filterSightings({ listId: null, speciesId });
-    navigation.navigate('Tabs', { screen: 'Sightings' }, { pop: true });
+    openTab('Sightings');
   };
   return count > 0 ? (
     <Chip look="tinted" label={label} endIcon="chevron-forward" onPress={open} />

@@ -10,6 +10,7 @@ import { Tappable } from '~/components/ui/Tappable';
 import { Heading, Text } from '~/components/ui/Text';
 import { t } from '~/i18n';
 import { growsIn, type LookAlike, type Species } from '~/lib/species';
+import { useOpenTab } from '~/navigation/use-open-tab';
 import { useCatalogue } from '~/stores/app';
 import { addToCompare } from '~/stores/compare';
 import { useChosenState } from '~/stores/settings';
@@ -19,6 +20,7 @@ const COMPARE_BUTTON_ROOM = 56;
 
 export function SimilarCard({ species, similar }: { species: Species; similar: LookAlike[] }) {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const all = useCatalogue().species;
   const nameOf = useNameOf();
   const state = useChosenState();
@@ -30,8 +32,7 @@ export function SimilarCard({ species, similar }: { species: Species; similar: L
     return other !== undefined && growsIn(other, state);
   });
   const comparePair = async (id: number) => {
-    if (await addToCompare([species.id, id]))
-      navigation.navigate('Tabs', { screen: 'Compare' }, { pop: true });
+    if (await addToCompare([species.id, id])) openTab('Compare');
   };
 
   return (

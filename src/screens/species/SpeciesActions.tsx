@@ -1,22 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useOpenEditor } from '~/components/sightings/use-open-editor';
 import { Button } from '~/components/ui/Button';
 import { Text } from '~/components/ui/Text';
 import { t } from '~/i18n';
 import { COMPARE_LIMIT } from '~/lib/compare';
+import { useOpenTab } from '~/navigation/use-open-tab';
 import { addToCompare, useCompareSet } from '~/stores/compare';
 import { notify } from '~/stores/notices';
 
 export function SpeciesActions({ speciesId }: { speciesId: number }) {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { addSighting } = useOpenEditor();
   const compared = useCompareSet().data ?? [];
   const included = compared.includes(speciesId);
   const noRoom = !included && compared.length >= COMPARE_LIMIT;
 
   const compare = async () => {
-    if (included) navigation.navigate('Tabs', { screen: 'Compare' }, { pop: true });
+    if (included) openTab('Compare');
     else if (await addToCompare([speciesId])) notify(t('compare.added'));
   };
 

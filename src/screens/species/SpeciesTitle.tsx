@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useColumn } from '~/components/layout/measures';
 import { inOrder, useTitleFace } from '~/components/species/Names';
@@ -8,12 +7,13 @@ import { Tappable } from '~/components/ui/Tappable';
 import { Text } from '~/components/ui/Text';
 import { t } from '~/i18n';
 import type { Species } from '~/lib/species';
+import { useOpenTab } from '~/navigation/use-open-tab';
 import { useCatalogue } from '~/stores/app';
 import { revealFamily } from '~/stores/guide';
 import { useNameOrder } from '~/stores/settings';
 
 export function SpeciesTitle({ species }: { species: Species }) {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const order = useNameOrder();
   const face = useTitleFace();
   const { columnWidth } = useColumn();
@@ -22,7 +22,7 @@ export function SpeciesTitle({ species }: { species: Species }) {
 
   const openFamily = () => {
     revealFamily(species.family);
-    navigation.navigate('Tabs', { screen: 'Guide' }, { pop: true });
+    openTab('Guide');
   };
 
   return (

@@ -10,3 +10,6 @@ export interface Drawing {
 }
 
 export type Drawer = (subject: Subject) => Drawing | undefined;
+
+export const has = <Detail>(traits: { details: Detail[] }, detail: NoInfer<Detail>): boolean =>
+  traits.details.includes(detail);

@@ -14,8 +14,13 @@ export const ORIGIN = point(0, 0);
 
 export const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 export const lerp = (from: number, to: number, share: number): number => from + (to - from) * share;
-export const clamp = (value: number, least: number, most: number): number =>
-  Math.min(most, Math.max(least, value));
+export { clamp } from 'es-toolkit';
+
+export const GOLDEN_ANGLE = 137.5;
+
+/** The shorter turn from one heading to another: clockwise is positive. */
+export const turnBetween = (from: number, to: number): number =>
+  ((((to - from) % 360) + 540) % 360) - 180;
 
 /** Makes `count` things. `share` runs evenly from 0 to 1, and is ½ for a lone one. */
 export function series<T>(count: number, make: (share: number, index: number) => T): T[] {

@@ -2,6 +2,7 @@ import {
   along,
   between,
   bowKnots,
+  GOLDEN_ANGLE,
   lerp,
   placing,
   point,
@@ -11,7 +12,7 @@ import {
   step,
   type Path,
 } from '../canvas';
-import { GOLDEN_ANGLE, sweep } from './layout';
+import { sweep } from './layout';
 import { joined, settled, stalkTo, type Plan, type Skeleton } from './skeleton';
 import { girthOf, packingOf, reachOf } from './unit';
 

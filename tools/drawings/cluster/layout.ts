@@ -1,4 +1,5 @@
 import {
+  GOLDEN_ANGLE,
   lerp,
   lines,
   ORIGIN,
@@ -10,14 +11,9 @@ import {
   type Point,
 } from '../canvas';
 
-export const GOLDEN_ANGLE = 137.5;
 export const DOWN = 180;
 /** Just long enough to outlast rounding in the smallest unit. */
 const DOT_LENGTH = 0.011;
-
-/** The shorter turn from one heading to another, clockwise being positive. */
-export const turnBetween = (from: number, to: number): number =>
-  ((((to - from) % 360) + 540) % 360) - 180;
 
 /** A line from the origin that turns from one heading to another, most quickly near its start. */
 export function sweep(length: number, from: number, to: number, knots = 9): Path {

@@ -3,12 +3,13 @@ import {
   distance,
   placing,
   step,
+  turnBetween,
   type Path,
   type Point,
   type Random,
   type Station,
 } from '../canvas';
-import { DOWN, turnBetween } from './layout';
+import { DOWN } from './layout';
 import type { Unit } from './unit';
 
 /** What a cluster is to hold, and how. */

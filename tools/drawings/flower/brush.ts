@@ -3,6 +3,7 @@ import {
   between,
   bowKnots,
   darker,
+  has,
   lens,
   lines,
   mix,
@@ -14,7 +15,7 @@ import {
 } from '../canvas';
 import { dots, fanned, overBall, ray } from '../cluster/layout';
 import { bySize } from '../cluster/unit';
-import { calyx, has, petalMark, SEPAL, stamens, type Flower, type FlowerMaker } from './flower';
+import { calyx, petalMark, SEPAL, stamens, type Flower, type FlowerMaker } from './flower';
 import { paintBody, roundBody } from '../canvas/body';
 
 const antherOf = ({ eye, center, petal }: Flower) =>

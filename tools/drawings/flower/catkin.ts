@@ -3,6 +3,8 @@ import {
   clamp,
   darker,
   ellipse,
+  GOLDEN_ANGLE,
+  has,
   lerp,
   lighter,
   lines,
@@ -24,8 +26,8 @@ import {
   type Point,
 } from '../canvas';
 import { outlineOf, roundBody } from '../canvas/body';
-import { fanned, GOLDEN_ANGLE, ray, sweep } from '../cluster/layout';
-import { has, SEPAL, type Flower, type FlowerMaker } from './flower';
+import { fanned, ray, sweep } from '../cluster/layout';
+import { SEPAL, type Flower, type FlowerMaker } from './flower';
 
 /** In inches. Longer catkins hang in bunches, and shorter ones are shown along the twig. */
 const SHORT = 1;

@@ -2,6 +2,7 @@ import {
   clamp,
   darker,
   ellipse,
+  has,
   lerp,
   lighter,
   ORIGIN,
@@ -16,7 +17,7 @@ import {
 } from '../canvas';
 import { around, dots, ray, sunflower } from '../cluster/layout';
 import { bySize, isLarge, isSpeck, type Pose, type Unit } from '../cluster/unit';
-import { has, petalMark, petalShade, stamens, type Flower, type FlowerMaker } from './flower';
+import { petalMark, petalShade, stamens, type Flower, type FlowerMaker } from './flower';
 import { lobedRing, rosette, tilted } from './rosette';
 
 const USUAL_PETALS = 5;

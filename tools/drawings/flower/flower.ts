@@ -36,9 +36,6 @@ export type FlowerMaker = (flower: Flower) => Unit;
 
 export const SEPAL = mix(FOLIAGE.light, WOOD.tan, 0.2);
 
-export const has = (flower: FlowerTraits, detail: FlowerTraits['details'][number]): boolean =>
-  flower.details.includes(detail);
-
 /** Petals always have an outline, without which white ones would be lost on the paper. */
 export const petalMark = (outlines: Path[], color: string, pose: Pose): Mark =>
   wash(outlines, isLarge(pose) ? modeled(color, 0.11) : color, {

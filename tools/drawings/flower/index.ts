@@ -1,12 +1,12 @@
 import type { FlowerTraits } from '../../catalogue/traits';
-import { ACCENT, mix, plate, seededRandom, WOOD, type Drawing, type Subject } from '../canvas';
+import { ACCENT, has, mix, plate, seededRandom, WOOD, type Drawing, type Subject } from '../canvas';
 import { arrange, isPale } from '../cluster';
 import type { Leafing } from '../cluster/greenery';
 import { brush, globe } from './brush';
 import { catkin } from './catkin';
 import { cup } from './cup';
 import { bract, daisy, open, ribbonPetals, saucer, star } from './flat-faced';
-import { has, SEPAL, type FlowerMaker } from './flower';
+import { SEPAL, type FlowerMaker } from './flower';
 import { lacecap } from './lacecap';
 import { bell, funnel, tube, urn } from './tubular';
 import { lipped, pea } from './two-sided';

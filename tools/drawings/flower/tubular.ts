@@ -2,6 +2,7 @@ import {
   bowKnots,
   darker,
   ellipse,
+  has,
   lerp,
   ORIGIN,
   place,
@@ -17,15 +18,7 @@ import {
 } from '../canvas';
 import { fanned } from '../cluster/layout';
 import { bySize, isSpeck, type Pose } from '../cluster/unit';
-import {
-  calyx,
-  has,
-  petalMark,
-  petalShade,
-  stamens,
-  type Flower,
-  type FlowerMaker,
-} from './flower';
+import { calyx, petalMark, petalShade, stamens, type Flower, type FlowerMaker } from './flower';
 import { rosette, tilted } from './rosette';
 
 /** The right wall of each kind of corolla, from its base to its mouth. */

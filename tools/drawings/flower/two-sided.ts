@@ -2,6 +2,7 @@ import {
   bowKnots,
   darker,
   ellipse,
+  has,
   lens,
   lerp,
   lighter,
@@ -17,7 +18,7 @@ import {
 } from '../canvas';
 import { dots, fanned } from '../cluster/layout';
 import { isSpeck } from '../cluster/unit';
-import { calyx, has, petalMark, stamens, type FlowerMaker } from './flower';
+import { calyx, petalMark, stamens, type FlowerMaker } from './flower';
 
 const THROAT = symmetric([point(0.06, 0), point(0.1, 0.25), point(0.24, 0.6, true)]);
 const UPPER_LIP = symmetric([

@@ -4,6 +4,7 @@ import {
   darker,
   distance,
   ellipse,
+  has,
   lerp,
   lighter,
   lines,
@@ -24,7 +25,7 @@ import {
 } from '../canvas';
 import type { Body } from '../canvas/body';
 import { fanned } from '../cluster/layout';
-import { has, type Fruit } from './fruit';
+import type { Fruit } from './fruit';
 import { hairsAt } from './trimmings';
 
 const USUAL_DEPTH = 0.35;

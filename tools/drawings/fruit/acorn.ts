@@ -2,6 +2,7 @@ import {
   bow,
   clamp,
   darker,
+  has,
   lines,
   mix,
   ORIGIN,
@@ -19,7 +20,7 @@ import {
 import { glintOn, paintBody, roundBody, seam, type Body } from '../canvas/body';
 import { fanned } from '../cluster/layout';
 import { acornCup } from './acorn-cup';
-import { has, unripeColor, type Fruit, type FruitMaker } from './fruit';
+import { unripeColor, type Fruit, type FruitMaker } from './fruit';
 
 const USUAL_RATIO = 1.3;
 /** The end of a long stalk. */

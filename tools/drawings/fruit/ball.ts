@@ -3,6 +3,7 @@ import {
   clamp,
   darker,
   ellipse,
+  has,
   lerp,
   lighter,
   ORIGIN,
@@ -23,7 +24,6 @@ import { bySize } from '../cluster/unit';
 import { bloomed } from './berry';
 import {
   bodyOf,
-  has,
   skin,
   stalkOf,
   GREEN_STALK,

@@ -5,6 +5,7 @@ import {
   darker,
   ellipse,
   FOLIAGE,
+  has,
   lerp,
   lighter,
   mix,
@@ -25,7 +26,6 @@ import { dots } from '../cluster/layout';
 import { isLarge, type Pose } from '../cluster/unit';
 import {
   bodyOf,
-  has,
   isDark,
   misshapen,
   skin,

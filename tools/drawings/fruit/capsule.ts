@@ -2,6 +2,7 @@ import {
   ACCENT,
   corner,
   darker,
+  has,
   lens,
   lighter,
   lines,
@@ -17,7 +18,7 @@ import {
 import { seam, type Body } from '../canvas/body';
 import { around, fanned } from '../cluster/layout';
 import { bySize, isSpeck, type Pose } from '../cluster/unit';
-import { bodyOf, has, misshapen, skin, stalkOf, type Fruit, type FruitMaker } from './fruit';
+import { bodyOf, misshapen, skin, stalkOf, type Fruit, type FruitMaker } from './fruit';
 import { hairsAt, seedAt, trimmings } from './trimmings';
 
 /** More follicles than this lie in a ring, like a star. */

@@ -1,6 +1,7 @@
 import {
   clamp,
   darker,
+  has,
   inked,
   lerp,
   lighter,
@@ -14,7 +15,7 @@ import {
 import type { Body } from '../canvas/body';
 import { dots, fanned } from '../cluster/layout';
 import type { Pose } from '../cluster/unit';
-import { has, skin, type Fruit } from './fruit';
+import { skin, type Fruit } from './fruit';
 
 const ACROSS = 5;
 const APART = 180 / ACROSS;

@@ -2,6 +2,7 @@ import {
   between,
   clamp,
   darker,
+  has,
   lens,
   mirror,
   modeled,
@@ -14,7 +15,7 @@ import {
 import { outlineOf, shadowOn } from '../canvas/body';
 import { fanned } from '../cluster/layout';
 import { closedCone } from './closed-cone';
-import { bodyOf, has, misshapen, type Fruit, type FruitMaker, type FruitUnit } from './fruit';
+import { bodyOf, misshapen, type Fruit, type FruitMaker, type FruitUnit } from './fruit';
 import { shingles } from './shingles';
 
 import { woodyScales } from './woody-scales';

@@ -1,7 +1,7 @@
-import { ACCENT, clamp, darker, lens, mix, ORIGIN, point, solid, step } from '../canvas';
+import { ACCENT, clamp, darker, has, lens, mix, ORIGIN, point, solid, step } from '../canvas';
 import { roundBody } from '../canvas/body';
 import { fanned } from '../cluster/layout';
-import { bodyOf, has, misshapen, stalkOf, type FruitMaker } from './fruit';
+import { bodyOf, misshapen, stalkOf, type FruitMaker } from './fruit';
 import { shingles } from './shingles';
 import { seedAt, studs, trimmings } from './trimmings';
 

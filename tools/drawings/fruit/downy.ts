@@ -2,6 +2,7 @@ import {
   along,
   between,
   darker,
+  has,
   lens,
   lerp,
   lighter,
@@ -21,7 +22,7 @@ import {
 } from '../canvas';
 import { fanned } from '../cluster/layout';
 import { bySize } from '../cluster/unit';
-import { has, type FruitMaker } from './fruit';
+import type { FruitMaker } from './fruit';
 import { smoke } from './smoke';
 
 export const DOWN_SHADOW = '#948a73';

@@ -5,6 +5,8 @@ import {
   clamp,
   darker,
   FOLIAGE,
+  GOLDEN_ANGLE,
+  has,
   lens,
   lerp,
   lighter,
@@ -20,9 +22,9 @@ import {
   type Point,
   type Random,
 } from '../canvas';
-import { GOLDEN_ANGLE, ray, sweep } from '../cluster/layout';
+import { ray, sweep } from '../cluster/layout';
 import { DOWN_SHADOW } from './downy';
-import { has, type FruitMaker } from './fruit';
+import type { FruitMaker } from './fruit';
 
 /** In inches: the usual length of one capsule in a catkin. */
 const CAPSULE_INCHES = 0.27;

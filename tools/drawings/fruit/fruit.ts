@@ -2,6 +2,7 @@ import type { Color, FruitTraits } from '../../catalogue/traits';
 import {
   ACCENT,
   clamp,
+  has,
   mix,
   point,
   warp,
@@ -36,9 +37,6 @@ export interface FruitUnit extends Unit {
 export type FruitMaker = (fruit: Fruit) => FruitUnit;
 
 export const GREEN_STALK = mix(WOOD.green, WOOD.tan, 0.55);
-
-export const has = (fruit: FruitTraits, detail: FruitTraits['details'][number]): boolean =>
-  fruit.details.includes(detail);
 
 /** A stalk's length as a share of the fruit's: small fruit has the longer stalk for its size. */
 export const stalkOf = (fruit: Fruit): number =>

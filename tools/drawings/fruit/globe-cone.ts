@@ -3,6 +3,7 @@ import {
   corner,
   darker,
   distance,
+  has,
   headingOf,
   lines,
   mix,
@@ -23,7 +24,7 @@ import {
 import { outlineOf, shadowOn, type Body } from '../canvas/body';
 import { around } from '../cluster/layout';
 import { bloomed } from './berry';
-import { bodyOf, has, type Fruit, type FruitMaker } from './fruit';
+import { bodyOf, type Fruit, type FruitMaker } from './fruit';
 import { trimmings } from './trimmings';
 
 const USUAL_SCALES = 8;

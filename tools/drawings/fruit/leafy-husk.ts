@@ -2,6 +2,7 @@ import {
   ACCENT,
   darker,
   distance,
+  has,
   headingOf,
   lerp,
   lighter,
@@ -20,7 +21,7 @@ import {
 import { roundBody } from '../canvas/body';
 import { fanned, ray } from '../cluster/layout';
 import type { Pose } from '../cluster/unit';
-import { has, skin, type Fruit, type FruitMaker } from './fruit';
+import { skin, type Fruit, type FruitMaker } from './fruit';
 import { edgeOf, hairsAt } from './trimmings';
 
 const FLASK = symmetric([

@@ -1,6 +1,7 @@
 import {
   between,
   darker,
+  has,
   inked,
   lens,
   lerp,
@@ -18,7 +19,7 @@ import { glintOn, roundBody, seam } from '../canvas/body';
 import { dots } from '../cluster/layout';
 import { bySize, type Pose } from '../cluster/unit';
 import { gape } from './capsule';
-import { bodyOf, has, skin, unripeColor, type Fruit, type FruitMaker } from './fruit';
+import { bodyOf, skin, unripeColor, type Fruit, type FruitMaker } from './fruit';
 import { looseSeed, studs, trimmings } from './trimmings';
 
 /** In inches. A bur this large bears a thicket of branched needles, not separate prickles. */

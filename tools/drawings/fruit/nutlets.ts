@@ -1,8 +1,8 @@
-import { ACCENT, mix, ORIGIN, placing, point, symmetric } from '../canvas';
+import { ACCENT, has, mix, ORIGIN, placing, point, symmetric } from '../canvas';
 import { paintStalks, paintUnits } from '../cluster/paint-cluster';
 import { umbel } from '../cluster/radiating';
 import { moved } from '../cluster/skeleton';
-import { bodyOf, has, skin, stalkOf, type Fruit, type FruitMaker, type FruitUnit } from './fruit';
+import { bodyOf, skin, stalkOf, type Fruit, type FruitMaker, type FruitUnit } from './fruit';
 import { membrane, veining } from './samara';
 import { trimmings } from './trimmings';
 

@@ -3,6 +3,7 @@ import {
   clamp,
   darker,
   ellipse,
+  has,
   lens,
   lerp,
   lighter,
@@ -22,7 +23,7 @@ import {
 import { outlineOf, seam } from '../canvas/body';
 import { around, fanned } from '../cluster/layout';
 import { bySize } from '../cluster/unit';
-import { bodyOf, has, skin, stalkOf, type Fruit, type FruitMaker } from './fruit';
+import { bodyOf, skin, stalkOf, type Fruit, type FruitMaker } from './fruit';
 import { membrane, seedCase, seedColorOf, veining } from './samara';
 import { edgeOf, hairsAt, trimmings } from './trimmings';
 

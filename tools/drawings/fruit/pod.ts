@@ -4,6 +4,7 @@ import {
   clamp,
   darker,
   ellipse,
+  has,
   inked,
   lerp,
   lighter,
@@ -26,7 +27,7 @@ import {
 import { dots, DOWN } from '../cluster/layout';
 import { bySize, isSpeck, type Pose } from '../cluster/unit';
 import { bloomed } from './berry';
-import { has, type Fruit, type FruitMaker } from './fruit';
+import type { Fruit, FruitMaker } from './fruit';
 import { edgeOf, hairsAt, looseSeed } from './trimmings';
 
 const USUAL_RATIO = 6;

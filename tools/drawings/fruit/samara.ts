@@ -3,6 +3,7 @@ import {
   clamp,
   darker,
   ellipse,
+  has,
   lens,
   lerp,
   lighter,
@@ -25,7 +26,7 @@ import {
   type Path,
 } from '../canvas';
 import { bySize, type Pose } from '../cluster/unit';
-import { has, type Fruit, type FruitMaker } from './fruit';
+import type { Fruit, FruitMaker } from './fruit';
 import { edgeOf, hairsAt } from './trimmings';
 
 const USUAL_WING_ANGLE = 70;

@@ -1,6 +1,7 @@
 import {
   ACCENT,
   darker,
+  has,
   lerp,
   lighter,
   placing,
@@ -20,7 +21,7 @@ import {
 import { outlineOf, shadowOn, type Body } from '../canvas/body';
 import { dots, fanned } from '../cluster/layout';
 import type { Pose } from '../cluster/unit';
-import { has, type Fruit } from './fruit';
+import type { Fruit } from './fruit';
 
 /** The right half of each kind of scale, one unit long and reaching 1 to the side. */
 const EDGES = {

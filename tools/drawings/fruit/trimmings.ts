@@ -5,6 +5,7 @@ import {
   clamp,
   darker,
   FOLIAGE,
+  has,
   headingOf,
   inked,
   lens,
@@ -33,7 +34,7 @@ import {
 import { glintOn, outlineOf, paintBody, roundBody, seam, type Body } from '../canvas/body';
 import { fanned, overBall, ray } from '../cluster/layout';
 import { bySize, isSpeck, type Pose } from '../cluster/unit';
-import { has, type Fruit, type FruitUnit } from './fruit';
+import type { Fruit, FruitUnit } from './fruit';
 
 const DRY_SEPAL = mix(WOOD.brown, FOLIAGE['yellow-green'], 0.4);
 const FINE_ROUNDED = { rounded: true, weight: WEIGHT.fine };

@@ -4,6 +4,7 @@ import {
   bowKnots,
   darker,
   distance,
+  has,
   headingOf,
   inked,
   lerp,
@@ -26,7 +27,7 @@ import {
 } from '../canvas';
 import { outlineOf, type Body } from '../canvas/body';
 import { dots, fanned } from '../cluster/layout';
-import { has, type Fruit } from './fruit';
+import type { Fruit } from './fruit';
 
 /** The length of the point on a scale, as a share of the scale's width. */
 const POINTS = { prickle: 0.36, hooked: 0.85 };

@@ -1,6 +1,6 @@
 import type { LeafTraits } from '../../catalogue/traits';
-import { ACCENT, mix, WOOD } from '../canvas';
-import { has, type Sitter } from './specimen';
+import { ACCENT, has, mix, WOOD } from '../canvas';
+import type { Sitter } from './specimen';
 
 export const WAX = '#dfe8dc';
 /** The pink of petals is too pale for a leaf. */

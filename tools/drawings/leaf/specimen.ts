@@ -1,5 +1,5 @@
 import type { LeafTraits } from '../../catalogue/traits';
-import type { Part, Random, Subject } from '../canvas';
+import { type Part, type Random, type Subject } from '../canvas';
 
 /** A species as it is being drawn. */
 export interface Sitter extends Subject {
@@ -36,6 +36,3 @@ export function leafletCount({ type, leaflets = [5, 5] }: LeafTraits): number {
   if (type[0] === 'trifoliate') return 3;
   return usualCount(leaflets) === 3 && leaflets[1] >= 5 ? 5 : usualCount(leaflets);
 }
-
-export const has = (leaf: LeafTraits, detail: LeafTraits['details'][number]): boolean =>
-  leaf.details.includes(detail);

@@ -1,4 +1,14 @@
-import { bowKnots, lerp, point, radians, series, step, wash, type Point } from '../../canvas';
+import {
+  bowKnots,
+  GOLDEN_ANGLE,
+  lerp,
+  point,
+  radians,
+  series,
+  step,
+  wash,
+  type Point,
+} from '../../canvas';
 import { clothe, paintDepths, showsLeaves, type Portrait } from '../foliage';
 import { FRONT, REAR } from '../foliage/clump';
 import { paintLeaves, sprigs } from '../foliage/sprigs';
@@ -6,7 +16,6 @@ import { byDensity, type Sitter } from '../sitter';
 import { paintWood } from '../wood/paint-wood';
 
 const SOIL = '#e2d8b4';
-const GOLDEN_ANGLE = 137.5;
 /** A mat is seen from a standing height, so its round patch looks this much less deep than wide. */
 const FORESHORTENING = 0.52;
 const CUSHIONS = 50;

@@ -5,6 +5,7 @@ import {
   headingOf,
   point,
   step,
+  turnBetween,
   type Point,
   type Random,
   type Station,
@@ -23,8 +24,6 @@ export interface Growth {
 
 export const centroid = (tips: Point[]): Point =>
   point(mean(tips, ({ x }) => x) ?? 0, mean(tips, ({ y }) => y) ?? 0);
-
-const turnBetween = (from: number, to: number) => ((to - from + 540) % 360) - 180;
 
 /** Divides the tips to the left and right of a fork, and grows a limb toward each share. */
 export function fork(from: Station, tips: Point[], growth: Growth): Limb[] {

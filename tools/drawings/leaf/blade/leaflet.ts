@@ -4,13 +4,13 @@ import {
   bezier,
   bowKnots,
   corner,
+  has,
   lerp,
   ORIGIN,
   point,
   series,
   type Point,
 } from '../../canvas';
-import { has } from '../specimen';
 import type { Cut, Cutter, HalfBlade } from './half-blade';
 import { toothed } from './margin';
 import { ratioOf, smoothEdge } from './outline';

@@ -2,6 +2,7 @@ import {
   along,
   between,
   distance,
+  has,
   inked,
   lerp,
   lighter,
@@ -23,7 +24,7 @@ import {
   type Part,
   type Path,
 } from '../../canvas';
-import { has, type Sitter } from '../specimen';
+import type { Sitter } from '../specimen';
 import { SHOWS, type HalfBlade } from './half-blade';
 import { ratioOf } from './outline';
 import { hasFaintVeins } from './veins';

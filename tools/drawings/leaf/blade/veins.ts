@@ -5,6 +5,7 @@ import {
   bowKnots,
   clamp,
   distance,
+  has,
   headingOf,
   lerp,
   ORIGIN,
@@ -15,7 +16,6 @@ import {
   type Path,
   type Point,
 } from '../../canvas';
-import { has } from '../specimen';
 import { SHOWS, type Cut, type HalfBlade } from './half-blade';
 import { ratioOf } from './outline';
 

@@ -1,11 +1,11 @@
-import { boundsOf, place, point } from '../../canvas';
+import { boundsOf, has, place, point } from '../../canvas';
 import { beside, withCloseUp } from '../beside';
 import { blade } from '../blade';
 import { mitten } from '../blade/mitten';
 import { ratioOf } from '../blade/outline';
 import { unlobed } from '../blade/unlobed';
 import { secondColor } from '../colors';
-import { has, usualLength, type FoliageType, type Sitter, type Specimen } from '../specimen';
+import { usualLength, type FoliageType, type Sitter, type Specimen } from '../specimen';
 import { bipinnateLeaf } from './bipinnate';
 import { palmateLeaf } from './palmate';
 import { pinnateLeaf } from './pinnate';

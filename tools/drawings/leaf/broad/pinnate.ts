@@ -2,6 +2,7 @@ import {
   along,
   bow,
   clamp,
+  has,
   lens,
   lerp,
   merge,
@@ -19,7 +20,7 @@ import { blade } from '../blade';
 import { SHOWS } from '../blade/half-blade';
 import { leafletCutter } from '../blade/leaflet';
 import { ratioOf } from '../blade/outline';
-import { has, leafletCount, usualLength, type Sitter } from '../specimen';
+import { leafletCount, usualLength, type Sitter } from '../specimen';
 import { stalks } from './stalk';
 
 const MOST_PAIRS = 18;

@@ -1,6 +1,7 @@
+import { has } from '../../canvas';
 import type { LeafTraits } from '../../../catalogue/traits';
 import { ratioOf } from '../blade/outline';
-import { has, usualLength } from '../specimen';
+import { usualLength } from '../specimen';
 
 /** How leaves sit along a twig. */
 interface Seating {

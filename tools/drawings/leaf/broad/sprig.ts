@@ -3,6 +3,7 @@ import {
   boundsOf,
   bow,
   clamp,
+  has,
   lerp,
   merge,
   ORIGIN,
@@ -17,7 +18,7 @@ import {
   type Part,
 } from '../../canvas';
 import { SHOWS } from '../blade/half-blade';
-import { has, type Sitter } from '../specimen';
+import type { Sitter } from '../specimen';
 import { seatingOf } from './seating';
 import { wood } from './wood';
 

@@ -2,6 +2,7 @@ import {
   along,
   bow,
   clamp,
+  has,
   lerp,
   ORIGIN,
   place,
@@ -16,7 +17,7 @@ import {
   type Part,
 } from '../../canvas';
 import { withCloseUp } from '../beside';
-import { has, usualLength, type FoliageType, type Sitter } from '../specimen';
+import { usualLength, type FoliageType, type Sitter } from '../specimen';
 import { twigs } from '../twig';
 import { clothe, longNeedle } from './needles';
 

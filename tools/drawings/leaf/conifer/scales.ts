@@ -1,6 +1,7 @@
 import {
   clamp,
   corner,
+  has,
   lens,
   lerp,
   mirror,
@@ -17,7 +18,7 @@ import {
 } from '../../canvas';
 import { withCloseUp } from '../beside';
 import { WAX } from '../colors';
-import { has, usualLength, type FoliageType, type Sitter } from '../specimen';
+import { usualLength, type FoliageType, type Sitter } from '../specimen';
 import { frond, type Build } from './frond';
 
 const CORD: Build = {

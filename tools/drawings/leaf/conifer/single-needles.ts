@@ -5,6 +5,7 @@ import {
   clamp,
   curve,
   ellipse,
+  has,
   lengthOf,
   lerp,
   mirror,
@@ -26,7 +27,7 @@ import {
 } from '../../canvas';
 import { withCloseUp } from '../beside';
 import { WAX } from '../colors';
-import { has, usualLength, type FoliageType, type Sitter } from '../specimen';
+import { usualLength, type FoliageType, type Sitter } from '../specimen';
 import { twigs } from '../twig';
 import { bluntNeedle, clothe, sharpNeedle } from './needles';
 

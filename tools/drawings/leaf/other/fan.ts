@@ -3,6 +3,7 @@ import {
   between,
   bow,
   corner,
+  has,
   headingOf,
   lerp,
   ORIGIN,
@@ -23,7 +24,7 @@ import {
 } from '../../canvas';
 import { stalks } from '../broad/stalk';
 import { stalkColor } from '../colors';
-import { has, usualLength, type FoliageType, type Sitter } from '../specimen';
+import { usualLength, type FoliageType, type Sitter } from '../specimen';
 import { threads } from './threads';
 
 const HALF_FAN = 128;

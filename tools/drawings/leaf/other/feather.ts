@@ -2,6 +2,7 @@ import {
   along,
   bow,
   bowKnots,
+  has,
   lerp,
   ORIGIN,
   place,
@@ -14,7 +15,7 @@ import {
 } from '../../canvas';
 import { stalks } from '../broad/stalk';
 import { clothe } from '../conifer/needles';
-import { has, usualLength, type FoliageType, type Sitter } from '../specimen';
+import { usualLength, type FoliageType, type Sitter } from '../specimen';
 
 function frond(sitter: Sitter, pairs: number): Part {
   const { leaf, random, color } = sitter;

@@ -2,6 +2,7 @@ import {
   along,
   bow,
   clamp,
+  has,
   lengthOf,
   lerp,
   ORIGIN,
@@ -17,7 +18,7 @@ import { withCloseUp } from '../beside';
 import { blade } from '../blade';
 import { ratioOf } from '../blade/outline';
 import { bluntNeedle, clothe, sharpNeedle } from '../conifer/needles';
-import { has, usualLength, type FoliageType, type Sitter } from '../specimen';
+import { usualLength, type FoliageType, type Sitter } from '../specimen';
 import { twigs } from '../twig';
 
 const narrow = (sitter: Sitter): Sitter => ({

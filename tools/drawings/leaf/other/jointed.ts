@@ -3,6 +3,7 @@ import {
   between,
   bow,
   ellipse,
+  has,
   lerp,
   modeled,
   ORIGIN,
@@ -24,7 +25,7 @@ import {
   type Station,
 } from '../../canvas';
 import { withCloseUp } from '../beside';
-import { has, type FoliageType, type Sitter } from '../specimen';
+import type { FoliageType, Sitter } from '../specimen';
 
 /** In joint lengths. */
 const WIDTH = 0.1;

@@ -2,6 +2,7 @@ import {
   along,
   clamp,
   curve,
+  has,
   lerp,
   merge,
   ORIGIN,
@@ -23,7 +24,7 @@ import {
 } from '../../canvas';
 import { withCloseUp } from '../beside';
 import { toothed } from '../blade/margin';
-import { has, usualLength, type FoliageType, type Sitter } from '../specimen';
+import { usualLength, type FoliageType, type Sitter } from '../specimen';
 import { threads } from './threads';
 
 function edgeOf({ leaf }: Sitter): Path {
